@@ -1,0 +1,109 @@
+from __future__ import annotations
+
+from typing import ClassVar, Self, TypeVar
+
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.db import models
+
+from gaugewalk.accounts.roles import ALL_ROLES, EMPLOYEE_ROLES, MANAGEMENT_ROLES, Role, RoleSet
+from gaugewalk.common.encryption import EncryptedTextField
+from gaugewalk.common.localization import Language
+from gaugewalk.common.models import BaseModel
+
+ScopedModelT = TypeVar("ScopedModelT", bound="ScopedModel", covariant=True)
+
+
+class Organization(BaseModel):
+    name = models.CharField(max_length=100)
+
+
+class ScopedQuerySet(models.QuerySet[ScopedModelT]):
+    def visible_to(self, user: User) -> Self:
+        """Narrow to the rows that `user` may see. Every read on behalf of a user goes through here."""
+        if user.role not in self.model.reader_roles:
+            return self.none()
+        return self.filter(self.model.build_visibility_filter(user), organization_id=user.organization_id)
+
+
+class ScopedModel(BaseModel):
+    """A row that belongs to one organization and declares who may see it."""
+
+    reader_roles: ClassVar[RoleSet]
+
+    organization = models.ForeignKey(Organization, on_delete=models.CASCADE, related_name="+")
+
+    objects = ScopedQuerySet.as_manager()
+
+    class Meta:
+        abstract = True
+
+    @classmethod
+    def build_visibility_filter(cls, user: User) -> models.Q:
+        """Return the condition that a row must meet, beyond organization and role, for `user` to see it."""
+        return models.Q()
+
+
+class ArchivableModel(ScopedModel):
+    """A row that records refer to, so deleting it only hides it."""
+
+    archived_at = models.DateTimeField(null=True, editable=False)
+
+    class Meta:
+        abstract = True
+
+    @classmethod
+    def build_visibility_filter(cls, user: User) -> models.Q:
+        return models.Q(archived_at=None)
+
+
+class User(ScopedModel, AbstractBaseUser):
+    reader_roles = ALL_ROLES
+    USERNAME_FIELD = "email"
+
+    email = models.EmailField(unique=True)
+    display_name = models.CharField(max_length=100)
+    role = models.CharField(max_length=10, choices=Role)
+    is_active = models.BooleanField(default=True)
+    language = models.CharField(max_length=2, choices=Language, default=Language.ENGLISH)
+    invited_by = models.ForeignKey("self", null=True, on_delete=models.SET_NULL, related_name="+")
+
+    @classmethod
+    def build_visibility_filter(cls, user: User) -> models.Q:
+        if user.role == Role.CONTRACTOR:
+            return models.Q(id__in=[user.id, user.invited_by_id])
+        return models.Q()
+
+
+class Session(BaseModel):
+    """One sign-in on one device. Its tokens stop working when the row is deleted."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
+    push_token = models.TextField(blank=True)
+
+
+class PasswordReset(BaseModel):
+    user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="+")
+    code = EncryptedTextField()
+    expires_at = models.DateTimeField()
+
+
+class Invite(ScopedModel):
+    reader_roles = MANAGEMENT_ROLES
+
+    code = models.CharField(max_length=20, unique=True)
+    role = models.CharField(max_length=10, choices=Role)
+    created_by = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    expires_at = models.DateTimeField()
+    used_at = models.DateTimeField(null=True)
+
+    @classmethod
+    def build_visibility_filter(cls, user: User) -> models.Q:
+        # A manager who could read an admin invite's code could join as an admin.
+        return models.Q() if user.role == Role.ADMIN else ~models.Q(role__in=MANAGEMENT_ROLES)
+
+
+class Group(ScopedModel):
+    reader_roles = EMPLOYEE_ROLES
+
+    name = models.CharField(max_length=100)
+    members = models.ManyToManyField(User, related_name="work_groups")

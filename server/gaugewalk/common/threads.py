@@ -1,0 +1,15 @@
+from collections.abc import Callable
+from typing import ParamSpec, TypeVar
+
+from channels.db import DatabaseSyncToAsync
+
+ParametersT = ParamSpec("ParametersT")
+ResultT = TypeVar("ResultT")
+
+
+async def run_in_database_thread(
+    function: Callable[ParametersT, ResultT], *args: ParametersT.args, **kwargs: ParametersT.kwargs
+) -> ResultT:
+    """Call ORM code from the event loop. Calls run in parallel, each on a pooled connection."""
+    result: ResultT = await DatabaseSyncToAsync(function, thread_sensitive=False)(*args, **kwargs)
+    return result
