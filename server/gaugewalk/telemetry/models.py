@@ -1,0 +1,73 @@
+from django.core.validators import MaxValueValidator
+from django.db import models
+
+from gaugewalk.accounts.models import ArchivableModel
+from gaugewalk.accounts.roles import EMPLOYEE_ROLES, MANAGEMENT_ROLES
+from gaugewalk.sites.models import Device
+
+
+class SourceKind(models.TextChoices):
+    OPCUA = "opcua"
+
+
+class SecurityMode(models.TextChoices):
+    NONE = "none"
+
+
+class SourceStatus(models.TextChoices):
+    UNKNOWN = "unknown"
+    OK = "ok"
+    ERROR = "error"
+
+
+class DataType(models.TextChoices):
+    NUMBER = "number"
+    BOOL = "bool"
+    STRING = "string"
+
+
+class DataSource(ArchivableModel):
+    # Managers read sources to import tags from them; only admins change them.
+    reader_roles = MANAGEMENT_ROLES
+
+    name = models.CharField(max_length=100)
+    kind = models.CharField(max_length=10, choices=SourceKind)
+    endpoint = models.CharField(max_length=500)
+    security_mode = models.CharField(max_length=20, choices=SecurityMode, default=SecurityMode.NONE)
+    sampling_interval_ms = models.PositiveIntegerField(default=250, validators=[MaxValueValidator(3_600_000)])
+    status = models.CharField(max_length=10, choices=SourceStatus, default=SourceStatus.UNKNOWN)
+    status_changed_at = models.DateTimeField(null=True)
+    last_error_code = models.CharField(max_length=40, null=True)  # noqa: DJ001  # The API contract uses null.
+    last_error = models.TextField(null=True)  # noqa: DJ001
+    # Incremented with every change to the source, its tags or their alarms. The collector polls it.
+    revision = models.PositiveIntegerField(default=0)
+
+
+class Tag(ArchivableModel):
+    reader_roles = EMPLOYEE_ROLES
+
+    source = models.ForeignKey(DataSource, on_delete=models.CASCADE, related_name="tags")
+    node_id = models.CharField(max_length=1000)
+    name = models.CharField(max_length=200)
+    unit = models.CharField(max_length=30, blank=True)
+    data_type = models.CharField(max_length=10, choices=DataType)
+    device = models.ForeignKey(Device, null=True, on_delete=models.SET_NULL, related_name="tags")
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["source", "node_id"], name="one_tag_per_node")]
+        indexes = [models.Index(fields=["organization", "name", "id"], name="tag_by_name")]
+
+
+class StoredSample(models.Model):
+    """A row of the partitioned sample table. A boolean is stored as 0 or 1 in `number_value`."""
+
+    pk = models.CompositePrimaryKey("tag_id", "ts")
+    tag_id = models.UUIDField()
+    ts = models.DateTimeField()
+    number_value = models.FloatField(null=True)
+    text_value = models.TextField(null=True)  # noqa: DJ001  # An empty string is a value.
+    quality = models.TextField()
+
+    class Meta:
+        managed = False
+        db_table = "telemetry_sample"
