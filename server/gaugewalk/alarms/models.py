@@ -1,0 +1,94 @@
+from django.core.validators import MaxValueValidator, MinValueValidator
+from django.db import models
+
+from gaugewalk.accounts.models import ArchivableModel, Group, ScopedModel, User
+from gaugewalk.accounts.roles import EMPLOYEE_ROLES
+from gaugewalk.telemetry.models import Tag
+
+LOWEST_URGENT_PRIORITY = 2
+# An event needs attention until it has both cleared and been acknowledged.
+OPEN_EVENT_FILTER = models.Q(cleared_at=None) | models.Q(ack_at=None)
+
+
+class Condition(models.TextChoices):
+    GREATER_THAN = "gt"
+    LESS_THAN = "lt"
+    EQUAL = "eq"
+    BAD_QUALITY = "bad_quality"
+
+
+class EventState(models.TextChoices):
+    ACTIVE = "active"
+    ACKNOWLEDGED = "acknowledged"
+    CLEARED = "cleared"
+
+
+class ClearReason(models.TextChoices):
+    RECOVERED = "recovered"
+    CONDITION_CHANGED = "condition_changed"
+    DISABLED = "disabled"
+    ARCHIVED = "archived"
+
+
+class Alarm(ArchivableModel):
+    reader_roles = EMPLOYEE_ROLES
+
+    name = models.CharField(max_length=100)
+    tag = models.ForeignKey(Tag, on_delete=models.CASCADE, related_name="alarms")
+    condition = models.CharField(max_length=20, choices=Condition)
+    threshold = models.FloatField(default=0)
+    deadband = models.FloatField(default=0, validators=[MinValueValidator(0)])
+    priority = models.PositiveSmallIntegerField(validators=[MinValueValidator(1), MaxValueValidator(4)])
+    recipients = models.ManyToManyField(User, related_name="alarms")
+    groups = models.ManyToManyField(Group, related_name="alarms")
+    enabled = models.BooleanField(default=True)
+    # Incremented when the rule changes, so that a transition evaluated under an older rule is discarded.
+    revision = models.PositiveIntegerField(default=0)
+
+
+class AlarmEvent(ScopedModel):
+    """One excursion. It keeps the tag, rule and priority that it triggered with."""
+
+    reader_roles = EMPLOYEE_ROLES
+
+    alarm = models.ForeignKey(Alarm, on_delete=models.CASCADE, related_name="events", db_index=False)
+    tag = models.ForeignKey(Tag, on_delete=models.CASCADE, related_name="+")
+    condition = models.CharField(max_length=20, choices=Condition)
+    threshold = models.FloatField()
+    deadband = models.FloatField()
+    priority = models.PositiveSmallIntegerField()
+    value = models.FloatField(null=True)
+    triggered_at = models.DateTimeField()
+    ack_by = models.ForeignKey(User, null=True, on_delete=models.PROTECT, related_name="+")
+    ack_at = models.DateTimeField(null=True)
+    cleared_at = models.DateTimeField(null=True)
+    clear_reason = models.CharField(max_length=20, choices=ClearReason, null=True)  # noqa: DJ001  # Null until cleared.
+    # Set while the delayed notification of a priority 3 or 4 event is pending.
+    notify_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["alarm"], condition=models.Q(cleared_at=None), name="one_uncleared_event_per_alarm"
+            )
+        ]
+        indexes = [
+            models.Index(fields=["organization", "-triggered_at"], name="event_by_time"),
+            models.Index(fields=["alarm", "-triggered_at"], name="event_by_alarm"),
+            models.Index(
+                fields=["organization", "-triggered_at"], condition=OPEN_EVENT_FILTER, name="event_open"
+            ),
+            models.Index(
+                fields=["notify_at"], condition=models.Q(notify_at__isnull=False), name="event_notify_due"
+            ),
+        ]
+
+    @property
+    def state(self) -> EventState:
+        if self.cleared_at:
+            return EventState.CLEARED
+        return EventState.ACKNOWLEDGED if self.ack_at else EventState.ACTIVE
+
+    @property
+    def is_urgent(self) -> bool:
+        return self.priority <= LOWEST_URGENT_PRIORITY

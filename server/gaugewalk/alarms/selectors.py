@@ -1,0 +1,17 @@
+from django.db.models import Q, QuerySet
+
+from gaugewalk.accounts.models import ScopedQuerySet, User
+from gaugewalk.accounts.roles import RESPONDER_ROLES
+from gaugewalk.alarms.models import Alarm, AlarmEvent
+
+
+def get_recipients(alarms: QuerySet[Alarm]) -> QuerySet[User]:
+    """Return each user once who is named by one of `alarms` or is in one of its groups, and may respond."""
+    is_named = Q(id__in=alarms.values("recipients"))
+    is_group_member = Q(id__in=alarms.values("groups__members"))
+    return User.objects.filter(is_named | is_group_member, is_active=True, role__in=RESPONDER_ROLES)
+
+
+def get_events() -> ScopedQuerySet[AlarmEvent]:
+    """Return events with the related rows that `AlarmEventSerializer` reads."""
+    return AlarmEvent.objects.select_related("alarm", "tag__device", "ack_by")

@@ -1,0 +1,59 @@
+"""Loads what the collector needs to know about one source."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef
+
+from gaugewalk.alarms.models import Alarm, AlarmEvent
+from gaugewalk.alarms.rules import AlarmRule
+from gaugewalk.telemetry.drivers.base import MonitoredTag
+from gaugewalk.telemetry.models import DataSource
+from gaugewalk.telemetry.samples import Sample
+from gaugewalk.telemetry.selectors import get_latest_samples
+
+
+@dataclass(slots=True)
+class AlarmState:
+    alarm_id: UUID
+    tag_id: UUID
+    revision: int
+    rule: AlarmRule
+    is_active: bool
+
+
+@dataclass(frozen=True)
+class SourceConfiguration:
+    source: DataSource
+    tags: list[MonitoredTag]
+    alarms: list[AlarmState]
+    stored_samples: dict[UUID, Sample]
+
+    def get_connection_settings(self) -> tuple[object, ...]:
+        """Return the settings whose change needs a new connection."""
+        source = self.source
+        return source.kind, source.endpoint, source.security_mode, source.sampling_interval_ms
+
+
+def load_configuration(source_id: UUID) -> SourceConfiguration:
+    source = DataSource.objects.get(id=source_id)
+    uncleared_events = AlarmEvent.objects.filter(alarm=OuterRef("id"), cleared_at=None)
+    alarms = [
+        AlarmState(
+            alarm.id,
+            alarm.tag_id,
+            alarm.revision,
+            AlarmRule(alarm.condition, alarm.threshold, alarm.deadband),
+            alarm.is_active,
+        )
+        for alarm in Alarm.objects.filter(tag__source=source, enabled=True, archived_at=None).annotate(
+            is_active=Exists(uncleared_events)
+        )
+    ]
+    alarm_tag_ids = {alarm.tag_id for alarm in alarms}
+    tags = source.tags.filter(archived_at=None)
+    monitored_tags = [
+        MonitoredTag(tag_id, node_id, data_type, has_alarm=tag_id in alarm_tag_ids)
+        for tag_id, node_id, data_type in tags.values_list("id", "node_id", "data_type")
+    ]
+    return SourceConfiguration(source, monitored_tags, alarms, get_latest_samples(tags))

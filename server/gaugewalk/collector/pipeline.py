@@ -1,0 +1,93 @@
+"""Turns one source's readings into samples and alarm transitions, in memory."""
+
+from collections import defaultdict
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.utils import timezone
+
+from gaugewalk.collector.configuration import AlarmState, SourceConfiguration
+from gaugewalk.telemetry.drivers.base import Reading
+from gaugewalk.telemetry.samples import BAD, Sample
+
+MAX_CLOCK_SKEW = timedelta(seconds=60)
+TIMESTAMP_RESOLUTION = timedelta(microseconds=1)
+
+
+@dataclass(frozen=True)
+class AlarmTransition:
+    alarm_id: UUID
+    revision: int
+    is_active: bool
+    value: float | None
+    detected_at: datetime
+
+
+class SourcePipeline:
+    def __init__(
+        self,
+        handle_samples: Callable[[list[Sample]], None],
+        handle_transition: Callable[[AlarmTransition], None],
+    ) -> None:
+        self._handle_samples = handle_samples
+        self._handle_transition = handle_transition
+        self._tag_ids: list[UUID] = []
+        self._stored_samples: dict[UUID, Sample] = {}
+        self._live_samples: dict[UUID, Sample] = {}
+        self._alarms_by_tag_id: dict[UUID, list[AlarmState]] = {}
+
+    def apply_configuration(self, configuration: SourceConfiguration) -> None:
+        """Adopt `configuration`, and evaluate its alarms against the latest samples.
+
+        A stored sample can be arbitrarily old, so only samples that this pipeline has read are evaluated.
+        """
+        self._tag_ids = [tag.id for tag in configuration.tags]
+        self._stored_samples = configuration.stored_samples
+        # The database trails the state in memory, so an unchanged alarm keeps the latter.
+        current_alarms = {
+            (alarm.alarm_id, alarm.revision): alarm
+            for alarms in self._alarms_by_tag_id.values()
+            for alarm in alarms
+        }
+        alarms_by_tag_id = defaultdict(list)
+        for loaded_alarm in configuration.alarms:
+            alarm = current_alarms.get((loaded_alarm.alarm_id, loaded_alarm.revision), loaded_alarm)
+            alarms_by_tag_id[alarm.tag_id].append(alarm)
+            if sample := self._live_samples.get(alarm.tag_id):
+                self._evaluate_alarm(alarm, sample)
+        self._alarms_by_tag_id = dict(alarms_by_tag_id)
+
+    def handle_readings(self, readings: list[Reading]) -> None:
+        """Give each reading a timestamp that is plausible and unique for its tag, then evaluate it."""
+        receipt_time = timezone.now()
+        earliest_time, latest_time = receipt_time - MAX_CLOCK_SKEW, receipt_time + MAX_CLOCK_SKEW
+        samples = []
+        for tag_id, ts, value, quality in readings:
+            previous = self._live_samples.get(tag_id) or self._stored_samples.get(tag_id)
+            if ts is None or not earliest_time <= ts <= latest_time:
+                ts = receipt_time
+            if previous is not None and ts <= previous.ts:
+                ts = max(receipt_time, previous.ts + TIMESTAMP_RESOLUTION)
+            sample = self._live_samples[tag_id] = Sample(tag_id, ts, value, quality)
+            samples.append(sample)
+            for alarm in self._alarms_by_tag_id.get(tag_id, ()):
+                self._evaluate_alarm(alarm, sample)
+        self._handle_samples(samples)
+
+    def mark_tags_bad(self) -> None:
+        """Record one bad sample for each tag that is not bad already."""
+        bad_tag_ids = {tag_id for tag_id, sample in self._live_samples.items() if sample.quality == BAD}
+        self.handle_readings(
+            [(tag_id, None, None, BAD) for tag_id in self._tag_ids if tag_id not in bad_tag_ids]
+        )
+
+    def _evaluate_alarm(self, alarm: AlarmState, sample: Sample) -> None:
+        is_active = alarm.rule.evaluate_sample(alarm.is_active, sample.value, sample.quality)
+        if is_active != alarm.is_active:
+            alarm.is_active = is_active
+            value = float(sample.value) if isinstance(sample.value, float | bool) else None
+            self._handle_transition(
+                AlarmTransition(alarm.alarm_id, alarm.revision, is_active, value, timezone.now())
+            )
