@@ -1,0 +1,1 @@
+pytest_plugins = ["testing.api_fixtures", "testing.live_fixtures"]

@@ -1,0 +1,15 @@
+from django.db import transaction
+
+from dev.demo.alarms import seed_alarms
+from dev.demo.plant_data import seed_plant_data
+from dev.demo.team import DEMO_ORGANIZATION_NAME, seed_team
+from gaugewalk.accounts.models import Organization
+
+
+@transaction.atomic
+def seed_demo_plant() -> None:
+    if Organization.objects.filter(name=DEMO_ORGANIZATION_NAME).exists():
+        return
+    organization = seed_team()
+    seed_plant_data(organization)
+    seed_alarms(organization)

@@ -1,0 +1,2755 @@
+openapi: 3.0.3
+info:
+  title: Gaugewalk API
+  version: 0.1.0
+paths:
+  /alarm-events:
+    get:
+      operationId: alarm_events_list
+      parameters:
+      - in: query
+        name: alarm_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: state
+        schema:
+          type: string
+          enum:
+          - acknowledged
+          - active
+          - cleared
+          - open
+        description: |+
+          `active` includes acknowledged events. `open` adds those that cleared unacknowledged.
+
+      tags:
+      - alarm-events
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlarmEventList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /alarm-events/{id}:
+    get:
+      operationId: alarm_events_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alarm-events
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlarmEvent'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /alarm-events/{id}/acknowledge:
+    post:
+      operationId: alarm_events_acknowledge_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alarm-events
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlarmEvent'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /alarms:
+    get:
+      operationId: alarms_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+      - in: query
+        name: tag_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - alarms
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlarmList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: alarms_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - alarms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlarmRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alarm'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /alarms/{id}:
+    get:
+      operationId: alarms_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alarms
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alarm'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: alarms_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alarms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAlarmRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alarm'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: alarms_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alarms
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/join:
+    post:
+      operationId: auth_join_create
+      description: A view that needs no session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/login:
+    post:
+      operationId: auth_login_create
+      description: A view that needs no session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/logout:
+    post:
+      operationId: auth_logout_create
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/password-reset:
+    post:
+      operationId: auth_password_reset_create
+      description: A view that needs no session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/password-reset/confirm:
+    post:
+      operationId: auth_password_reset_confirm_create
+      description: A view that needs no session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      description: The old refresh token stays valid until it expires, so a lost response
+        signs nobody out.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/register:
+    get:
+      operationId: auth_register_retrieve
+      description: A view that needs no session.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegistrationStatus'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: auth_register_create
+      description: A view that needs no session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegistrationRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /datasources:
+    get:
+      operationId: datasources_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - datasources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDataSourceList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: datasources_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - datasources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DataSourceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataSource'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /datasources/{id}:
+    get:
+      operationId: datasources_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - datasources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataSource'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: datasources_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - datasources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDataSourceRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataSource'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: datasources_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - datasources
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /datasources/{id}/browse:
+    get:
+      operationId: datasources_browse_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: node_id
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      tags:
+      - datasources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrowsePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /datasources/{id}/tags:
+    post:
+      operationId: datasources_tags_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - datasources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TagImportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportedTags'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /datasources/{id}/test:
+    post:
+      operationId: datasources_test_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - datasources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataSource'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /devices:
+    get:
+      operationId: devices_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+      tags:
+      - devices
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: devices_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /devices/{id}:
+    get:
+      operationId: devices_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: devices_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDeviceRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: devices_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /groups:
+    get:
+      operationId: groups_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - groups
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGroupList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: groups_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /groups/{id}:
+    get:
+      operationId: groups_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: groups_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGroupRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: groups_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /health:
+    get:
+      operationId: health_retrieve
+      description: A view that needs no session.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /home:
+    get:
+      operationId: home_retrieve
+      tags:
+      - home
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /invites:
+    post:
+      operationId: invites_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCurrentUserRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /notifications:
+    get:
+      operationId: notifications_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: unreceived
+        schema:
+          type: boolean
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /notifications/{id}:
+    get:
+      operationId: notifications_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /notifications/{id}/receipt:
+    post:
+      operationId: notifications_receipt_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /push-registration:
+    post:
+      operationId: push_registration_create
+      tags:
+      - push-registration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRegistrationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /tags:
+    get:
+      operationId: tags_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+      - in: query
+        name: source_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTagList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /tags/{id}:
+    get:
+      operationId: tags_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tag'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: tags_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tags
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTagRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tag'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: tags_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /tags/{id}/history:
+    get:
+      operationId: tags_history_retrieve
+      parameters:
+      - in: query
+        name: bucket_count
+        schema:
+          type: integer
+          maximum: 2000
+          minimum: 1
+          default: 200
+      - in: query
+        name: end_time
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start_time
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/History'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /users:
+    get:
+      operationId: users_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - users
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /users/{id}:
+    get:
+      operationId: users_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+components:
+  schemas:
+    Alarm:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        tag_id:
+          type: string
+          format: uuid
+        tag:
+          allOf:
+          - $ref: '#/components/schemas/TagSummary'
+          readOnly: true
+        condition:
+          enum:
+          - gt
+          - lt
+          - eq
+          - bad_quality
+          type: string
+          x-spec-enum-id: 7729b1685ee626b0
+        threshold:
+          type: number
+          format: double
+        deadband:
+          type: number
+          format: double
+          minimum: 0
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        recipient_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        group_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        enabled:
+          type: boolean
+      required:
+      - condition
+      - deadband
+      - enabled
+      - group_ids
+      - id
+      - name
+      - priority
+      - recipient_ids
+      - tag
+      - tag_id
+      - threshold
+    AlarmEvent:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        alarm_id:
+          type: string
+          format: uuid
+        alarm_name:
+          type: string
+        tag:
+          $ref: '#/components/schemas/TagSummary'
+        condition:
+          enum:
+          - gt
+          - lt
+          - eq
+          - bad_quality
+          type: string
+          x-spec-enum-id: 7729b1685ee626b0
+        threshold:
+          type: number
+          format: double
+        deadband:
+          type: number
+          format: double
+        priority:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        state:
+          enum:
+          - active
+          - acknowledged
+          - cleared
+          type: string
+          x-spec-enum-id: 16a1d2c835b43e3f
+        value:
+          type: number
+          format: double
+          nullable: true
+        triggered_at:
+          type: string
+          format: date-time
+        ack_by:
+          type: string
+          format: uuid
+          nullable: true
+        ack_by_name:
+          type: string
+          nullable: true
+        ack_at:
+          type: string
+          format: date-time
+          nullable: true
+        cleared_at:
+          type: string
+          format: date-time
+          nullable: true
+        clear_reason:
+          enum:
+          - recovered
+          - condition_changed
+          - disabled
+          - archived
+          - null
+          type: string
+          x-spec-enum-id: 1de80286f1efd8a7
+          nullable: true
+      required:
+      - ack_at
+      - ack_by
+      - ack_by_name
+      - alarm_id
+      - alarm_name
+      - clear_reason
+      - cleared_at
+      - condition
+      - deadband
+      - id
+      - priority
+      - state
+      - tag
+      - threshold
+      - triggered_at
+      - value
+    AlarmRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        tag_id:
+          type: string
+          format: uuid
+        condition:
+          enum:
+          - gt
+          - lt
+          - eq
+          - bad_quality
+          type: string
+          x-spec-enum-id: 7729b1685ee626b0
+        threshold:
+          type: number
+          format: double
+        deadband:
+          type: number
+          format: double
+          minimum: 0
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        recipient_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        group_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        enabled:
+          type: boolean
+      required:
+      - condition
+      - name
+      - priority
+      - tag_id
+    BrowsePage:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BrowsedNode'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    BrowsedNode:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        node_id:
+          type: string
+        name:
+          type: string
+        data_type:
+          enum:
+          - number
+          - bool
+          - string
+          - null
+          type: string
+          x-spec-enum-id: e5f087a82166e63b
+          nullable: true
+        has_children:
+          type: boolean
+        unit:
+          type: string
+      required:
+      - data_type
+      - has_children
+      - name
+      - node_id
+      - unit
+    Bucket:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        ts:
+          type: string
+          format: date-time
+        min:
+          type: number
+          format: double
+        max:
+          type: number
+          format: double
+        mean:
+          type: number
+          format: double
+        sample_count:
+          type: integer
+      required:
+      - max
+      - mean
+      - min
+      - sample_count
+      - ts
+    CurrentUser:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          format: email
+          readOnly: true
+        role:
+          enum:
+          - admin
+          - manager
+          - tech
+          - trainee
+          - contractor
+          type: string
+          x-spec-enum-id: c03516f9465c4e1f
+          readOnly: true
+        language:
+          enum:
+          - en
+          - ar
+          type: string
+          x-spec-enum-id: ac1757d67890d125
+        organization_id:
+          type: string
+          format: uuid
+          readOnly: true
+        organization_name:
+          type: string
+          readOnly: true
+      required:
+      - display_name
+      - email
+      - id
+      - language
+      - organization_id
+      - organization_name
+      - role
+    DataSource:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        kind:
+          enum:
+          - opcua
+          type: string
+          x-spec-enum-id: 088d74b5a56045c8
+        endpoint:
+          type: string
+          maxLength: 500
+        security_mode:
+          enum:
+          - none
+          type: string
+          x-spec-enum-id: 00a003bebd5095a2
+        sampling_interval_ms:
+          type: integer
+          maximum: 3600000
+          minimum: 0
+        status:
+          enum:
+          - unknown
+          - ok
+          - error
+          type: string
+          x-spec-enum-id: dd986ef44c6baa86
+          readOnly: true
+        status_changed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        last_error_code:
+          type: string
+          readOnly: true
+          nullable: true
+        last_error:
+          type: string
+          readOnly: true
+          nullable: true
+        tag_count:
+          type: integer
+          readOnly: true
+      required:
+      - endpoint
+      - id
+      - kind
+      - last_error
+      - last_error_code
+      - name
+      - sampling_interval_ms
+      - security_mode
+      - status
+      - status_changed_at
+      - tag_count
+    DataSourceRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        kind:
+          enum:
+          - opcua
+          type: string
+          x-spec-enum-id: 088d74b5a56045c8
+        endpoint:
+          type: string
+          minLength: 1
+          maxLength: 500
+        security_mode:
+          enum:
+          - none
+          type: string
+          x-spec-enum-id: 00a003bebd5095a2
+        sampling_interval_ms:
+          type: integer
+          maximum: 3600000
+          minimum: 0
+      required:
+      - endpoint
+      - kind
+      - name
+    Device:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        description:
+          type: string
+          maxLength: 500
+      required:
+      - description
+      - id
+      - name
+    DeviceRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description:
+          type: string
+          maxLength: 500
+      required:
+      - name
+    EmailRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        field:
+          type: string
+          nullable: true
+          description: Dotted path of the input at fault.
+      required:
+      - code
+      - field
+      - message
+    Group:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - id
+      - member_ids
+      - name
+    GroupRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - name
+    Health:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        product:
+          type: string
+          description: Always `gaugewalk`; the app checks a server address by it.
+      required:
+      - product
+    History:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        bucket_seconds:
+          type: number
+          format: double
+        buckets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Bucket'
+      required:
+      - bucket_seconds
+      - buckets
+    Home:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        active_alarm_count:
+          type: integer
+        open_alarm_count:
+          type: integer
+        highest_alarm_priority:
+          type: integer
+          nullable: true
+        open_work_order_count:
+          type: integer
+          default: 0
+        unread_message_count:
+          type: integer
+          default: 0
+        source_count:
+          type: integer
+        failed_source_count:
+          type: integer
+        alarm_events:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlarmEvent'
+          description: The open events that most need attention.
+        setup:
+          allOf:
+          - $ref: '#/components/schemas/SetupProgress'
+          nullable: true
+          description: Null for every role but admin.
+      required:
+      - active_alarm_count
+      - alarm_events
+      - failed_source_count
+      - highest_alarm_priority
+      - open_alarm_count
+      - open_work_order_count
+      - setup
+      - source_count
+      - unread_message_count
+    ImportedTags:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+      required:
+      - tags
+    Invite:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - admin
+          - manager
+          - tech
+          - trainee
+          - contractor
+          type: string
+          x-spec-enum-id: c03516f9465c4e1f
+        code:
+          type: string
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - code
+      - expires_at
+      - id
+      - role
+    InviteRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - admin
+          - manager
+          - tech
+          - trainee
+          - contractor
+          type: string
+          x-spec-enum-id: c03516f9465c4e1f
+      required:
+      - role
+    JoinRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        language:
+          enum:
+          - en
+          - ar
+          type: string
+          x-spec-enum-id: ac1757d67890d125
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
+      - display_name
+      - email
+      - password
+    LoginRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - email
+      - password
+    Notification:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - alarm
+          - source
+          - work_order
+          - message
+          type: string
+          x-spec-enum-id: a75738c6186083f1
+        title:
+          type: string
+        body:
+          type: string
+        target_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_urgent:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        received_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - body
+      - created_at
+      - id
+      - is_urgent
+      - kind
+      - received_at
+      - target_id
+      - title
+    PaginatedAlarmEventList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlarmEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedAlarmList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alarm'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedDataSourceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DataSource'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedDeviceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Device'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedGroupList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Group'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedNotificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedTagList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedUserList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PasswordResetRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
+      - email
+      - password
+    PatchedAlarmRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        tag_id:
+          type: string
+          format: uuid
+        condition:
+          enum:
+          - gt
+          - lt
+          - eq
+          - bad_quality
+          type: string
+          x-spec-enum-id: 7729b1685ee626b0
+        threshold:
+          type: number
+          format: double
+        deadband:
+          type: number
+          format: double
+          minimum: 0
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        recipient_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        group_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        enabled:
+          type: boolean
+    PatchedCurrentUserRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        language:
+          enum:
+          - en
+          - ar
+          type: string
+          x-spec-enum-id: ac1757d67890d125
+    PatchedDataSourceRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        kind:
+          enum:
+          - opcua
+          type: string
+          x-spec-enum-id: 088d74b5a56045c8
+        endpoint:
+          type: string
+          minLength: 1
+          maxLength: 500
+        security_mode:
+          enum:
+          - none
+          type: string
+          x-spec-enum-id: 00a003bebd5095a2
+        sampling_interval_ms:
+          type: integer
+          maximum: 3600000
+          minimum: 0
+    PatchedDeviceRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description:
+          type: string
+          maxLength: 500
+    PatchedGroupRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+    PatchedTagRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        unit:
+          type: string
+          maxLength: 30
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+    PushRegistrationRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - token
+    RefreshRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - refresh
+    RegistrationRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        language:
+          enum:
+          - en
+          - ar
+          type: string
+          x-spec-enum-id: ac1757d67890d125
+        organization_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - display_name
+      - email
+      - organization_name
+      - password
+    RegistrationStatus:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        is_open:
+          type: boolean
+      required:
+      - is_open
+    Sample:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        ts:
+          type: string
+          format: date-time
+        value:
+          oneOf:
+          - type: number
+          - type: boolean
+          - type: string
+          nullable: true
+        quality:
+          enum:
+          - good
+          - uncertain
+          - bad
+          type: string
+          x-spec-enum-id: 2abd157f910a5be2
+      required:
+      - quality
+      - ts
+      - value
+    SessionTokens:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        user:
+          $ref: '#/components/schemas/CurrentUser'
+      required:
+      - access
+      - refresh
+      - user
+    SetupProgress:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        has_source:
+          type: boolean
+        has_tag:
+          type: boolean
+        has_alarm:
+          type: boolean
+        has_teammate:
+          type: boolean
+      required:
+      - has_alarm
+      - has_source
+      - has_tag
+      - has_teammate
+    Tag:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        unit:
+          type: string
+          maxLength: 30
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        source_id:
+          type: string
+          format: uuid
+          readOnly: true
+        node_id:
+          type: string
+          readOnly: true
+        data_type:
+          enum:
+          - number
+          - bool
+          - string
+          type: string
+          x-spec-enum-id: e5f087a82166e63b
+          readOnly: true
+        device_name:
+          type: string
+          readOnly: true
+          nullable: true
+        latest_sample:
+          allOf:
+          - $ref: '#/components/schemas/Sample'
+          nullable: true
+          readOnly: true
+      required:
+      - data_type
+      - device_id
+      - device_name
+      - id
+      - latest_sample
+      - name
+      - node_id
+      - source_id
+      - unit
+    TagDefinitionRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        node_id:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        data_type:
+          enum:
+          - number
+          - bool
+          - string
+          type: string
+          x-spec-enum-id: e5f087a82166e63b
+        unit:
+          type: string
+          maxLength: 30
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - data_type
+      - name
+      - node_id
+    TagImportRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagDefinitionRequest'
+          maxItems: 10000
+          minItems: 1
+      required:
+      - tags
+    TagSummary:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        unit:
+          type: string
+          maxLength: 30
+        data_type:
+          enum:
+          - number
+          - bool
+          - string
+          type: string
+          x-spec-enum-id: e5f087a82166e63b
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        device_name:
+          type: string
+          nullable: true
+      required:
+      - data_type
+      - device_id
+      - device_name
+      - id
+      - name
+      - unit
+    TagSummaryRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        unit:
+          type: string
+          maxLength: 30
+        data_type:
+          enum:
+          - number
+          - bool
+          - string
+          type: string
+          x-spec-enum-id: e5f087a82166e63b
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        device_name:
+          type: string
+          nullable: true
+          minLength: 1
+      required:
+      - data_type
+      - device_id
+      - device_name
+      - name
+    User:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        role:
+          enum:
+          - admin
+          - manager
+          - tech
+          - trainee
+          - contractor
+          type: string
+          x-spec-enum-id: c03516f9465c4e1f
+        active:
+          type: boolean
+      required:
+      - active
+      - display_name
+      - email
+      - id
+      - role
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+...
