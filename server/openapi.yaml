@@ -1875,10 +1875,32 @@ components:
         description:
           type: string
           maxLength: 500
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        pinned:
+          type: boolean
       required:
       - description
       - id
       - name
+      - pinned
+      - site_id
+      - x
+      - y
     DeviceRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -1893,6 +1915,24 @@ components:
         description:
           type: string
           maxLength: 500
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        pinned:
+          type: boolean
       required:
       - name
     EmailRequest:
@@ -2406,6 +2446,24 @@ components:
         description:
           type: string
           maxLength: 500
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        pinned:
+          type: boolean
     PatchedGroupRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.

@@ -3,6 +3,7 @@ from django.db import models
 
 from gaugewalk.accounts.models import ArchivableModel
 from gaugewalk.accounts.roles import EMPLOYEE_ROLES, MANAGEMENT_ROLES
+from gaugewalk.common.search_keys import create_search_key_field
 from gaugewalk.sites.models import Device
 
 
@@ -49,6 +50,7 @@ class Tag(ArchivableModel):
     source = models.ForeignKey(DataSource, on_delete=models.CASCADE, related_name="tags")
     node_id = models.CharField(max_length=1000)
     name = models.CharField(max_length=200)
+    search_key = create_search_key_field("name")
     unit = models.CharField(max_length=30, blank=True)
     data_type = models.CharField(max_length=10, choices=DataType)
     device = models.ForeignKey(Device, null=True, on_delete=models.SET_NULL, related_name="tags")

@@ -1,0 +1,34 @@
+"""The form in which names are compared in a search: no case, accents or separators."""
+
+import re
+import unicodedata
+
+from django.db import models
+from django.db.models import Func, Value
+from django.db.models.functions import Lower
+
+# Whitespace, punctuation, dashes, direction marks, and Latin and Arabic diacritics. Valid in both
+# Python and PostgreSQL.
+IGNORED_CHARACTERS = r"[\s_.,:;/()#\u002d\u200b-\u2015\u2212\u0300-\u036f\u0640\u064b-\u065f]"
+ARABIC_INDIC_DIGITS = "٠١٢٣٤٥٦٧٨٩"
+ASCII_DIGITS = "0123456789"
+
+
+def build_search_key(text: str) -> str:
+    folded_text = unicodedata.normalize("NFKD", text).lower()
+    return re.sub(IGNORED_CHARACTERS, "", folded_text).translate(
+        str.maketrans(ARABIC_INDIC_DIGITS, ASCII_DIGITS)
+    )
+
+
+def create_search_key_field(source_field_name: str) -> models.GeneratedField:
+    """Return a column in which PostgreSQL maintains `build_search_key` of `source_field_name`."""
+    folded_text = Lower(Func(source_field_name, template="normalize(%(expressions)s, NFKD)"))
+    compact_text = Func(
+        folded_text, Value(IGNORED_CHARACTERS), Value(""), Value("g"), function="regexp_replace"
+    )
+    return models.GeneratedField(
+        expression=Func(compact_text, Value(ARABIC_INDIC_DIGITS), Value(ASCII_DIGITS), function="translate"),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
