@@ -1,7 +1,7 @@
 from django.core.validators import MaxValueValidator
 from django.db import models
 
-from gaugewalk.accounts.models import ArchivableModel
+from gaugewalk.accounts.models import ArchivableModel, Organization
 from gaugewalk.accounts.roles import EMPLOYEE_ROLES, MANAGEMENT_ROLES
 from gaugewalk.common.search_keys import create_search_key_field
 from gaugewalk.sites.models import Device
@@ -73,3 +73,64 @@ class StoredSample(models.Model):
     class Meta:
         managed = False
         db_table = "telemetry_sample"
+
+
+class Rollup(models.Model):
+    """A row of the partitioned rollup table: one tag's samples in the period that starts at `ts`."""
+
+    pk = models.CompositePrimaryKey("tag_id", "period_seconds", "ts")
+    tag_id = models.UUIDField()
+    ts = models.DateTimeField()
+    min_value = models.FloatField(null=True)
+    max_value = models.FloatField(null=True)
+    value_sum = models.FloatField(null=True)
+    # Null if the period's last sample is bad or is a string.
+    last_value = models.FloatField(null=True)
+    period_seconds = models.IntegerField()
+    row_count = models.IntegerField()
+    value_count = models.IntegerField()
+    bad_count = models.IntegerField()
+    uncertain_count = models.IntegerField()
+
+    class Meta:
+        managed = False
+        db_table = "telemetry_rollup"
+
+
+class RollupProgress(models.Model):
+    """Rollups cover every sample of `source` before `rolled_up_until`."""
+
+    source = models.OneToOneField(
+        DataSource, primary_key=True, on_delete=models.CASCADE, related_name="rollup_progress"
+    )
+    rolled_up_until = models.DateTimeField()
+
+
+class SampleVolume(models.Model):
+    """How many samples `source` stored in the quarter of an hour that starts at `ts`."""
+
+    pk = models.CompositePrimaryKey("source_id", "ts")
+    source = models.ForeignKey(DataSource, on_delete=models.CASCADE, related_name="+", db_index=False)
+    ts = models.DateTimeField()
+    row_count = models.BigIntegerField()
+
+
+class RetentionPolicy(models.Model):
+    """An organization without a row, or with null `retention_days`, keeps its samples indefinitely."""
+
+    organization = models.OneToOneField(
+        Organization, primary_key=True, on_delete=models.CASCADE, related_name="+"
+    )
+    retention_days = models.PositiveIntegerField(null=True)
+    deleted_until = models.DateTimeField(null=True)
+
+
+class CollectorLease(models.Model):
+    """Renewed by the collector that reads `source`. After `expires_at` the source's values are stale."""
+
+    source = models.OneToOneField(
+        DataSource, primary_key=True, on_delete=models.CASCADE, related_name="lease"
+    )
+    # Every sample that the collector received before this time is stored.
+    collected_until = models.DateTimeField()
+    expires_at = models.DateTimeField()
