@@ -1779,16 +1779,20 @@ components:
         kind:
           enum:
           - opcua
+          - mqtt
+          - modbus
           type: string
-          x-spec-enum-id: 088d74b5a56045c8
+          x-spec-enum-id: 39a28a28bf0fb2eb
         endpoint:
           type: string
           maxLength: 500
         security_mode:
           enum:
           - none
+          - sign
+          - sign_and_encrypt
           type: string
-          x-spec-enum-id: 00a003bebd5095a2
+          x-spec-enum-id: 10b6947ba7a50aa0
         sampling_interval_ms:
           type: integer
           maximum: 3600000
@@ -1843,8 +1847,10 @@ components:
         kind:
           enum:
           - opcua
+          - mqtt
+          - modbus
           type: string
-          x-spec-enum-id: 088d74b5a56045c8
+          x-spec-enum-id: 39a28a28bf0fb2eb
         endpoint:
           type: string
           minLength: 1
@@ -1852,8 +1858,10 @@ components:
         security_mode:
           enum:
           - none
+          - sign
+          - sign_and_encrypt
           type: string
-          x-spec-enum-id: 00a003bebd5095a2
+          x-spec-enum-id: 10b6947ba7a50aa0
         sampling_interval_ms:
           type: integer
           maximum: 3600000
@@ -2417,8 +2425,10 @@ components:
         kind:
           enum:
           - opcua
+          - mqtt
+          - modbus
           type: string
-          x-spec-enum-id: 088d74b5a56045c8
+          x-spec-enum-id: 39a28a28bf0fb2eb
         endpoint:
           type: string
           minLength: 1
@@ -2426,8 +2436,10 @@ components:
         security_mode:
           enum:
           - none
+          - sign
+          - sign_and_encrypt
           type: string
-          x-spec-enum-id: 00a003bebd5095a2
+          x-spec-enum-id: 10b6947ba7a50aa0
         sampling_interval_ms:
           type: integer
           maximum: 3600000

@@ -1,18 +1,25 @@
+from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator
 from django.db import models
 
 from gaugewalk.accounts.models import ArchivableModel, Organization
 from gaugewalk.accounts.roles import EMPLOYEE_ROLES, MANAGEMENT_ROLES
+from gaugewalk.common.encryption import EncryptedTextField
+from gaugewalk.common.models import BaseModel
 from gaugewalk.common.search_keys import create_search_key_field
 from gaugewalk.sites.models import Device
 
 
 class SourceKind(models.TextChoices):
     OPCUA = "opcua"
+    MQTT = "mqtt"
+    MODBUS = "modbus"
 
 
 class SecurityMode(models.TextChoices):
     NONE = "none"
+    SIGN = "sign"
+    SIGN_AND_ENCRYPT = "sign_and_encrypt"
 
 
 class SourceStatus(models.TextChoices):
@@ -36,12 +43,34 @@ class DataSource(ArchivableModel):
     endpoint = models.CharField(max_length=500)
     security_mode = models.CharField(max_length=20, choices=SecurityMode, default=SecurityMode.NONE)
     sampling_interval_ms = models.PositiveIntegerField(default=250, validators=[MaxValueValidator(3_600_000)])
+    username = models.CharField(max_length=200, blank=True)
+    password = EncryptedTextField(blank=True, null=True)
+    # SHA-256 of the server certificate that an admin has confirmed, in lowercase hex.
+    server_fingerprint = models.CharField(max_length=64, blank=True)
+    # The certificate that the server presented instead, while it awaits confirmation.
+    offered_certificate = models.JSONField(null=True)
+    # MQTT: what browsing listens to. Empty means every topic.
+    topic_filters = ArrayField(models.CharField(max_length=500), size=20, default=list, blank=True)
+    # Modbus: the unit of every tag that names none.
+    unit_id = models.PositiveSmallIntegerField(default=1, validators=[MaxValueValidator(255)])
+    # OPC UA: the namespace table that the indexes in the node ids of the tags refer to.
+    namespace_uris = ArrayField(models.TextField(), default=list)
+    # OPC UA: the server's clock minus ours, at the last connection.
+    clock_skew_seconds = models.BigIntegerField(null=True)
     status = models.CharField(max_length=10, choices=SourceStatus, default=SourceStatus.UNKNOWN)
     status_changed_at = models.DateTimeField(null=True)
     last_error_code = models.CharField(max_length=40, null=True)  # noqa: DJ001  # The API contract uses null.
     last_error = models.TextField(null=True)  # noqa: DJ001
     # Incremented with every change to the source, its tags or their alarms. The collector polls it.
     revision = models.PositiveIntegerField(default=0)
+
+
+class ClientCertificate(BaseModel):
+    """The identity that an organization presents to OPC UA servers. Every process reads it from here."""
+
+    organization = models.OneToOneField(Organization, on_delete=models.CASCADE)
+    certificate_pem = models.TextField()
+    private_key_pem = EncryptedTextField()
 
 
 class Tag(ArchivableModel):
@@ -54,9 +83,18 @@ class Tag(ArchivableModel):
     unit = models.CharField(max_length=30, blank=True)
     data_type = models.CharField(max_length=10, choices=DataType)
     device = models.ForeignKey(Device, null=True, on_delete=models.SET_NULL, related_name="tags")
+    # MQTT: the tag turns bad after this long without a value. 0 disables the timeout.
+    stale_after_seconds = models.PositiveIntegerField(default=300, validators=[MaxValueValidator(2_678_400)])
+    # Why the driver cannot read the tag while its source is connected.
+    error_code = models.CharField(max_length=40, null=True)  # noqa: DJ001
 
     class Meta:
-        constraints = [models.UniqueConstraint(fields=["source", "node_id"], name="one_tag_per_node")]
+        constraints = [
+            # Deferred, so that two namespaces can swap indexes in one transaction.
+            models.UniqueConstraint(
+                fields=["source", "node_id"], name="one_tag_per_node", deferrable=models.Deferrable.DEFERRED
+            )
+        ]
         indexes = [models.Index(fields=["organization", "name", "id"], name="tag_by_name")]
 
 
