@@ -274,6 +274,53 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /audit-entries:
+    get:
+      operationId: audit_entries_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: target_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: target_type
+        schema:
+          type: array
+          items:
+            type: string
+        description: Multiple values may be separated by commas.
+        explode: false
+        style: form
+      tags:
+      - audit-entries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuditEntryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/join:
     post:
       operationId: auth_join_create
@@ -857,8 +904,7 @@ paths:
   /groups:
     get:
       operationId: groups_list
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - name: cursor
         required: false
@@ -891,8 +937,7 @@ paths:
           description: ''
     post:
       operationId: groups_create
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       tags:
       - groups
       requestBody:
@@ -919,8 +964,7 @@ paths:
   /groups/{id}:
     get:
       operationId: groups_retrieve
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -947,8 +991,7 @@ paths:
           description: ''
     patch:
       operationId: groups_partial_update
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -980,8 +1023,7 @@ paths:
           description: ''
     delete:
       operationId: groups_destroy
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -1042,10 +1084,44 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
   /invites:
+    get:
+      operationId: invites_list
+      description: Invites that are neither used nor expired. Deleting one revokes
+        it.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - invites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInviteList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
     post:
       operationId: invites_create
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: Invites that are neither used nor expired. Deleting one revokes
+        it.
       tags:
       - invites
       requestBody:
@@ -1063,6 +1139,31 @@ paths:
               schema:
                 $ref: '#/components/schemas/Invite'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /invites/{id}:
+    delete:
+      operationId: invites_destroy
+      description: Invites that are neither used nor expired. Deleting one revokes
+        it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1107,6 +1208,53 @@ paths:
               schema:
                 $ref: '#/components/schemas/CurrentUser'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/deletion:
+    post:
+      operationId: me_deletion_create
+      description: Delete the account. Work records and messages stay, under the user's
+        name.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/password:
+    post:
+      operationId: me_password_create
+      description: Change the password and end every other session.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1399,6 +1547,10 @@ paths:
     get:
       operationId: users_list
       parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
       - name: cursor
         required: false
         in: query
@@ -1411,6 +1563,10 @@ paths:
         description: Number of results to return per page.
         schema:
           type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
       tags:
       - users
       security:
@@ -1440,6 +1596,37 @@ paths:
         required: true
       tags:
       - users
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: users_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserRequest'
       security:
       - bearerAuth: []
       responses:
@@ -1655,6 +1842,77 @@ components:
       - name
       - priority
       - tag_id
+    AuditChange:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        field:
+          type: string
+        before:
+          type: string
+          nullable: true
+        after:
+          type: string
+          nullable: true
+        is_secret:
+          type: boolean
+          description: True for a credential, whose values are not recorded.
+      required:
+      - after
+      - before
+      - field
+      - is_secret
+    AuditEntry:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        actor:
+          $ref: '#/components/schemas/UserSummary'
+        action:
+          enum:
+          - created
+          - updated
+          - deleted
+          - joined
+          - deactivated
+          - reactivated
+          - password_changed
+          - revoked
+          - shelved
+          - unshelved
+          - tags_imported
+          - certificate_trusted
+          type: string
+          x-spec-enum-id: 337b6660ce3a20d4
+        target_type:
+          type: string
+          description: The model's name, such as `data_source`.
+          maxLength: 40
+        target_id:
+          type: string
+          format: uuid
+        target_name:
+          type: string
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditChange'
+      required:
+      - action
+      - actor
+      - changes
+      - created_at
+      - id
+      - target_id
+      - target_name
+      - target_type
     BrowsePage:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -2096,15 +2354,35 @@ components:
           - contractor
           type: string
           x-spec-enum-id: c03516f9465c4e1f
+        email:
+          description: Receives the code.
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
         code:
           type: string
           readOnly: true
+          description: Empty for everyone but the invite's creator.
         expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+        created_at:
           type: string
           format: date-time
           readOnly: true
       required:
       - code
+      - created_at
+      - created_by
+      - email
       - expires_at
       - id
       - role
@@ -2124,6 +2402,14 @@ components:
           - contractor
           type: string
           x-spec-enum-id: c03516f9465c4e1f
+        email:
+          description: Receives the code.
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
       required:
       - role
     JoinRequest:
@@ -2244,6 +2530,20 @@ components:
       required:
       - next
       - results
+    PaginatedAuditEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedDataSourceList:
       type: object
       properties:
@@ -2279,6 +2579,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Group'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedInviteList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
         next:
           type: string
           format: uri
@@ -2328,6 +2642,31 @@ components:
       required:
       - next
       - results
+    PasswordChangeRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+        current_password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - current_password
+      - password
+    PasswordRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - password
     PasswordResetRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -2510,6 +2849,24 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedUserRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - admin
+          - manager
+          - tech
+          - trainee
+          - contractor
+          type: string
+          x-spec-enum-id: c03516f9465c4e1f
+        active:
+          type: boolean
     PushRegistrationRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -2811,12 +3168,43 @@ components:
           x-spec-enum-id: c03516f9465c4e1f
         active:
           type: boolean
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
       required:
       - active
+      - created_at
       - display_name
       - email
       - id
       - role
+    UserSummary:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+          maxLength: 100
+      required:
+      - display_name
+      - id
+    UserSummaryRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - display_name
   securitySchemes:
     bearerAuth:
       type: http

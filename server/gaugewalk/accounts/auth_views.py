@@ -3,7 +3,6 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
-from rest_framework_simplejwt.tokens import RefreshToken
 
 from gaugewalk.accounts import serializers
 from gaugewalk.accounts.authentication import get_request_session
@@ -11,9 +10,8 @@ from gaugewalk.accounts.selectors import is_registration_open
 from gaugewalk.accounts.serializers import SessionTokensSerializer
 from gaugewalk.accounts.services.enrollment import join_organization, register_organization
 from gaugewalk.accounts.services.passwords import request_password_reset, reset_password
-from gaugewalk.accounts.services.sessions import end_session, sign_in, start_session
+from gaugewalk.accounts.services.sessions import end_session, refresh_session, sign_in, start_session
 from gaugewalk.accounts.throttles import throttle_failures
-from gaugewalk.accounts.tokens import get_session, issue_tokens
 from gaugewalk.common.serializers import validate_input
 from gaugewalk.common.views import PublicView
 
@@ -54,7 +52,7 @@ class RefreshView(PublicView):
     def post(self, request: Request) -> Response:
         """The old refresh token stays valid until it expires, so a lost response signs nobody out."""
         values = validate_input(serializers.RefreshSerializer, request.data)
-        tokens = issue_tokens(get_session(values["refresh"], RefreshToken))
+        tokens = refresh_session(**values)
         return Response(SessionTokensSerializer(tokens).data)
 
 

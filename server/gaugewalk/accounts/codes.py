@@ -1,5 +1,6 @@
 """Random codes that people read from one screen and type into another."""
 
+import hashlib
 import re
 
 from django.utils.crypto import get_random_string
@@ -14,3 +15,8 @@ def generate_code(length: int) -> str:
 
 def normalize_code(code: str) -> str:
     return re.sub(r"[\s-]", "", code).upper()
+
+
+def compute_code_digest(code: str) -> str:
+    """Return the value by which an encrypted code is looked up."""
+    return hashlib.sha256(normalize_code(code).encode()).hexdigest()

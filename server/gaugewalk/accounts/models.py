@@ -4,8 +4,9 @@ from typing import ClassVar, Self, TypeVar
 
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
+from django.utils import timezone
 
-from gaugewalk.accounts.roles import ALL_ROLES, EMPLOYEE_ROLES, MANAGEMENT_ROLES, Role, RoleSet
+from gaugewalk.accounts.roles import ADMIN_ROLES, ALL_ROLES, EMPLOYEE_ROLES, MANAGEMENT_ROLES, Role, RoleSet
 from gaugewalk.common.encryption import EncryptedTextField
 from gaugewalk.common.localization import Language
 from gaugewalk.common.models import BaseModel
@@ -66,6 +67,8 @@ class User(ScopedModel, AbstractBaseUser):
     is_active = models.BooleanField(default=True)
     language = models.CharField(max_length=2, choices=Language, default=Language.ENGLISH)
     invited_by = models.ForeignKey("self", null=True, on_delete=models.SET_NULL, related_name="+")
+    # Set when the user deletes their account. The row stays, because work records refer to it.
+    deleted_at = models.DateTimeField(null=True)
 
     @classmethod
     def build_visibility_filter(cls, user: User) -> models.Q:
@@ -79,6 +82,7 @@ class Session(BaseModel):
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
     push_token = models.TextField(blank=True)
+    refreshed_at = models.DateTimeField(default=timezone.now)
 
 
 class PasswordReset(BaseModel):
@@ -90,7 +94,9 @@ class PasswordReset(BaseModel):
 class Invite(ScopedModel):
     reader_roles = MANAGEMENT_ROLES
 
-    code = models.CharField(max_length=20, unique=True)
+    code = EncryptedTextField()
+    code_digest = models.CharField(max_length=64, unique=True)
+    email = models.EmailField(blank=True)
     role = models.CharField(max_length=10, choices=Role)
     created_by = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
     expires_at = models.DateTimeField()
@@ -98,7 +104,6 @@ class Invite(ScopedModel):
 
     @classmethod
     def build_visibility_filter(cls, user: User) -> models.Q:
-        # A manager who could read an admin invite's code could join as an admin.
         return models.Q() if user.role == Role.ADMIN else ~models.Q(role__in=MANAGEMENT_ROLES)
 
 
@@ -107,3 +112,34 @@ class Group(ScopedModel):
 
     name = models.CharField(max_length=100)
     members = models.ManyToManyField(User, related_name="work_groups")
+
+
+class AuditAction(models.TextChoices):
+    CREATED = "created"
+    UPDATED = "updated"
+    DELETED = "deleted"
+    JOINED = "joined"
+    DEACTIVATED = "deactivated"
+    REACTIVATED = "reactivated"
+    PASSWORD_CHANGED = "password_changed"
+    REVOKED = "revoked"
+    SHELVED = "shelved"
+    UNSHELVED = "unshelved"
+    TAGS_IMPORTED = "tags_imported"
+    CERTIFICATE_TRUSTED = "certificate_trusted"
+
+
+class AuditEntry(ScopedModel):
+    """One administrative change. It copies the target's name, so it stays readable after a deletion."""
+
+    reader_roles = ADMIN_ROLES
+
+    actor = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    action = models.CharField(max_length=30, choices=AuditAction)
+    target_type = models.CharField(max_length=40, help_text="The model's name, such as `data_source`.")
+    target_id = models.UUIDField(db_index=True)
+    target_name = models.TextField(blank=True)
+    changes = models.JSONField(default=list)
+
+    class Meta:
+        indexes = [models.Index(fields=["organization", "-created_at"], name="audit_entry_by_time")]

@@ -2,10 +2,11 @@ from typing import Any
 
 from rest_framework import serializers
 
-from gaugewalk.accounts.models import Group, Invite, Organization, User
-from gaugewalk.accounts.scoping import VisibleIdField
+from gaugewalk.accounts.models import Organization, User
 from gaugewalk.common.localization import Language
 from gaugewalk.common.serializers import ModelSerializer, Serializer
+
+MAX_PASSWORD_LENGTH = 256
 
 
 class NormalizedEmailField(serializers.EmailField):
@@ -24,15 +25,6 @@ class UserSummarySerializer(ModelSerializer[User]):
         fields = ("id", "display_name")
 
 
-class UserSerializer(ModelSerializer[User]):
-    active = serializers.BooleanField(source="is_active")
-
-    class Meta:
-        model = User
-        fields = ("id", "display_name", "email", "role", "active")
-        read_only_fields = ("display_name", "email")
-
-
 class CurrentUserSerializer(ModelSerializer[User]):
     organization_name = serializers.CharField(source="organization.name", read_only=True)
 
@@ -48,27 +40,20 @@ class OrganizationSerializer(ModelSerializer[Organization]):
         fields = ("id", "name")
 
 
-class InviteSerializer(ModelSerializer[Invite]):
-    class Meta:
-        model = Invite
-        fields = ("id", "role", "code", "expires_at")
-        read_only_fields = ("code", "expires_at")
-
-
-class GroupSerializer(ModelSerializer[Group]):
-    member_ids = VisibleIdField(source="members", queryset=User.objects.all(), many=True, required=False)
-
-    class Meta:
-        model = Group
-        fields = ("id", "name", "member_ids")
-
-
 class EmailSerializer(Serializer):
     email = NormalizedEmailField()
 
 
-class LoginSerializer(EmailSerializer):
-    password = serializers.CharField(max_length=256, trim_whitespace=False)
+class PasswordSerializer(Serializer):
+    password = serializers.CharField(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
+
+
+class PasswordChangeSerializer(PasswordSerializer):
+    current_password = serializers.CharField(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
+
+
+class LoginSerializer(EmailSerializer, PasswordSerializer):
+    pass
 
 
 class PasswordResetSerializer(LoginSerializer):

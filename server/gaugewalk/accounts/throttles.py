@@ -2,6 +2,7 @@ import hashlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from django.db import transaction
 from rest_framework.exceptions import Throttled
 from rest_framework.request import Request
 from rest_framework.throttling import SimpleRateThrottle
@@ -33,8 +34,8 @@ class AttemptThrottle(SimpleRateThrottle):
         if not self.allow_request(request, view):
             raise Throttled(self.wait())
 
-    def record_attempt(self, request: Request, view: APIView) -> None:
-        self.allow_request(request, view)  # Reloads the history, which parallel requests have extended.
+    def record_attempt(self) -> None:
+        """Add an attempt to the history that `check_limit` last loaded."""
         super().throttle_success()
 
 
@@ -48,11 +49,19 @@ def throttle_failures(view: APIView, *, email: str | None = None) -> Iterator[No
     throttles = [AttemptThrottle(f"address:{request.META['REMOTE_ADDR']}", ADDRESS_FAILURE_LIMIT)]
     if email is not None:
         throttles.append(AttemptThrottle(f"{request.path}:{email}", ACCOUNT_FAILURE_LIMIT))
-    for throttle in throttles:
-        throttle.check_limit(request, view)
-    try:
-        yield
-    except ApiError:
+
+    def check_limits() -> None:
         for throttle in throttles:
-            throttle.record_attempt(request, view)
+            throttle.check_limit(request, view)
+
+    # Parallel attempts all pass the first check, so each outcome is withheld until a second one passes.
+    check_limits()
+    try:
+        with transaction.atomic():
+            yield
+            check_limits()
+    except ApiError:
+        check_limits()
+        for throttle in throttles:
+            throttle.record_attempt()
         raise

@@ -1,12 +1,13 @@
 from django.urls import path
 
-from gaugewalk.accounts import auth_views, views
+from gaugewalk.accounts import auth_views, profile_views, team_views
 from gaugewalk.common.routers import create_router
 
 router = create_router()
-router.register("users", views.UserViewSet)
-router.register("invites", views.InviteViewSet)
-router.register("groups", views.GroupViewSet)
+router.register("users", team_views.UserViewSet)
+router.register("invites", team_views.InviteViewSet)
+router.register("groups", team_views.GroupViewSet)
+router.register("audit-entries", team_views.AuditEntryViewSet)
 
 urlpatterns = [
     path("auth/register", auth_views.RegisterView.as_view()),
@@ -16,6 +17,8 @@ urlpatterns = [
     path("auth/logout", auth_views.LogoutView.as_view()),
     path("auth/password-reset", auth_views.PasswordResetRequestView.as_view()),
     path("auth/password-reset/confirm", auth_views.PasswordResetConfirmView.as_view()),
-    path("me", views.CurrentUserView.as_view()),
+    path("me", profile_views.CurrentUserView.as_view()),
+    path("me/password", profile_views.PasswordChangeView.as_view()),
+    path("me/deletion", profile_views.AccountDeletionView.as_view()),
     *router.urls,
 ]

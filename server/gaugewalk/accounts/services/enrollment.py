@@ -1,22 +1,17 @@
 """The two ways to get an account: creating an organization, and joining one by invite."""
 
-from datetime import timedelta
-from uuid import UUID, uuid4
-
 from django.db import IntegrityError, connection, transaction
 from django.utils import timezone
 
-from gaugewalk.accounts.codes import generate_code, normalize_code
-from gaugewalk.accounts.models import Invite, Organization, User
-from gaugewalk.accounts.roles import ADMIN_ROLES, MANAGEMENT_ROLES, Role
-from gaugewalk.accounts.scoping import require_role
+from gaugewalk.accounts.audit import record_audit_entry
+from gaugewalk.accounts.codes import compute_code_digest
+from gaugewalk.accounts.models import AuditAction, Invite, Organization, User
+from gaugewalk.accounts.roles import Role
 from gaugewalk.accounts.selectors import is_registration_open
 from gaugewalk.accounts.services.passwords import assign_password
+from gaugewalk.accounts.signals import user_changed
 from gaugewalk.common.errors import ConflictError, ForbiddenError, InvalidInputError
 from gaugewalk.common.localization import Language
-
-INVITE_CODE_LENGTH = 12
-INVITE_LIFETIME = timedelta(days=7)
 
 
 @transaction.atomic
@@ -35,26 +30,13 @@ def register_organization(
     return _insert_user(user, password)
 
 
-def create_invite(*, actor: User, role: str, id: UUID | None = None) -> Invite:
-    if role in MANAGEMENT_ROLES:
-        require_role(actor, ADMIN_ROLES)
-    return Invite.objects.create(
-        id=id or uuid4(),
-        organization_id=actor.organization_id,
-        code=generate_code(INVITE_CODE_LENGTH),
-        role=role,
-        created_by=actor,
-        expires_at=timezone.now() + INVITE_LIFETIME,
-    )
-
-
 @transaction.atomic
 def join_organization(
     *, code: str, display_name: str, email: str, password: str, language: str = Language.ENGLISH
 ) -> User:
     invite = (
         Invite.objects.select_for_update()
-        .filter(code=normalize_code(code), used_at=None, expires_at__gt=timezone.now())
+        .filter(code_digest=compute_code_digest(code), used_at=None, expires_at__gt=timezone.now())
         .first()
     )
     if invite is None:
@@ -78,4 +60,6 @@ def _insert_user(user: User, password: str) -> User:
         user.save()
     except IntegrityError as error:
         raise ConflictError("email_taken", "email belongs to an existing account.", field="email") from error
+    record_audit_entry(actor=user, action=AuditAction.JOINED, target=user, after={"role": user.role})
+    user_changed.send(sender=User, user=user)
     return user

@@ -6,8 +6,9 @@ from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare
 
+from gaugewalk.accounts.audit import record_audit_entry
 from gaugewalk.accounts.codes import generate_code, normalize_code
-from gaugewalk.accounts.models import PasswordReset, User
+from gaugewalk.accounts.models import AuditAction, PasswordReset, Session, User
 from gaugewalk.accounts.services.sessions import end_all_sessions
 from gaugewalk.common.errors import InvalidInputError
 from gaugewalk.common.localization import LocalizedText
@@ -34,6 +35,17 @@ def assign_password(*, user: User, password: str) -> None:
         code = error.error_list[0].code or "invalid"
         raise InvalidInputError(code, error.messages[0], field="password") from error
     user.set_password(password)
+
+
+def require_password(*, user: User, password: str, field: str) -> None:
+    if not user.check_password(password):
+        raise InvalidInputError("password_incorrect", f"{field} is not the user's password.", field=field)
+
+
+@transaction.atomic
+def change_password(*, session: Session, current_password: str, password: str) -> None:
+    require_password(user=session.user, password=current_password, field="current_password")
+    _replace_password(session.user, password, kept_session=session)
 
 
 @transaction.atomic
@@ -65,9 +77,13 @@ def reset_password(*, email: str, code: str, password: str) -> User:
     )
     if reset is None or not constant_time_compare(reset.code, normalize_code(code)):
         raise InvalidInputError("reset_code_invalid", "code is wrong, used or expired.", field="code")
-    user = reset.user
+    _replace_password(reset.user, password, kept_session=None)
+    return reset.user
+
+
+def _replace_password(user: User, password: str, *, kept_session: Session | None) -> None:
     assign_password(user=user, password=password)
     user.save(update_fields=["password"])
-    reset.delete()
-    end_all_sessions(user=user)
-    return user
+    PasswordReset.objects.filter(user=user).delete()
+    end_all_sessions(user=user, kept_session=kept_session)
+    record_audit_entry(actor=user, action=AuditAction.PASSWORD_CHANGED, target=user)

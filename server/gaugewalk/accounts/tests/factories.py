@@ -4,8 +4,8 @@ import factory
 from django.utils import timezone
 from factory.django import DjangoModelFactory, Password
 
-from gaugewalk.accounts.codes import generate_code
-from gaugewalk.accounts.models import Group, Invite, Organization, User
+from gaugewalk.accounts.codes import compute_code_digest, generate_code
+from gaugewalk.accounts.models import AuditEntry, Group, Invite, Organization, User
 
 PASSWORD = "valve-seat-torque"
 
@@ -41,6 +41,7 @@ class InviteFactory(ScopedFactory):
         model = Invite
 
     code = factory.LazyFunction(lambda: generate_code(12))
+    code_digest = factory.LazyAttribute(lambda invite: compute_code_digest(invite.code))
     role = "tech"
     created_by = create_related(UserFactory, role="admin")
     expires_at = factory.LazyFunction(lambda: timezone.now() + timedelta(days=7))
@@ -51,3 +52,13 @@ class GroupFactory(ScopedFactory):
         model = Group
 
     name = "Night shift"
+
+
+class AuditEntryFactory(ScopedFactory):
+    class Meta:
+        model = AuditEntry
+
+    actor = create_related(UserFactory, role="admin")
+    action = "joined"
+    target_type = "user"
+    target_id = factory.SelfAttribute("actor.id")

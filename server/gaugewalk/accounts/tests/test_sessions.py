@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from gaugewalk.accounts import tasks
+from gaugewalk.accounts.models import User
 from gaugewalk.accounts.tests.factories import PASSWORD
 from gaugewalk.accounts.throttles import ACCOUNT_FAILURE_LIMIT, ADDRESS_FAILURE_LIMIT
 
@@ -76,3 +78,28 @@ def test_deactivated_user_gets_401_at_once(create_client, tech):
 
 def test_user_cannot_change_their_own_role(create_client, tech):
     assert create_client(tech).patch("/me", {"role": "admin"}).json()["role"] == "tech"
+
+
+def test_correct_guess_is_refused_when_parallel_guesses_reach_the_limit_first(sign_in, tech, monkeypatch):
+    def check_password_after_parallel_failures(user, password):
+        monkeypatch.undo()
+        for _ in range(ACCOUNT_FAILURE_LIMIT):
+            sign_in(tech.email, "wrong")
+        return True
+
+    monkeypatch.setattr(User, "check_password", check_password_after_parallel_failures)
+
+    assert (sign_in(tech.email).status_code, tech.sessions.count()) == (429, 0)
+
+
+def test_only_sessions_without_a_recent_refresh_are_deleted(anonymous_client, sign_in, tech, time_machine):
+    sign_in(tech.email)
+    refresh = sign_in(tech.email).json()["refresh"]
+    time_machine.move_to(timezone.now() + timedelta(days=20))
+    refresh = anonymous_client.post("/auth/refresh", {"refresh": refresh}).json()["refresh"]
+    time_machine.move_to(timezone.now() + timedelta(days=20))
+
+    tasks.delete_expired_sessions()
+
+    assert tech.sessions.count() == 1
+    assert anonymous_client.post("/auth/refresh", {"refresh": refresh}).status_code == 200
