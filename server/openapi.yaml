@@ -1261,6 +1261,143 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /media:
+    post:
+      operationId: media_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /media/{id}/content:
+    get:
+      operationId: media_content_retrieve
+      description: Authorized by the URL's token, because image views and video players
+        send no session header.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - media
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /media/{id}/thumbnail:
+    get:
+      operationId: media_thumbnail_retrieve
+      description: Authorized by the URL's token, because image views and video players
+        send no session header.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - media
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /media/{id}:
+    get:
+      operationId: media_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /notifications:
     get:
       operationId: notifications_list
@@ -1342,6 +1479,50 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /organization:
+    get:
+      operationId: organization_retrieve
+      tags:
+      - organization
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganizationSettings'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: organization_partial_update
+      tags:
+      - organization
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrganizationSettingsRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganizationSettings'
+          description: ''
         default:
           content:
             application/json:
@@ -2460,6 +2641,78 @@ components:
       required:
       - email
       - password
+    Media:
+      type: object
+      description: Nest it, read-only, in the serializer of an object whose readers
+        may download the file.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - image
+          - video
+          - pdf
+          - model
+          type: string
+          x-spec-enum-id: 4b5a25000d505d5b
+        name:
+          type: string
+        content_type:
+          type: string
+          maxLength: 100
+        size_bytes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        width:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+          description: Pixels of an image.
+        height:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        model_size:
+          type: array
+          items:
+            type: number
+            format: double
+          nullable: true
+          description: Bounding box of a model, along glTF's x, y and z.
+          maxItems: 3
+        model_center:
+          type: array
+          items:
+            type: number
+            format: double
+          nullable: true
+          description: Center of that box.
+          maxItems: 3
+        url:
+          type: string
+          readOnly: true
+          description: Valid for at least 30 minutes; needs no other credential.
+        thumbnail_url:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - content_type
+      - height
+      - id
+      - kind
+      - model_center
+      - model_size
+      - name
+      - size_bytes
+      - thumbnail_url
+      - url
+      - width
     Notification:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -2502,6 +2755,55 @@ components:
       - received_at
       - target_id
       - title
+    OrganizationSettings:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        address:
+          type: string
+          maxLength: 500
+        time_zone:
+          type: string
+          description: IANA name.
+          maxLength: 64
+        currency:
+          type: string
+          description: ISO 4217 code.
+          pattern: ^[A-Za-z]{3}$
+        tax_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+          description: Percent.
+        invoice_prefix:
+          type: string
+          maxLength: 20
+        next_invoice_number:
+          type: integer
+          readOnly: true
+        csv_emails:
+          type: array
+          items:
+            type: string
+            format: email
+            maxLength: 254
+          maxItems: 20
+      required:
+      - address
+      - csv_emails
+      - currency
+      - id
+      - invoice_prefix
+      - name
+      - next_invoice_number
+      - tax_rate
+      - time_zone
     PaginatedAlarmEventList:
       type: object
       properties:
@@ -2831,6 +3133,46 @@ components:
           items:
             type: string
             format: uuid
+    PatchedOrganizationSettingsRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        address:
+          type: string
+          maxLength: 500
+        time_zone:
+          type: string
+          minLength: 1
+          description: IANA name.
+          maxLength: 64
+        currency:
+          type: string
+          minLength: 1
+          description: ISO 4217 code.
+          pattern: ^[A-Za-z]{3}$
+        tax_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+          description: Percent.
+        invoice_prefix:
+          type: string
+          maxLength: 20
+        csv_emails:
+          type: array
+          items:
+            type: string
+            format: email
+            minLength: 1
+            maxLength: 254
+          maxItems: 20
     PatchedTagRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -3143,6 +3485,32 @@ components:
       - device_id
       - device_name
       - name
+    UploadRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - image
+          - video
+          - pdf
+          - model
+          type: string
+          x-spec-enum-id: 4b5a25000d505d5b
+        file:
+          type: string
+          format: binary
+        name:
+          type: string
+          minLength: 1
+          description: Defaults to the file's name.
+          maxLength: 255
+      required:
+      - file
+      - kind
     User:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.

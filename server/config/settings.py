@@ -32,6 +32,7 @@ SOCKET_ALLOWED_ORIGINS: str | None = None
 PRODUCT_APPS = [
     "gaugewalk.common",
     "gaugewalk.accounts",
+    "gaugewalk.media",
     "gaugewalk.notifications",
     "gaugewalk.sites",
     "gaugewalk.telemetry",
@@ -82,6 +83,14 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
 CELERY_TASK_IGNORE_RESULT = True
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
+# With a bucket, files go to S3-compatible storage; boto3 reads the AWS_* credentials and endpoint.
+if media_bucket_name := env.str("MEDIA_S3_BUCKET", default=""):
+    STORAGES = {
+        "default": {
+            "BACKEND": "storages.backends.s3.S3Storage",
+            "OPTIONS": {"bucket_name": media_bucket_name},
+        }
+    }
 
 _email = env.email("EMAIL_URL")
 EMAIL_BACKEND = _email["EMAIL_BACKEND"]

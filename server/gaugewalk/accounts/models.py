@@ -1,8 +1,11 @@
 from __future__ import annotations
 
+from decimal import Decimal
 from typing import ClassVar, Self, TypeVar
+from zoneinfo import ZoneInfo
 
 from django.contrib.auth.base_user import AbstractBaseUser
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
@@ -16,6 +19,16 @@ ScopedModelT = TypeVar("ScopedModelT", bound="ScopedModel", covariant=True)
 
 class Organization(BaseModel):
     name = models.CharField(max_length=100)
+    address = models.TextField(max_length=500, blank=True, default="")
+    time_zone = models.CharField(max_length=64, default="UTC", help_text="IANA name.")
+    currency = models.CharField(max_length=3, default="USD")
+    tax_rate = models.DecimalField(max_digits=6, decimal_places=3, default=Decimal(0), help_text="Percent.")
+    invoice_prefix = models.CharField(max_length=20, blank=True, default="INV-")
+    next_invoice_number = models.PositiveIntegerField(default=1)
+    csv_emails = ArrayField(models.EmailField(), default=list)
+
+    def get_time_zone(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
 
 
 class ScopedQuerySet(models.QuerySet[ScopedModelT]):

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from gaugewalk.accounts import auth_views, profile_views, team_views
+from gaugewalk.accounts import auth_views, organization_views, profile_views, team_views
 from gaugewalk.common.routers import create_router
 
 router = create_router()
@@ -20,5 +20,6 @@ urlpatterns = [
     path("me", profile_views.CurrentUserView.as_view()),
     path("me/password", profile_views.PasswordChangeView.as_view()),
     path("me/deletion", profile_views.AccountDeletionView.as_view()),
+    path("organization", organization_views.OrganizationView.as_view()),
     *router.urls,
 ]
