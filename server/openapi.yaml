@@ -1529,6 +1529,164 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /procedures:
+    get:
+      operationId: procedures_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: is_training
+        schema:
+          type: boolean
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+      tags:
+      - procedures
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProcedureSummaryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: procedures_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - procedures
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProcedureRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Procedure'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /procedures/{id}:
+    get:
+      operationId: procedures_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - procedures
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Procedure'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: procedures_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - procedures
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /procedures/{id}/versions:
+    post:
+      operationId: procedures_versions_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - procedures
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProcedureRevisionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Procedure'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /push-registration:
     post:
       operationId: push_registration_create
@@ -1724,6 +1882,33 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /training-runs:
+    post:
+      operationId: training_runs_create
+      description: Starts a training procedure as a work order of the requesting user.
+      tags:
+      - training-runs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrainingRunRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrainingRun'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /users:
     get:
       operationId: users_list
@@ -1816,6 +2001,422 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders:
+    get:
+      operationId: work_orders_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: query
+        name: assignee_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: is_training_run
+        schema:
+          type: boolean
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: priority
+        schema:
+          type: integer
+      - in: query
+        name: procedure_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: q
+        schema:
+          type: string
+        description: A number, or part of a title or device name.
+      - in: query
+        name: state
+        schema:
+          type: string
+          x-spec-enum-id: b32a59c9a09c9373
+          enum:
+          - assigned
+          - cancelled
+          - completed
+          - draft
+          - in_progress
+          - open
+        description: |+
+          `open` is `assigned` or `in_progress`.
+
+      tags:
+      - work-orders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkOrderSummaryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: work_orders_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}:
+    get:
+      operationId: work_orders_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: work_orders_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWorkOrderRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}/assign:
+    post:
+      operationId: work_orders_assign_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}/cancel:
+    post:
+      operationId: work_orders_cancel_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderCancellationRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}/complete:
+    post:
+      operationId: work_orders_complete_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderCompletionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}/correct-times:
+    post:
+      operationId: work_orders_correct_times_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeCorrectionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}/results:
+    get:
+      operationId: work_orders_results_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - work-orders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStepResultList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: work_orders_results_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StepResultRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StepResult'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StepResult'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}/start:
+    post:
+      operationId: work_orders_start_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderStartRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
           description: ''
         default:
           content:
@@ -2023,6 +2624,74 @@ components:
       - name
       - priority
       - tag_id
+    Attachment:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - image
+          - video
+          - link
+          - pdf
+          - model
+          type: string
+          x-spec-enum-id: c095228f1e906136
+        name:
+          type: string
+          maxLength: 255
+        url:
+          oneOf:
+          - type: string
+            pattern: (?i)^https?://[^\s/]+\S*$
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        media:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - kind
+      - media
+      - name
+      - url
+    AttachmentRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        kind:
+          enum:
+          - image
+          - video
+          - link
+          - pdf
+          - model
+          type: string
+          x-spec-enum-id: c095228f1e906136
+        name:
+          type: string
+          maxLength: 255
+        url:
+          oneOf:
+          - type: string
+            pattern: (?i)^https?://[^\s/]+\S*$
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+      required:
+      - kind
     AuditChange:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -2713,6 +3382,65 @@ components:
       - thumbnail_url
       - url
       - width
+    MediaRequest:
+      type: object
+      description: Nest it, read-only, in the serializer of an object whose readers
+        may download the file.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - image
+          - video
+          - pdf
+          - model
+          type: string
+          x-spec-enum-id: 4b5a25000d505d5b
+        name:
+          type: string
+          minLength: 1
+        content_type:
+          type: string
+          minLength: 1
+          maxLength: 100
+        size_bytes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        width:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+          description: Pixels of an image.
+        height:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        model_size:
+          type: array
+          items:
+            type: number
+            format: double
+          nullable: true
+          description: Bounding box of a model, along glTF's x, y and z.
+          maxItems: 3
+        model_center:
+          type: array
+          items:
+            type: number
+            format: double
+          nullable: true
+          description: Center of that box.
+          maxItems: 3
+      required:
+      - content_type
+      - kind
+      - name
+      - size_bytes
     Notification:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -2916,6 +3644,34 @@ components:
       required:
       - next
       - results
+    PaginatedProcedureSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProcedureSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedStepResultList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepResult'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedTagList:
       type: object
       properties:
@@ -2937,6 +3693,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/User'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedWorkOrderSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrderSummary'
         next:
           type: string
           format: uri
@@ -3209,6 +3979,166 @@ components:
           x-spec-enum-id: c03516f9465c4e1f
         active:
           type: boolean
+    PatchedWorkOrderRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        due_at:
+          type: string
+          format: date-time
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        procedure_id:
+          type: string
+          format: uuid
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          maxLength: 2000
+        rate_per_hour:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        is_draft:
+          type: boolean
+          writeOnly: true
+          description: Applies on create.
+    Procedure:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        is_training:
+          type: boolean
+        version:
+          type: integer
+          readOnly: true
+        version_id:
+          type: string
+          format: uuid
+          readOnly: true
+        step_count:
+          type: integer
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_by_name:
+          type: string
+          readOnly: true
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Step'
+      required:
+      - id
+      - is_training
+      - step_count
+      - steps
+      - title
+      - updated_at
+      - updated_by_name
+      - version
+      - version_id
+    ProcedureRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        is_training:
+          type: boolean
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepRequest'
+      required:
+      - steps
+      - title
+    ProcedureRevisionRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        version:
+          type: integer
+          description: The version that the edit is based on.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        is_training:
+          type: boolean
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepRequest'
+      required:
+      - steps
+      - title
+      - version
+    ProcedureSummary:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        is_training:
+          type: boolean
+        version:
+          type: integer
+          readOnly: true
+        version_id:
+          type: string
+          format: uuid
+          readOnly: true
+        step_count:
+          type: integer
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_by_name:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - is_training
+      - step_count
+      - title
+      - updated_at
+      - updated_by_name
+      - version
+      - version_id
     PushRegistrationRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -3324,6 +4254,194 @@ components:
       - has_source
       - has_tag
       - has_teammate
+    Step:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - instruction
+          - data
+          - photo
+          type: string
+          x-spec-enum-id: c9c19659f27efe94
+        text:
+          type: string
+          description: The first line is the step's heading.
+          maxLength: 4000
+        required:
+          type: boolean
+        min:
+          type: number
+          format: double
+          nullable: true
+        max:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_numeric:
+          type: boolean
+          readOnly: true
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+      required:
+      - attachments
+      - id
+      - is_numeric
+      - max
+      - min
+      - required
+      - tag_id
+      - text
+      - type
+      - unit
+    StepRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        type:
+          enum:
+          - instruction
+          - data
+          - photo
+          type: string
+          x-spec-enum-id: c9c19659f27efe94
+        text:
+          type: string
+          minLength: 1
+          description: The first line is the step's heading.
+          maxLength: 4000
+        required:
+          type: boolean
+        min:
+          type: number
+          format: double
+          nullable: true
+        max:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttachmentRequest'
+      required:
+      - text
+      - type
+    StepResult:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        step_id:
+          type: string
+          format: uuid
+        value:
+          type: string
+          nullable: true
+          maxLength: 500
+        note:
+          type: string
+          maxLength: 2000
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          readOnly: true
+          nullable: true
+        out_of_range:
+          type: boolean
+          readOnly: true
+        recorded_by:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+        recorded_at:
+          type: string
+          format: date-time
+        received_at:
+          type: string
+          format: date-time
+          readOnly: true
+        has_time_anomaly:
+          type: boolean
+          readOnly: true
+        late_reason:
+          enum:
+          - reassigned
+          - cancelled
+          - completed
+          - null
+          type: string
+          x-spec-enum-id: b22330824485fb61
+          readOnly: true
+          nullable: true
+      required:
+      - has_time_anomaly
+      - id
+      - late_reason
+      - note
+      - out_of_range
+      - photo
+      - photo_id
+      - received_at
+      - recorded_at
+      - recorded_by
+      - step_id
+      - value
+    StepResultRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        step_id:
+          type: string
+          format: uuid
+        value:
+          type: string
+          nullable: true
+          maxLength: 500
+        note:
+          type: string
+          maxLength: 2000
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+        recorded_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - recorded_at
+      - step_id
     Tag:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -3485,6 +4603,56 @@ components:
       - device_id
       - device_name
       - name
+    TimeCorrectionRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        started_at:
+          type: string
+          format: date-time
+        completed_at:
+          type: string
+          format: date-time
+        reason:
+          type: string
+          maxLength: 500
+      required:
+      - completed_at
+      - started_at
+    TrainingRun:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        procedure_version_id:
+          type: string
+          format: uuid
+        started_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - procedure_version_id
+      - started_at
+    TrainingRunRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        procedure_version_id:
+          type: string
+          format: uuid
+        started_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - procedure_version_id
+      - started_at
     UploadRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -3573,6 +4741,421 @@ components:
           maxLength: 100
       required:
       - display_name
+    WorkOrder:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        procedure_version:
+          type: integer
+          readOnly: true
+        step_count:
+          type: integer
+          readOnly: true
+        assignees:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+        device_name:
+          type: string
+          readOnly: true
+          nullable: true
+        due_at:
+          type: string
+          format: date-time
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        number:
+          type: integer
+          readOnly: true
+        state:
+          enum:
+          - draft
+          - assigned
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: b32a59c9a09c9373
+          readOnly: true
+        is_training_run:
+          type: boolean
+          readOnly: true
+        completed_step_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        started_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        completed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        procedure_id:
+          type: string
+          format: uuid
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          maxLength: 2000
+        rate_per_hour:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        created_by:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+        completed_by:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+          nullable: true
+        labour_hours:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          readOnly: true
+        has_time_anomaly:
+          type: boolean
+          readOnly: true
+        invoiced_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Step'
+          readOnly: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepResult'
+          readOnly: true
+        activities:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrderActivity'
+          readOnly: true
+      required:
+      - activities
+      - assignee_ids
+      - assignees
+      - completed_at
+      - completed_by
+      - completed_step_ids
+      - created_by
+      - description
+      - device_id
+      - device_name
+      - due_at
+      - has_time_anomaly
+      - id
+      - invoiced_at
+      - is_training_run
+      - labour_hours
+      - number
+      - priority
+      - procedure_id
+      - procedure_version
+      - rate_per_hour
+      - reference
+      - results
+      - started_at
+      - state
+      - step_count
+      - steps
+      - title
+      - updated_at
+    WorkOrderActivity:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - created
+          - assigned
+          - edited
+          - started
+          - completed
+          - cancelled
+          - times_corrected
+          type: string
+          x-spec-enum-id: 5cb47a3635561078
+        actor:
+          $ref: '#/components/schemas/UserSummary'
+        occurred_at:
+          type: string
+          format: date-time
+        note:
+          type: string
+        previous_times:
+          allOf:
+          - $ref: '#/components/schemas/WorkTimes'
+          nullable: true
+      required:
+      - actor
+      - id
+      - kind
+      - note
+      - occurred_at
+      - previous_times
+    WorkOrderActivityRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - created
+          - assigned
+          - edited
+          - started
+          - completed
+          - cancelled
+          - times_corrected
+          type: string
+          x-spec-enum-id: 5cb47a3635561078
+        actor:
+          $ref: '#/components/schemas/UserSummaryRequest'
+        occurred_at:
+          type: string
+          format: date-time
+        note:
+          type: string
+        previous_times:
+          allOf:
+          - $ref: '#/components/schemas/WorkTimesRequest'
+          nullable: true
+      required:
+      - actor
+      - kind
+      - previous_times
+    WorkOrderCancellationRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        reason:
+          type: string
+          maxLength: 500
+    WorkOrderCompletionRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        completed_at:
+          type: string
+          format: date-time
+      required:
+      - completed_at
+      - id
+    WorkOrderRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        due_at:
+          type: string
+          format: date-time
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        procedure_id:
+          type: string
+          format: uuid
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          maxLength: 2000
+        rate_per_hour:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        is_draft:
+          type: boolean
+          writeOnly: true
+          description: Applies on create.
+      required:
+      - due_at
+      - procedure_id
+    WorkOrderStartRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        started_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - started_at
+    WorkOrderSummary:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        procedure_version:
+          type: integer
+          readOnly: true
+        step_count:
+          type: integer
+          readOnly: true
+        assignees:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+        device_name:
+          type: string
+          readOnly: true
+          nullable: true
+        due_at:
+          type: string
+          format: date-time
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        number:
+          type: integer
+          readOnly: true
+        state:
+          enum:
+          - draft
+          - assigned
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: b32a59c9a09c9373
+          readOnly: true
+        is_training_run:
+          type: boolean
+          readOnly: true
+        completed_step_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        started_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        completed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assignees
+      - completed_at
+      - completed_step_ids
+      - device_name
+      - due_at
+      - id
+      - is_training_run
+      - number
+      - priority
+      - procedure_version
+      - reference
+      - started_at
+      - state
+      - step_count
+      - title
+      - updated_at
+    WorkTimes:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        started_at:
+          type: string
+          format: date-time
+        completed_at:
+          type: string
+          format: date-time
+      required:
+      - completed_at
+      - started_at
+    WorkTimesRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        started_at:
+          type: string
+          format: date-time
+        completed_at:
+          type: string
+          format: date-time
+      required:
+      - completed_at
+      - started_at
   securitySchemes:
     bearerAuth:
       type: http

@@ -37,6 +37,8 @@ PRODUCT_APPS = [
     "gaugewalk.sites",
     "gaugewalk.telemetry",
     "gaugewalk.alarms",
+    "gaugewalk.procedures",
+    "gaugewalk.work_orders",
     "gaugewalk.collector",
     "gaugewalk.overview",
 ]

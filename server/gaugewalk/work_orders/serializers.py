@@ -1,0 +1,155 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from gaugewalk.accounts.models import User
+from gaugewalk.accounts.roles import MANAGEMENT_ROLES
+from gaugewalk.accounts.scoping import VisibleIdField
+from gaugewalk.accounts.serializers import UserSummarySerializer
+from gaugewalk.common.serializers import ModelSerializer, Serializer
+from gaugewalk.media.models import MediaKind
+from gaugewalk.media.serializers import MediaIdField, MediaSerializer
+from gaugewalk.procedures.models import Procedure, ProcedureVersion
+from gaugewalk.procedures.serializers import StepSerializer
+from gaugewalk.sites.models import Device
+from gaugewalk.work_orders.models import Activity, StepResult, WorkOrder
+from gaugewalk.work_orders.selectors import get_visible_results
+
+
+class StepResultSerializer(ModelSerializer[StepResult]):
+    id = serializers.UUIDField()
+    step_id = serializers.UUIDField()
+    photo_id = MediaIdField(source="photo", kinds=[MediaKind.IMAGE], required=False, allow_null=True)
+    photo = MediaSerializer(read_only=True, allow_null=True)
+    recorded_by = UserSummarySerializer(read_only=True)
+    received_at = serializers.DateTimeField(source="created_at", read_only=True)
+
+    class Meta:
+        model = StepResult
+        fields = (
+            *("id", "step_id", "value", "note", "photo_id", "photo", "out_of_range"),
+            *("recorded_by", "recorded_at", "received_at", "has_time_anomaly", "late_reason"),
+        )
+        read_only_fields = ("out_of_range", "has_time_anomaly", "late_reason")
+        extra_kwargs = {"value": {"allow_blank": True}}
+
+
+class WorkTimesSerializer(Serializer):
+    started_at = serializers.DateTimeField()
+    completed_at = serializers.DateTimeField()
+
+
+class WorkOrderActivitySerializer(ModelSerializer[Activity]):
+    actor = UserSummarySerializer()
+    previous_times = WorkTimesSerializer(allow_null=True)
+
+    class Meta:
+        model = Activity
+        fields = ("id", "kind", "actor", "occurred_at", "note", "previous_times")
+
+
+class WorkOrderSummarySerializer(ModelSerializer[WorkOrder]):
+    reference = serializers.CharField(read_only=True)
+    title = serializers.CharField(read_only=True)
+    procedure_version = serializers.IntegerField(source="procedure_version.number", read_only=True)
+    step_count = serializers.IntegerField(source="procedure_version.step_count", read_only=True)
+    assignees = UserSummarySerializer(many=True, read_only=True)
+    device_name = serializers.CharField(source="device.name", read_only=True, allow_null=True)
+
+    class Meta:
+        model = WorkOrder
+        read_only_fields = (
+            *("number", "state", "is_training_run", "completed_step_ids"),
+            *("started_at", "completed_at", "updated_at"),
+        )
+        fields: tuple[str, ...] = (
+            *("id", "reference", "title", "procedure_version", "step_count"),
+            *("assignees", "device_name", "due_at", "priority", *read_only_fields),
+        )
+
+
+class WorkOrderSerializer(WorkOrderSummarySerializer):
+    procedure_id = VisibleIdField(source="procedure", queryset=Procedure.objects.all())
+    assignee_ids = VisibleIdField(source="assignees", queryset=User.objects.all(), many=True, required=False)
+    device_id = VisibleIdField(
+        source="device", queryset=Device.objects.all(), required=False, allow_null=True
+    )
+    is_draft = serializers.BooleanField(write_only=True, required=False, help_text="Applies on create.")
+    created_by = UserSummarySerializer(read_only=True)
+    completed_by = UserSummarySerializer(read_only=True, allow_null=True)
+    labour_hours = serializers.DecimalField(max_digits=12, decimal_places=2, read_only=True)
+    steps = StepSerializer(many=True, source="procedure_version.steps", read_only=True)
+    results = serializers.SerializerMethodField()
+    activities = WorkOrderActivitySerializer(many=True, read_only=True)
+
+    class Meta:
+        model = WorkOrder
+        read_only_fields = (
+            *WorkOrderSummarySerializer.Meta.read_only_fields,
+            "has_time_anomaly",
+            "invoiced_at",
+        )
+        fields = (
+            *WorkOrderSummarySerializer.Meta.fields,
+            *("procedure_id", "assignee_ids", "device_id", "description", "rate_per_hour", "is_draft"),
+            *("created_by", "completed_by", "labour_hours", "has_time_anomaly", "invoiced_at"),
+            *("steps", "results", "activities"),
+        )
+
+    @extend_schema_field(StepResultSerializer(many=True))
+    def get_results(self, work_order: WorkOrder) -> Any:
+        """In order of precedence: of a step's results that are not late, the last one counts."""
+        results = get_visible_results(work_order, self.context["request"].user)
+        return StepResultSerializer(results, many=True, context=self.context).data
+
+    def validate_assignee_ids(self, assignees: list[User]) -> list[User]:
+        current_assignees = set(self.instance.assignees.all()) if self.instance else set()
+        for user in set(assignees) - current_assignees:
+            if not user.is_active:
+                raise serializers.ValidationError(f"User {user.id} is deactivated.", code="assignee_inactive")
+        return assignees
+
+    def to_representation(self, instance: WorkOrder) -> dict[str, Any]:
+        values = super().to_representation(instance)
+        if self.context["request"].user.role not in MANAGEMENT_ROLES:
+            values.update(rate_per_hour=None, invoiced_at=None)
+        return values
+
+
+class WorkOrderStartSerializer(Serializer):
+    id = serializers.UUIDField()
+    started_at = serializers.DateTimeField()
+
+
+class WorkOrderCompletionSerializer(Serializer):
+    id = serializers.UUIDField()
+    completed_at = serializers.DateTimeField()
+
+
+class WorkOrderCancellationSerializer(Serializer):
+    reason = serializers.CharField(max_length=500, required=False, allow_blank=True)
+
+
+class TimeCorrectionSerializer(WorkTimesSerializer, WorkOrderCancellationSerializer):
+    pass
+
+
+class TrainingVersionField(serializers.PrimaryKeyRelatedField[ProcedureVersion]):
+    """Admits superseded and archived versions, because a run may have started offline."""
+
+    def get_queryset(self) -> Any:
+        organization_id = self.context["request"].user.organization_id
+        return ProcedureVersion.objects.filter(is_training=True, procedure__organization_id=organization_id)
+
+
+class TrainingRunSerializer(ModelSerializer[WorkOrder]):
+    id = serializers.UUIDField()
+    procedure_version_id = TrainingVersionField(
+        source="procedure_version", queryset=ProcedureVersion.objects.all(), pk_field=serializers.UUIDField()
+    )
+    started_at = serializers.DateTimeField()
+
+    class Meta:
+        model = WorkOrder
+        fields = ("id", "procedure_version_id", "started_at")
