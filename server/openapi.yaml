@@ -3150,7 +3150,7 @@ components:
           nullable: true
         open_work_order_count:
           type: integer
-          default: 0
+          description: Those assigned to the requesting user.
         unread_message_count:
           type: integer
           default: 0

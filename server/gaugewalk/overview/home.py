@@ -18,6 +18,7 @@ from gaugewalk.alarms.selectors import get_events
 from gaugewalk.alarms.serializers import AlarmEventSerializer
 from gaugewalk.common.serializers import Serializer
 from gaugewalk.telemetry.models import DataSource, SourceStatus, Tag
+from gaugewalk.work_orders.selectors import get_open_assignments
 
 MAX_HOME_EVENT_COUNT = 3
 
@@ -33,7 +34,7 @@ class HomeSerializer(Serializer):
     active_alarm_count = serializers.IntegerField()
     open_alarm_count = serializers.IntegerField()
     highest_alarm_priority = serializers.IntegerField(allow_null=True)
-    open_work_order_count = serializers.IntegerField(default=0)
+    open_work_order_count = serializers.IntegerField(help_text="Those assigned to the requesting user.")
     unread_message_count = serializers.IntegerField(default=0)
     source_count = serializers.IntegerField()
     failed_source_count = serializers.IntegerField()
@@ -45,7 +46,12 @@ class HomeView(APIView):
     @extend_schema(responses=HomeSerializer)
     def get(self, request: Request) -> Response:
         user = get_request_user(request)
-        summary = {**_summarize_alarms(user), **_summarize_sources(user), "setup": _get_setup_progress(user)}
+        summary = {
+            **_summarize_alarms(user),
+            **_summarize_sources(user),
+            "open_work_order_count": get_open_assignments(user).count(),
+            "setup": _get_setup_progress(user),
+        }
         return Response(HomeSerializer(summary).data)
 
 

@@ -1,6 +1,7 @@
 from django.utils import timezone
 
 from gaugewalk.alarms.tests.factories import AlarmEventFactory
+from gaugewalk.work_orders.tests.factories import WorkOrderFactory
 
 
 def test_new_admin_sees_zero_counts_and_nothing_set_up(create_client, admin):
@@ -42,3 +43,11 @@ def test_contractor_learns_nothing_of_alarms_or_sources(create_client, organizat
     home = create_client(contractor).get("/home").json()
 
     assert (home["active_alarm_count"], home["alarm_events"], home["source_count"]) == (0, [], 0)
+
+
+def test_work_count_covers_the_users_own_open_orders(create_client, organization, manager, tech):
+    for state in ("draft", "assigned", "in_progress", "completed", "cancelled"):
+        WorkOrderFactory(organization=organization, assignees=[manager], state=state)
+    WorkOrderFactory(organization=organization, assignees=[tech])
+
+    assert create_client(manager).get("/home").json()["open_work_order_count"] == 2
