@@ -1,17 +1,26 @@
 from datetime import datetime
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, OuterRef
+from django.db.models.functions import JSONObject
+
 from gaugewalk.accounts.models import ScopedQuerySet, User
 from gaugewalk.work_orders.models import OPEN_WORK_ORDER_FILTER, StepResult, WorkOrder
 
 
 def get_work_orders() -> ScopedQuerySet[WorkOrder]:
     """Return work orders with the related rows that `WorkOrderSummarySerializer` reads."""
-    return WorkOrder.objects.select_related("procedure_version", "device").prefetch_related("assignees")
+    # A subquery, because prefetching builds a queryset and model instances for every row of a page.
+    assignees = User.objects.filter(work_orders=OuterRef("id")).order_by("display_name", "id")
+    summaries = ArraySubquery(assignees.values(summary=JSONObject(id="id", display_name="display_name")))
+    return WorkOrder.objects.select_related("procedure_version").annotate(
+        assignee_summaries=summaries, device_name=F("device__name")
+    )
 
 
 def get_open_assignments(user: User) -> ScopedQuerySet[WorkOrder]:
-    return get_work_orders().visible_to(user).filter(OPEN_WORK_ORDER_FILTER, assignees=user)
+    return WorkOrder.objects.visible_to(user).filter(OPEN_WORK_ORDER_FILTER, assignees=user)
 
 
 def get_visible_results(work_order: WorkOrder, user: User) -> list[StepResult]:

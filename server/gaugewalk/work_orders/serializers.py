@@ -54,8 +54,8 @@ class WorkOrderSummarySerializer(ModelSerializer[WorkOrder]):
     title = serializers.CharField(read_only=True)
     procedure_version = serializers.IntegerField(source="procedure_version.number", read_only=True)
     step_count = serializers.IntegerField(source="procedure_version.step_count", read_only=True)
-    assignees = UserSummarySerializer(many=True, read_only=True)
-    device_name = serializers.CharField(source="device.name", read_only=True, allow_null=True)
+    assignees = UserSummarySerializer(source="assignee_summaries", many=True, read_only=True)
+    device_name = serializers.CharField(read_only=True, allow_null=True)
 
     class Meta:
         model = WorkOrder
