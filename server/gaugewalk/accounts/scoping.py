@@ -3,7 +3,7 @@
 A row that a user may not see answers 404. A row that they see but may not change answers 403.
 """
 
-from typing import Any, ClassVar, TypeVar, cast
+from typing import Any, TypeVar, cast
 
 from django.db import IntegrityError, transaction
 from django.db.models import QuerySet
@@ -32,7 +32,7 @@ class ScopedViewSet(viewsets.GenericViewSet[ModelT]):
     """Base of every resource. An `@action` overrides `writer_roles` by keyword argument."""
 
     writer_roles: RoleSet = frozenset()
-    ordering: ClassVar[tuple[str, ...]] = ("-created_at",)
+    ordering: tuple[str, ...] = ("-created_at",)
     lookup_value_converter = "uuid"
     http_method_names = ["get", "post", "patch", "delete", "head"]
 

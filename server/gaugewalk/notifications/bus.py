@@ -1,6 +1,8 @@
 """Publishes to the relay of every web process, over the Channels layer. There is no replay."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from contextvars import ContextVar
 from typing import Any
 from uuid import UUID
 
@@ -15,6 +17,8 @@ BUS_GROUP = "relay"
 
 # `type` selects the handler registered with `register_bus_handler`. Values must be msgpack types.
 BusMessage = dict[str, Any]
+
+_current_batch: ContextVar[list[BusMessage] | None] = ContextVar("current_batch", default=None)
 
 
 def get_user_room(user_id: UUID | str) -> str:
@@ -31,7 +35,29 @@ async def publish_message(message: BusMessage) -> None:
 
 def publish_on_commit(message: BusMessage) -> None:
     """Publish after the transaction commits. A failure is logged; clients refetch on reconnection."""
-    transaction.on_commit(lambda: async_to_sync(publish_message)(message), robust=True)
+    batch = _current_batch.get()
+    if batch is None:
+        transaction.on_commit(lambda: async_to_sync(publish_message)(message), robust=True)
+    else:
+        batch.append(message)
+
+
+@contextmanager
+def batch_publications() -> Iterator[None]:
+    """Publish the block's messages in one call into the event loop; each such call costs milliseconds."""
+    messages: list[BusMessage] = []
+    token = _current_batch.set(messages)
+    try:
+        yield
+    finally:
+        _current_batch.reset(token)
+    if messages:
+        transaction.on_commit(lambda: async_to_sync(_publish_messages)(messages), robust=True)
+
+
+async def _publish_messages(messages: list[BusMessage]) -> None:
+    for message in messages:
+        await publish_message(message)
 
 
 def emit_to_users(event: str, payload: object, *, user_ids: Iterable[UUID]) -> None:

@@ -1,7 +1,7 @@
 from django.db import models
 
 from gaugewalk.accounts.models import ScopedModel, User
-from gaugewalk.accounts.roles import ALL_ROLES
+from gaugewalk.accounts.roles import ALL_ROLES, RESPONDER_ROLES
 
 
 class NotificationKind(models.TextChoices):
@@ -11,6 +11,9 @@ class NotificationKind(models.TextChoices):
     SOURCE = "source"  # A data source.
     WORK_ORDER = "work_order"
     MESSAGE = "message"  # A conversation.
+
+
+PLANT_DATA_KINDS = (NotificationKind.ALARM, NotificationKind.SOURCE)
 
 
 class Notification(ScopedModel):
@@ -25,11 +28,13 @@ class Notification(ScopedModel):
     is_urgent = models.BooleanField(default=False)
     pushed_at = models.DateTimeField(null=True)
     received_at = models.DateTimeField(null=True)
+    read_at = models.DateTimeField(null=True)
     email_due_at = models.DateTimeField(null=True)
 
     class Meta:
         indexes = [
             models.Index(fields=["user", "-created_at"], name="notification_inbox"),
+            models.Index(fields=["user"], condition=models.Q(read_at=None), name="notification_unread"),
             models.Index(
                 fields=["created_at"], condition=models.Q(pushed_at=None), name="notification_unpushed"
             ),
@@ -42,4 +47,7 @@ class Notification(ScopedModel):
 
     @classmethod
     def build_visibility_filter(cls, user: User) -> models.Q:
-        return models.Q(user=user)
+        if user.role in RESPONDER_ROLES:
+            return models.Q(user=user)
+        # A demoted user's earlier notifications hold plant values.
+        return models.Q(user=user) & ~models.Q(kind__in=PLANT_DATA_KINDS)

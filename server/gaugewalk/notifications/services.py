@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Iterable, Mapping
 from datetime import timedelta
 from uuid import UUID
@@ -9,9 +10,12 @@ from django.utils import timezone
 from gaugewalk.accounts.models import User
 from gaugewalk.common.localization import LocalizedText
 from gaugewalk.common.mail import queue_email
+from gaugewalk.notifications.bus import batch_publications
 from gaugewalk.notifications.models import Notification, NotificationKind
 from gaugewalk.notifications.push import get_push_service
 from gaugewalk.notifications.serializers import NotificationSerializer
+
+logger = logging.getLogger(__name__)
 
 EMAIL_FALLBACK_DELAY = timedelta(seconds=30)
 
@@ -55,8 +59,14 @@ def push_notifications(notifications: QuerySet[Notification]) -> None:
     """Push those of `notifications` that no process has pushed or is pushing."""
     claimed = list(notifications.filter(pushed_at=None).select_for_update(skip_locked=True))
     push_service = get_push_service()
-    for notification in claimed:
-        push_service.send(notification.user_id, NotificationSerializer(notification).data)
+    payloads = NotificationSerializer(claimed, many=True).data
+    with batch_publications():
+        for notification, payload in zip(claimed, payloads, strict=True):
+            try:
+                push_service.send(notification.user_id, payload)
+            except Exception:
+                # One failure must not block or repeat the other pushes; the e-mail fallback covers it.
+                logger.exception("Push of notification %s failed", notification.id)
     Notification.objects.filter(id__in=[row.id for row in claimed]).update(pushed_at=timezone.now())
 
 
@@ -80,7 +90,7 @@ def queue_due_emails() -> None:
     )
     for notification in due_notifications:
         user = notification.user
-        if user.is_active:
+        if user.is_active and Notification.objects.visible_to(user).contains(notification):
             body = EMAIL_BODY.format(user.language, title=notification.title, body=notification.body)
             queue_email(recipients=[user.email], subject=notification.title, body=body)
         notification.email_due_at = None

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterable
 from typing import Any
+from uuid import UUID
 
 import socketio
 from django.conf import settings
@@ -33,6 +34,10 @@ _sessions_by_socket_id: dict[str, Session] = {}
 
 def get_socket_user(socket_id: str) -> User:
     return _sessions_by_socket_id[socket_id].user
+
+
+def get_connected_user_ids() -> set[UUID]:
+    return {session.user_id for session in _sessions_by_socket_id.values()}
 
 
 @socket_server.on("connect")

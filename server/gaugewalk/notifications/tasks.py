@@ -1,5 +1,5 @@
 from gaugewalk.common.scheduling import periodic_task
-from gaugewalk.notifications import services
+from gaugewalk.notifications import inbox, services
 from gaugewalk.notifications.models import Notification
 
 
@@ -12,3 +12,8 @@ def push_pending_notifications() -> None:
 @periodic_task(interval_seconds=2)
 def queue_due_emails() -> None:
     services.queue_due_emails()
+
+
+@periodic_task(interval_seconds=3600)
+def delete_expired_notifications() -> None:
+    inbox.delete_expired_notifications()

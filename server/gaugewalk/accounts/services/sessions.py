@@ -35,7 +35,7 @@ def end_session(*, session: Session) -> None:
 
 
 def end_all_sessions(*, user: User, kept_session: Session | None = None) -> None:
-    user.sessions.exclude(id=kept_session.id if kept_session else None).delete()
+    user.sessions.exclude(id__in=[kept_session.id] if kept_session else []).delete()
     user_access_changed.send(sender=User, user_id=user.id)
 
 

@@ -3,11 +3,13 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from dev.push import RecordingPushService
 from gaugewalk.common.localization import LocalizedText
 from gaugewalk.common.models import EmailDelivery
 from gaugewalk.notifications import tasks
 from gaugewalk.notifications.models import Notification
 from gaugewalk.notifications.services import notify_users
+from gaugewalk.notifications.tests.factories import NotificationFactory
 
 TEXT = LocalizedText(en="Hot", ar="ساخن")
 
@@ -78,3 +80,28 @@ def test_device_token_is_stored_on_the_session(create_client, tech):
     create_client(tech).post("/push-registration", {"token": "device-token"})
 
     assert tech.sessions.get().push_token == "device-token"
+
+
+def test_push_that_fails_does_not_block_the_others(tech, manager, get_pushes, monkeypatch):
+    send_push = RecordingPushService.send
+
+    def fail_for_tech(service, user_id, payload):
+        if user_id == tech.id:
+            raise OSError("The push gateway refused the device token.")
+        send_push(service, user_id, payload)
+
+    monkeypatch.setattr(RecordingPushService, "send", fail_for_tech)
+    for user in (tech, manager):
+        NotificationFactory(organization=user.organization, user=user)
+
+    tasks.push_pending_notifications()
+
+    assert len(get_pushes(manager)) == 1
+
+
+def test_user_demoted_before_the_email_is_due_gets_none(tech, count_emails_after):
+    notify_user(tech, kind="alarm")
+    tech.role = "contractor"
+    tech.save()
+
+    assert count_emails_after(31) == 0
