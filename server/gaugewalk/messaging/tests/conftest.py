@@ -1,0 +1,38 @@
+from uuid import uuid4
+
+import pytest
+
+from gaugewalk.accounts.tests.factories import GroupFactory
+
+
+@pytest.fixture
+def night_shift(organization, manager, tech):
+    group = GroupFactory(organization=organization)
+    group.members.set([manager, tech])
+    return group
+
+
+@pytest.fixture
+def open_conversation(create_client):
+    """Return a function that opens a conversation as a user and returns its path."""
+
+    def open_conversation(user, **body):
+        return f"/conversations/{create_client(user).post('/conversations', body).json()['id']}"
+
+    return open_conversation
+
+
+@pytest.fixture
+def group_path(open_conversation, night_shift, tech):
+    """The path of the conversation of `manager` and `tech`'s group."""
+    return open_conversation(tech, group_id=night_shift.id)
+
+
+@pytest.fixture
+def send(create_client):
+    return lambda user, path, **body: create_client(user).post(f"{path}/messages", {"id": uuid4(), **body})
+
+
+@pytest.fixture
+def list_messages(create_client):
+    return lambda user, path: create_client(user).get(f"{path}/messages").json()["results"]
