@@ -502,6 +502,332 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /conversations:
+    get:
+      operationId: conversations_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - conversations
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConversationList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: conversations_create
+      description: Returns the existing conversation with a person, a group or the
+        organization, if any.
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewConversationRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /conversations/{id}:
+    get:
+      operationId: conversations_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: conversations_partial_update
+      description: Rename a custom conversation or replace its members.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedConversationUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /conversations/{id}/leave:
+    post:
+      operationId: conversations_leave_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /conversations/{id}/members:
+    get:
+      operationId: conversations_members_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - conversations
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /conversations/{id}/messages:
+    get:
+      operationId: conversations_messages_list
+      description: Newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - conversations
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: conversations_messages_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /conversations/{id}/mute:
+    post:
+      operationId: conversations_mute_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MuteRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /conversations/{id}/read:
+    post:
+      operationId: conversations_read_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkerRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /datasources:
     get:
       operationId: datasources_list
@@ -1261,6 +1587,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /me/photo:
+    post:
+      operationId: me_photo_create
+      description: Set the user's photo, or remove it with a null `media_id`.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OwnPhotoRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /media:
     post:
       operationId: media_create
@@ -1415,6 +1764,10 @@ paths:
         schema:
           type: integer
       - in: query
+        name: unread
+        schema:
+          type: boolean
+      - in: query
         name: unreceived
         schema:
           type: boolean
@@ -1462,6 +1815,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /notifications/{id}/read:
+    post:
+      operationId: notifications_read_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /notifications/{id}/receipt:
     post:
       operationId: notifications_receipt_create
@@ -1472,6 +1848,22 @@ paths:
           type: string
           format: uuid
         required: true
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /notifications/read:
+    post:
+      operationId: notifications_read_all
       tags:
       - notifications
       security:
@@ -1687,6 +2079,39 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /profile-photos:
+    get:
+      operationId: profile_photos_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - profile-photos
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProfilePhotoList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /push-registration:
     post:
       operationId: push_registration_create
@@ -1703,6 +2128,34 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /staffing-gaps:
+    get:
+      operationId: staffing_gaps_retrieve
+      parameters:
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        description: List only this user's work and alarms, as they stand without
+          the user.
+      tags:
+      - staffing-gaps
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffingGaps'
+          description: ''
         default:
           content:
             application/json:
@@ -2829,6 +3282,66 @@ components:
       - min
       - sample_count
       - ts
+    Conversation:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - direct
+          - custom
+          - group
+          - organization
+          type: string
+          x-spec-enum-id: 509b97061d9afc5c
+        title:
+          type: string
+          maxLength: 100
+        group_id:
+          type: string
+          format: uuid
+          nullable: true
+        group_name:
+          type: string
+          nullable: true
+        participants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+          description: The members who were named one by one.
+        last_message:
+          allOf:
+          - $ref: '#/components/schemas/MessagePreview'
+          nullable: true
+        last_activity_at:
+          type: string
+          format: date-time
+        last_sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        read_sequence:
+          type: integer
+        unread_count:
+          type: integer
+        is_muted:
+          type: boolean
+      required:
+      - group_id
+      - group_name
+      - id
+      - is_muted
+      - kind
+      - last_activity_at
+      - last_message
+      - last_sequence
+      - participants
+      - read_sequence
+      - title
+      - unread_count
     CurrentUser:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -3153,7 +3666,9 @@ components:
           description: Those assigned to the requesting user.
         unread_message_count:
           type: integer
-          default: 0
+          description: Muted conversations are not counted.
+        unread_notification_count:
+          type: integer
         source_count:
           type: integer
         failed_source_count:
@@ -3178,6 +3693,7 @@ components:
       - setup
       - source_count
       - unread_message_count
+      - unread_notification_count
     ImportedTags:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -3441,6 +3957,280 @@ components:
       - kind
       - name
       - size_bytes
+    Member:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+          maxLength: 100
+        role:
+          enum:
+          - admin
+          - manager
+          - tech
+          - trainee
+          - contractor
+          type: string
+          x-spec-enum-id: c03516f9465c4e1f
+        active:
+          type: boolean
+      required:
+      - active
+      - display_name
+      - id
+      - role
+    Message:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        conversation_id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        sender_id:
+          type: string
+          format: uuid
+        sender:
+          $ref: '#/components/schemas/Member'
+        sent_at:
+          type: string
+          format: date-time
+        text:
+          type: string
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        location:
+          allOf:
+          - $ref: '#/components/schemas/MessageLocation'
+          nullable: true
+        card:
+          allOf:
+          - $ref: '#/components/schemas/MessageCard'
+          nullable: true
+      required:
+      - card
+      - conversation_id
+      - id
+      - location
+      - media
+      - sender
+      - sender_id
+      - sent_at
+      - sequence
+      - text
+    MessageCard:
+      type: object
+      description: Every field but `kind` is null for a reader who may not see the
+        object.
+      properties:
+        kind:
+          enum:
+          - alarm_event
+          - device
+          - work_order
+          type: string
+          x-spec-enum-id: 283b80bea8341ff5
+        id:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          nullable: true
+        subtitle:
+          type: string
+          nullable: true
+        state:
+          type: string
+          nullable: true
+        priority:
+          type: integer
+          nullable: true
+      required:
+      - id
+      - kind
+      - priority
+      - state
+      - subtitle
+      - title
+    MessageLocation:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        site_name:
+          type: string
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        custom:
+          type: boolean
+        recorded_at:
+          type: string
+          format: date-time
+          nullable: true
+        nearby_device_name:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - custom
+      - nearby_device_name
+      - recorded_at
+      - site_id
+      - site_name
+      - x
+      - y
+    MessagePreview:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sender:
+          $ref: '#/components/schemas/UserSummary'
+        sent_at:
+          type: string
+          format: date-time
+        text:
+          type: string
+        content_kind:
+          enum:
+          - text
+          - location
+          - image
+          - video
+          - alarm_event
+          - device
+          - work_order
+          type: string
+          x-spec-enum-id: a43a2955f0a45cb2
+          readOnly: true
+      required:
+      - content_kind
+      - id
+      - sender
+      - sent_at
+      - text
+    MuteRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        is_muted:
+          type: boolean
+      required:
+      - is_muted
+    NewCardRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        kind:
+          enum:
+          - alarm_event
+          - device
+          - work_order
+          type: string
+          x-spec-enum-id: 283b80bea8341ff5
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - kind
+    NewConversationRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        id:
+          type: string
+          format: uuid
+        group_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_organization_wide:
+          type: boolean
+    NewLocationRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        custom:
+          type: boolean
+          description: True for a point picked on the map.
+        recorded_at:
+          type: string
+          format: date-time
+          description: When the sender was at the position.
+      required:
+      - site_id
+      - x
+      - y
+    NewMessageRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          nullable: true
+          maxLength: 4000
+        media_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        location:
+          allOf:
+          - $ref: '#/components/schemas/NewLocationRequest'
+          nullable: true
+        card:
+          allOf:
+          - $ref: '#/components/schemas/NewCardRequest'
+          nullable: true
+      required:
+      - id
     Notification:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -3474,12 +4264,17 @@ components:
           type: string
           format: date-time
           nullable: true
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
       required:
       - body
       - created_at
       - id
       - is_urgent
       - kind
+      - read_at
       - received_at
       - target_id
       - title
@@ -3532,6 +4327,16 @@ components:
       - next_invoice_number
       - tax_rate
       - time_zone
+    OwnPhotoRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        media_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - media_id
     PaginatedAlarmEventList:
       type: object
       properties:
@@ -3567,6 +4372,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedConversationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
         next:
           type: string
           format: uri
@@ -3630,6 +4449,34 @@ components:
       required:
       - next
       - results
+    PaginatedMemberList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedMessageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedNotificationList:
       type: object
       properties:
@@ -3651,6 +4498,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ProcedureSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedProfilePhotoList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProfilePhoto'
         next:
           type: string
           format: uri
@@ -3805,6 +4666,18 @@ components:
             format: uuid
         enabled:
           type: boolean
+    PatchedConversationUpdateRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
     PatchedCurrentUserRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -4139,6 +5012,23 @@ components:
       - updated_by_name
       - version
       - version_id
+    ProfilePhoto:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        media_id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          readOnly: true
+      required:
+      - media_id
+      - url
+      - user_id
     PushRegistrationRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -4149,6 +5039,15 @@ components:
           maxLength: 1000
       required:
       - token
+    ReadMarkerRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        sequence:
+          type: integer
+          minimum: 0
+      required:
+      - sequence
     RefreshRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -4254,6 +5153,27 @@ components:
       - has_source
       - has_tag
       - has_teammate
+    StaffingGaps:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        work_order_count:
+          type: integer
+        work_orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnstaffedWorkOrder'
+        alarm_count:
+          type: integer
+        alarms:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnstaffedAlarm'
+      required:
+      - alarm_count
+      - alarms
+      - work_order_count
+      - work_orders
     Step:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -4653,6 +5573,40 @@ components:
       - id
       - procedure_version_id
       - started_at
+    UnstaffedAlarm:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        priority:
+          type: integer
+      required:
+      - id
+      - name
+      - priority
+    UnstaffedWorkOrder:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        title:
+          type: string
+        due_at:
+          type: string
+          format: date-time
+      required:
+      - due_at
+      - id
+      - reference
+      - title
     UploadRequest:
       type: object
       description: Base of the request and response bodies that map to no model.

@@ -34,12 +34,14 @@ PRODUCT_APPS = [
     "gaugewalk.accounts",
     "gaugewalk.media",
     "gaugewalk.notifications",
+    "gaugewalk.profiles",
     "gaugewalk.sites",
     "gaugewalk.telemetry",
     "gaugewalk.alarms",
     "gaugewalk.procedures",
     "gaugewalk.work_orders",
     "gaugewalk.collector",
+    "gaugewalk.messaging",
     "gaugewalk.overview",
 ]
 INSTALLED_APPS = [

@@ -85,9 +85,15 @@ class User(ScopedModel, AbstractBaseUser):
 
     @classmethod
     def build_visibility_filter(cls, user: User) -> models.Q:
-        if user.role == Role.CONTRACTOR:
-            return models.Q(id__in=[user.id, user.invited_by_id])
-        return models.Q()
+        if user.role != Role.CONTRACTOR:
+            return models.Q()
+        # A contractor's contacts: who invited them, and the creators and assignees of their work orders.
+        work_orders = user.work_orders.model.objects.visible_to(user)
+        return (
+            models.Q(id__in=[user.id, user.invited_by_id])
+            | models.Q(id__in=work_orders.values("created_by"))
+            | models.Q(id__in=work_orders.values("assignees"))
+        )
 
 
 class Session(BaseModel):

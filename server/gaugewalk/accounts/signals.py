@@ -8,6 +8,3 @@ user_deactivated = Signal()
 
 # Sent with `user` inside the transaction that deletes their account; receivers erase personal data.
 account_deleted = Signal()
-
-# Sent with `user` after they join or their role or activation changes.
-user_changed = Signal()

@@ -16,10 +16,10 @@ from gaugewalk.media.signing import build_signed_path
 def build_media_url(media_id: UUID, context: Any, variant: Variant = Variant.CONTENT) -> str:
     """Return an absolute URL for `context["request"]`, or else a path for `context["user_id"]`."""
     request = context.get("request")
-    if request is None:
-        return build_signed_path(media_id=media_id, user_id=context["user_id"], variant=variant)
-    path = build_signed_path(media_id=media_id, user_id=request.user.id, variant=variant)
-    return str(request.build_absolute_uri(path))
+    user_id = context["user_id"] if request is None else request.user.id
+    scope = context.get("link_scope", "")
+    path = build_signed_path(media_id=media_id, user_id=user_id, variant=variant, scope=scope)
+    return path if request is None else str(request.build_absolute_uri(path))
 
 
 @extend_schema_field(OpenApiTypes.STR)

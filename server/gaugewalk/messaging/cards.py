@@ -44,7 +44,9 @@ def load_message_cards(reader: User, messages: Iterable[Message]) -> dict[UUID, 
     targets = {message.id: (message.card_kind, message.card_target_id) for message in messages}
     cards = {}
     for kind in CardKind:
-        target_ids = [target_id for target_kind, target_id in targets.values() if target_kind == kind and target_id]
+        target_ids = [
+            target_id for target_kind, target_id in targets.values() if target_kind == kind and target_id
+        ]
         if target_ids:
             cards |= {(card.kind, card.id): card for card in load_cards(reader, kind, target_ids)}
     return {

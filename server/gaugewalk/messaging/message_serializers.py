@@ -167,7 +167,9 @@ class MessageIdSerializer(Serializer):
 
 
 class NewMessageSerializer(MessageIdSerializer):
-    text = serializers.CharField(max_length=MAX_TEXT_LENGTH, required=False, allow_blank=True, allow_null=True)
+    text = serializers.CharField(
+        max_length=MAX_TEXT_LENGTH, required=False, allow_blank=True, allow_null=True
+    )
     media_ids = serializers.ListField(
         source="media",
         child=MediaIdField(kinds=[MediaKind.IMAGE, MediaKind.VIDEO]),

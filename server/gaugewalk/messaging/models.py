@@ -45,7 +45,9 @@ class Conversation(ScopedModel):
                 fields=["organization", "audience_key"], name="one_conversation_per_audience"
             )
         ]
-        indexes = [models.Index(fields=["organization", "-last_activity_at"], name="conversation_by_activity")]
+        indexes = [
+            models.Index(fields=["organization", "-last_activity_at"], name="conversation_by_activity")
+        ]
 
     @classmethod
     def build_visibility_filter(cls, user: User) -> models.Q:

@@ -23,8 +23,9 @@ def keep_group_conversations(instance: Group, **kwargs: Any) -> None:
     detach_conversations(group=instance)
 
 
-@receiver(scoped_link_used, sender=MEDIA_LINK_SCOPE)
-def require_membership(media_id: UUID, user: User, **kwargs: Any) -> None:
+@receiver(scoped_link_used)
+def require_membership(scope: str, media_id: UUID, user: User, **kwargs: Any) -> None:
     """Refuse a link that was issued to someone who has since left the conversation."""
-    if not Message.objects.visible_to(user).filter(attachments__media_id=media_id).exists():
+    messages = Message.objects.visible_to(user).filter(attachments__media_id=media_id)
+    if scope == MEDIA_LINK_SCOPE and not messages.exists():
         raise ForbiddenError("invalid_link", "The token's user is not a member of the file's conversation.")

@@ -7,7 +7,17 @@ from gaugewalk.notifications.models import Notification
 class NotificationSerializer(ModelSerializer[Notification]):
     class Meta:
         model = Notification
-        fields = ("id", "kind", "title", "body", "target_id", "is_urgent", "created_at", "received_at", "read_at",)
+        fields = (
+            "id",
+            "kind",
+            "title",
+            "body",
+            "target_id",
+            "is_urgent",
+            "created_at",
+            "received_at",
+            "read_at",
+        )
 
 
 class PushRegistrationSerializer(Serializer):

@@ -17,6 +17,8 @@ from gaugewalk.alarms.models import OPEN_EVENT_FILTER, Alarm
 from gaugewalk.alarms.selectors import get_events
 from gaugewalk.alarms.serializers import AlarmEventSerializer
 from gaugewalk.common.serializers import Serializer
+from gaugewalk.messaging.selectors import count_unread_messages
+from gaugewalk.notifications.inbox import get_unread_notifications
 from gaugewalk.telemetry.models import DataSource, SourceStatus, Tag
 from gaugewalk.work_orders.selectors import get_open_assignments
 
@@ -35,7 +37,8 @@ class HomeSerializer(Serializer):
     open_alarm_count = serializers.IntegerField()
     highest_alarm_priority = serializers.IntegerField(allow_null=True)
     open_work_order_count = serializers.IntegerField(help_text="Those assigned to the requesting user.")
-    unread_message_count = serializers.IntegerField(default=0)
+    unread_message_count = serializers.IntegerField(help_text="Muted conversations are not counted.")
+    unread_notification_count = serializers.IntegerField()
     source_count = serializers.IntegerField()
     failed_source_count = serializers.IntegerField()
     alarm_events = AlarmEventSerializer(many=True, help_text="The open events that most need attention.")
@@ -50,6 +53,8 @@ class HomeView(APIView):
             **_summarize_alarms(user),
             **_summarize_sources(user),
             "open_work_order_count": get_open_assignments(user).count(),
+            "unread_message_count": count_unread_messages(user),
+            "unread_notification_count": get_unread_notifications(user).count(),
             "setup": _get_setup_progress(user),
         }
         return Response(HomeSerializer(summary).data)

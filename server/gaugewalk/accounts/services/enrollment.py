@@ -9,7 +9,6 @@ from gaugewalk.accounts.models import AuditAction, Invite, Organization, User
 from gaugewalk.accounts.roles import Role
 from gaugewalk.accounts.selectors import is_registration_open
 from gaugewalk.accounts.services.passwords import assign_password
-from gaugewalk.accounts.signals import user_changed
 from gaugewalk.common.errors import ConflictError, ForbiddenError, InvalidInputError
 from gaugewalk.common.localization import Language
 
@@ -61,5 +60,4 @@ def _insert_user(user: User, password: str) -> User:
     except IntegrityError as error:
         raise ConflictError("email_taken", "email belongs to an existing account.", field="email") from error
     record_audit_entry(actor=user, action=AuditAction.JOINED, target=user, after={"role": user.role})
-    user_changed.send(sender=User, user=user)
     return user

@@ -12,7 +12,7 @@ from gaugewalk.accounts.selectors import get_active_admins
 from gaugewalk.accounts.services.invites import revoke_unauthorized_invites
 from gaugewalk.accounts.services.passwords import require_password
 from gaugewalk.accounts.services.sessions import end_all_sessions
-from gaugewalk.accounts.signals import account_deleted, user_access_changed, user_changed, user_deactivated
+from gaugewalk.accounts.signals import account_deleted, user_access_changed, user_deactivated
 from gaugewalk.common.errors import ConflictError
 
 
@@ -30,7 +30,6 @@ def update_user(*, actor: User, user: User, role: str | None = None, is_active: 
         user.is_active = True
         user.save(update_fields=["is_active"])
         record_audit_entry(actor=actor, action=AuditAction.REACTIVATED, target=user)
-    user_changed.send(sender=User, user=user)
 
 
 def update_profile(*, user: User, changes: Mapping[str, object]) -> None:
@@ -56,7 +55,6 @@ def delete_account(*, user: User, password: str) -> None:
     user.work_groups.clear()
     record_audit_entry(actor=user, action=AuditAction.DELETED, target=user)
     account_deleted.send(sender=User, user=user)
-    user_changed.send(sender=User, user=user)
 
 
 def _lock_user(user: User) -> None:

@@ -15,3 +15,10 @@ def test_unknown_path_has_the_error_shape(anonymous_client):
     response = anonymous_client.get("/unknown")
 
     assert (response.status_code, response.json()["code"]) == (404, "not_found")
+
+
+def test_cursor_of_another_list_is_not_found(create_client, admin, tech):
+    client = create_client(admin)
+    next_url = client.get("/users?page_size=1").json()["next"]
+
+    assert client.get(next_url.replace("/users", "/notifications")).status_code == 404

@@ -42,7 +42,9 @@ def open_conversation(
 
     values = {"id": id or uuid4(), "kind": kind, "group": group}
     if audience_key is None:
-        conversation = Conversation.objects.create(organization_id=actor.organization_id, title=title, **values)
+        conversation = Conversation.objects.create(
+            organization_id=actor.organization_id, title=title, **values
+        )
     else:
         conversation, _ = Conversation.objects.get_or_create(
             organization_id=actor.organization_id, audience_key=audience_key, defaults=values

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F
+from django.db.models.functions import Power
 
 from gaugewalk.accounts.models import User
 from gaugewalk.common.localization import LocalizedText
@@ -78,7 +79,7 @@ def _assign_location(message: Message, location: Location) -> None:
         message.position_recorded_at = min(location.recorded_at, message.created_at)
     message.nearby_device = (
         Device.objects.filter(site=location.site, archived_at=None)
-        .alias(squared_distance=(F("x") - location.x) ** 2 + (F("y") - location.y) ** 2)
+        .alias(squared_distance=Power(F("x") - location.x, 2) + Power(F("y") - location.y, 2))
         .filter(squared_distance__lte=NEARBY_DEVICE_RADIUS_M**2)
         .order_by("squared_distance")
         .first()

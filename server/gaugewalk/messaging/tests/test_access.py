@@ -26,7 +26,9 @@ def test_non_member_gets_404(create_client, group_path, non_member, method, suff
     assert getattr(create_client(non_member), method)(group_path + suffix).status_code == 404
 
 
-def test_non_member_has_no_list_entry_count_or_notification(create_client, send, group_path, tech, non_member):
+def test_non_member_has_no_list_entry_count_or_notification(
+    create_client, send, group_path, tech, non_member
+):
     send(tech, group_path, text="Private")
     client = create_client(non_member)
 
@@ -35,7 +37,9 @@ def test_non_member_has_no_list_entry_count_or_notification(create_client, send,
     assert client.get("/notifications").json()["results"] == []
 
 
-def test_non_member_gets_no_socket_event(connect_socket, open_conversation, send, group_path, tech, non_member):
+def test_non_member_gets_no_socket_event(
+    connect_socket, open_conversation, send, group_path, tech, non_member
+):
     socket = connect_socket(non_member)
 
     send(tech, group_path, text="Private")
@@ -69,7 +73,17 @@ def test_non_member_gets_no_media(anonymous_client, create_client, send, group_p
 @pytest.mark.parametrize("url_name", ["url", "thumbnail_url"])
 @pytest.mark.parametrize("change", ["removal", "deactivation"])
 def test_issued_media_link_stops_working(
-    anonymous_client, create_client, send, list_messages, group_path, night_shift, admin, tech, manager, change, url_name
+    anonymous_client,
+    create_client,
+    send,
+    list_messages,
+    group_path,
+    night_shift,
+    admin,
+    tech,
+    manager,
+    change,
+    url_name,
 ):
     send(tech, group_path, media_ids=[MediaFactory(uploaded_by=tech).id])
     link = list_messages(manager, group_path)[0]["media"][0][url_name]

@@ -8,7 +8,9 @@ def list_member_ids(client, path):
 
 
 def test_two_people_share_one_direct_conversation(open_conversation, tech, manager):
-    assert open_conversation(tech, member_ids=[manager.id]) == open_conversation(manager, member_ids=[tech.id])
+    assert open_conversation(tech, member_ids=[manager.id]) == open_conversation(
+        manager, member_ids=[tech.id]
+    )
 
 
 @pytest.mark.parametrize("body", [{}, {"member_ids": []}])

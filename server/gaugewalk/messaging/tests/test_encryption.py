@@ -53,7 +53,9 @@ def test_database_holds_no_message_text_or_file_name(message):
 
 def test_media_directory_holds_no_bytes_of_a_video_photo_or_thumbnail(anonymous_client, message, settings):
     video, photo = message["media"]
-    contents = [download(anonymous_client, url) for url in (video["url"], photo["url"], photo["thumbnail_url"])]
+    contents = [
+        download(anonymous_client, url) for url in (video["url"], photo["url"], photo["thumbnail_url"])
+    ]
 
     files = [path.read_bytes() for path in Path(settings.MEDIA_ROOT).rglob("*") if path.is_file()]
 
@@ -90,7 +92,9 @@ def test_video_streams_by_range_without_the_old_key_after_rotation(anonymous_cli
     assert content == VIDEO_CONTENT[1000:2000]
 
 
-def test_rotation_without_the_old_key_stops_and_loses_nothing(message, list_messages, group_path, tech, settings):
+def test_rotation_without_the_old_key_stops_and_loses_nothing(
+    message, list_messages, group_path, tech, settings
+):
     old_keys, settings.ENCRYPTION_KEYS = settings.ENCRYPTION_KEYS, [Fernet.generate_key().decode()]
 
     with pytest.raises(CommandError, match="none of ENCRYPTION_KEYS decrypts"):

@@ -103,7 +103,10 @@ def test_card_reveals_only_its_kind_to_a_reader_without_access(
 def test_socket_renders_the_card_for_each_reader(
     connect_socket, open_conversation, send, organization, manager, contractor
 ):
-    path, device = open_conversation(manager, member_ids=[contractor.id]), DeviceFactory(organization=organization)
+    path, device = (
+        open_conversation(manager, member_ids=[contractor.id]),
+        DeviceFactory(organization=organization),
+    )
     sockets = [connect_socket(manager), connect_socket(contractor)]
 
     send(manager, path, card={"kind": "device", "id": device.id})
