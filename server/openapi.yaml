@@ -1227,6 +1227,111 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /email-deliveries:
+    get:
+      operationId: email_deliveries_list
+      description: The log of CSV e-mails. Creating an entry sends a work order's
+        records to the current addresses.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: state
+        schema:
+          type: string
+          x-spec-enum-id: 5bbd878ebde59ad9
+          enum:
+          - failed
+          - pending
+          - sent
+      - in: query
+        name: work_order_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - email-deliveries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEmailDeliveryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: email_deliveries_create
+      description: The log of CSV e-mails. Creating an entry sends a work order's
+        records to the current addresses.
+      tags:
+      - email-deliveries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailDeliveryRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailDelivery'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /email-deliveries/{id}:
+    get:
+      operationId: email_deliveries_retrieve
+      description: The log of CSV e-mails. Creating an entry sends a work order's
+        records to the current addresses.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - email-deliveries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailDelivery'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /groups:
     get:
       operationId: groups_list
@@ -1490,6 +1595,76 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /invoices:
+    get:
+      operationId: invoices_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+        description: Part of the number or of bill_to.
+      - in: query
+        name: work_order_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - invoices
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInvoiceList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /invoices/{id}:
+    get:
+      operationId: invoices_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
         default:
           content:
             application/json:
@@ -2761,6 +2936,115 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /work-orders/{id}/csv:
+    get:
+      operationId: work_orders_csv_retrieve
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: table
+        schema:
+          enum:
+          - step-results
+          - tag-samples
+          - alarm-log
+          type: string
+          x-spec-enum-id: 1f6098ec21a92765
+          minLength: 1
+        required: true
+      tags:
+      - work-orders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}/invoice:
+    post:
+      operationId: work_orders_invoice_create
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceDraftRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}/invoice-preview:
+    post:
+      operationId: work_orders_invoice_preview_create
+      description: Calculate without storing. `number` is the next one, which another
+        invoice may take first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceDraftRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoicePreview'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /work-orders/{id}/results:
     get:
       operationId: work_orders_results_list
@@ -3564,6 +3848,91 @@ components:
           type: boolean
       required:
       - name
+    EmailDelivery:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        work_order_id:
+          type: string
+          format: uuid
+        work_order_reference:
+          type: string
+          readOnly: true
+        work_order_title:
+          type: string
+          readOnly: true
+        requested_by:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+          nullable: true
+        state:
+          enum:
+          - pending
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: 5bbd878ebde59ad9
+          readOnly: true
+        recipients:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        refused_recipients:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: If not empty, every other recipient has the e-mail.
+        attempt_count:
+          type: integer
+          readOnly: true
+        next_attempt_at:
+          type: string
+          format: date-time
+          readOnly: true
+        sent_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        last_error:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - attempt_count
+      - created_at
+      - id
+      - last_error
+      - next_attempt_at
+      - recipients
+      - refused_recipients
+      - requested_by
+      - sent_at
+      - state
+      - work_order_id
+      - work_order_reference
+      - work_order_title
+    EmailDeliveryRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        work_order_id:
+          type: string
+          format: uuid
+      required:
+      - work_order_id
     EmailRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -3778,6 +4147,263 @@ components:
             maxLength: 0
       required:
       - role
+    Invoice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: string
+          maxLength: 40
+        work_order_id:
+          type: string
+          format: uuid
+        work_order_reference:
+          type: string
+        work_order_title:
+          type: string
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        completed_at:
+          type: string
+          format: date-time
+        has_time_anomaly:
+          type: boolean
+        bill_to:
+          type: string
+          maxLength: 500
+        note:
+          type: string
+          maxLength: 1000
+        currency:
+          type: string
+          maxLength: 3
+        labour_hours:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        rate_per_hour:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,3})?$
+        labour_amount:
+          type: string
+          readOnly: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceLine'
+        subtotal:
+          type: string
+          readOnly: true
+        tax_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+          description: Percent.
+        tax_amount:
+          type: string
+          readOnly: true
+        total:
+          type: string
+          readOnly: true
+        pdf:
+          $ref: '#/components/schemas/Media'
+        pdf_url:
+          type: string
+          readOnly: true
+        created_by:
+          $ref: '#/components/schemas/UserSummary'
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - bill_to
+      - completed_at
+      - created_at
+      - created_by
+      - currency
+      - has_time_anomaly
+      - id
+      - labour_amount
+      - labour_hours
+      - lines
+      - note
+      - number
+      - pdf
+      - pdf_url
+      - rate_per_hour
+      - started_at
+      - subtotal
+      - tax_amount
+      - tax_rate
+      - total
+      - work_order_id
+      - work_order_reference
+      - work_order_title
+    InvoiceDraftRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceLineRequest'
+          maxItems: 100
+        bill_to:
+          type: string
+          maxLength: 500
+        note:
+          type: string
+          maxLength: 1000
+        rate_per_hour:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,3})?$
+          description: Defaults to the work order's rate.
+        tax_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+          description: Percent. Defaults to the organization's.
+    InvoiceLine:
+      type: object
+      properties:
+        description:
+          type: string
+          maxLength: 300
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,3})?$
+        unit:
+          type: string
+          maxLength: 30
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,4})?$
+          description: Negative for a discount.
+        amount:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - description
+      - price
+      - quantity
+      - unit
+    InvoiceLineRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 300
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,3})?$
+        unit:
+          type: string
+          maxLength: 30
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,4})?$
+          description: Negative for a discount.
+      required:
+      - description
+      - price
+      - quantity
+    InvoicePreview:
+      type: object
+      properties:
+        number:
+          type: string
+          maxLength: 40
+        work_order_id:
+          type: string
+          format: uuid
+        work_order_reference:
+          type: string
+        work_order_title:
+          type: string
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        completed_at:
+          type: string
+          format: date-time
+        has_time_anomaly:
+          type: boolean
+        bill_to:
+          type: string
+          maxLength: 500
+        note:
+          type: string
+          maxLength: 1000
+        currency:
+          type: string
+          maxLength: 3
+        labour_hours:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        rate_per_hour:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,3})?$
+        labour_amount:
+          type: string
+          readOnly: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceLine'
+          readOnly: true
+        subtotal:
+          type: string
+          readOnly: true
+        tax_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+          description: Percent.
+        tax_amount:
+          type: string
+          readOnly: true
+        total:
+          type: string
+          readOnly: true
+      required:
+      - bill_to
+      - completed_at
+      - currency
+      - has_time_anomaly
+      - labour_amount
+      - labour_hours
+      - lines
+      - note
+      - number
+      - rate_per_hour
+      - started_at
+      - subtotal
+      - tax_amount
+      - tax_rate
+      - total
+      - work_order_id
+      - work_order_reference
+      - work_order_title
     JoinRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -4421,6 +5047,20 @@ components:
       required:
       - next
       - results
+    PaginatedEmailDeliveryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmailDelivery'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedGroupList:
       type: object
       properties:
@@ -4442,6 +5082,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Invite'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedInvoiceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
         next:
           type: string
           format: uri

@@ -9,8 +9,13 @@ http_application = get_asgi_application()
 
 # These modules import models, so they load after get_asgi_application() has set Django up.
 autodiscover_modules("sockets")
+from gaugewalk.media.body_limit import BodyLimitMiddleware  # noqa: E402
 from gaugewalk.notifications.relay import socket_application  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": socket_application, "lifespan": socket_application}
+    {
+        "http": BodyLimitMiddleware(http_application),
+        "websocket": socket_application,
+        "lifespan": socket_application,
+    }
 )

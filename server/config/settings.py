@@ -42,6 +42,8 @@ PRODUCT_APPS = [
     "gaugewalk.work_orders",
     "gaugewalk.collector",
     "gaugewalk.messaging",
+    "gaugewalk.exports",
+    "gaugewalk.invoices",
     "gaugewalk.overview",
 ]
 INSTALLED_APPS = [
@@ -97,7 +99,7 @@ if media_bucket_name := env.str("MEDIA_S3_BUCKET", default=""):
     }
 
 _email = env.email("EMAIL_URL")
-EMAIL_BACKEND = _email["EMAIL_BACKEND"]
+EMAIL_BACKEND = _email["EMAIL_BACKEND"].replace("django.core.mail.backends.smtp", "gaugewalk.common.smtp")
 EMAIL_HOST = _email["EMAIL_HOST"]
 EMAIL_PORT = _email["EMAIL_PORT"]
 EMAIL_HOST_USER = _email["EMAIL_HOST_USER"]

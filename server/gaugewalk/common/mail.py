@@ -1,4 +1,5 @@
 import logging
+import smtplib
 from datetime import timedelta
 
 from celery import current_app
@@ -7,17 +8,25 @@ from django.db import transaction
 from django.utils import timezone
 
 from gaugewalk.common.models import EmailDelivery, EmailState
+from gaugewalk.common.signals import email_sending
+from gaugewalk.common.smtp import PartialDeliveryError
 
 logger = logging.getLogger(__name__)
 
 RETRY_DELAYS = (timedelta(seconds=30), timedelta(minutes=2), timedelta(minutes=10))
 
 
-def queue_email(*, recipients: list[str], subject: str, body: str) -> EmailDelivery:
-    """Store an e-mail for the worker, which sends it once the current transaction commits."""
-    single_line_subject = " ".join(subject.split())
-    delivery = EmailDelivery.objects.create(recipients=recipients, subject=single_line_subject, body=body)
-    transaction.on_commit(_request_email_task, robust=True)
+def queue_email(
+    *, recipients: list[str], subject: str, body: str, delay: timedelta = timedelta()
+) -> EmailDelivery:
+    """Store an e-mail for the worker, which sends it `delay` after the current transaction commits."""
+    delivery = EmailDelivery.objects.create(
+        recipients=recipients,
+        subject=" ".join(subject.split()),
+        body=body,
+        next_attempt_at=timezone.now() + delay,
+    )
+    transaction.on_commit(lambda: _request_email_task(delay), robust=True)
     return delivery
 
 
@@ -26,8 +35,10 @@ def send_due_emails() -> None:
         pass
 
 
-def _request_email_task() -> None:
-    current_app.send_task("gaugewalk.common.tasks.send_due_emails", retry=False)
+def _request_email_task(delay: timedelta) -> None:
+    current_app.send_task(
+        "gaugewalk.common.tasks.send_due_emails", countdown=delay.total_seconds(), retry=False
+    )
 
 
 @transaction.atomic
@@ -43,20 +54,48 @@ def _send_next_due_email() -> bool:
         return False
     delivery.attempt_count += 1
     try:
-        EmailMessage(subject=delivery.subject, body=delivery.body, to=delivery.recipients).send()
-    except (OSError, ValueError) as error:
+        _send_message(delivery)
+    except PartialDeliveryError as error:
+        delivery.refused_recipients = list(error.recipients)
+        _record_failure(delivery, error)
+    except Exception as error:  # A row that stayed due would block every e-mail behind it.
         _record_failure(delivery, error)
     else:
         delivery.state = EmailState.SENT
         delivery.sent_at = timezone.now()
+        delivery.refused_recipients = []
+        delivery.last_error = ""
     delivery.save()
     return True
 
 
+@transaction.atomic
+def _send_message(delivery: EmailDelivery) -> None:
+    recipients = delivery.refused_recipients or delivery.recipients
+    message = EmailMessage(subject=delivery.subject, body=delivery.body, to=recipients)
+    email_sending.send(EmailDelivery, delivery=delivery, message=message)
+    message.send()
+
+
 def _record_failure(delivery: EmailDelivery, error: Exception) -> None:
-    logger.warning("E-mail %s failed on attempt %d: %s", delivery.id, delivery.attempt_count, error)
-    delivery.last_error = str(error)
+    logger.warning(
+        "E-mail %s failed on attempt %d: %s",
+        delivery.id,
+        delivery.attempt_count,
+        error,
+        exc_info=not isinstance(error, OSError),
+    )
+    delivery.last_error = _describe_error(error)
     if delivery.attempt_count > len(RETRY_DELAYS):
         delivery.state = EmailState.FAILED
     else:
         delivery.next_attempt_at = timezone.now() + RETRY_DELAYS[delivery.attempt_count - 1]
+
+
+def _describe_error(error: Exception) -> str:
+    if isinstance(error, smtplib.SMTPRecipientsRefused):
+        return "\n".join(
+            f"{address}: {code} {reply.decode(errors='replace')}"
+            for address, (code, reply) in error.recipients.items()
+        )
+    return str(error)

@@ -25,6 +25,8 @@ class EmailDelivery(BaseModel):
     """One outgoing e-mail. The row, not the task queue, holds its schedule."""
 
     recipients = ArrayField(models.EmailField())
+    # Set when the server accepted the other recipients, so that a retry sends them no second copy.
+    refused_recipients = ArrayField(models.EmailField(), default=list)
     subject = models.TextField()
     # Encrypted because a body can hold a password reset code.
     body = EncryptedTextField()

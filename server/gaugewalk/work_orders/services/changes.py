@@ -5,14 +5,20 @@ from uuid import UUID
 from django.utils import timezone
 
 from gaugewalk.accounts.roles import RESPONDER_ROLES
+from gaugewalk.common.errors import ConflictError
 from gaugewalk.notifications.bus import emit_to_roles, emit_to_users
-from gaugewalk.work_orders.models import WorkOrder
+from gaugewalk.work_orders.models import WorkOrder, WorkOrderState
 
 UPDATE_EVENT = "work_order:update"
 
 
 def lock_work_order(work_order_id: UUID) -> WorkOrder:
     return WorkOrder.objects.select_for_update(no_key=True).get(id=work_order_id)
+
+
+def require_completed(work_order: WorkOrder) -> None:
+    if work_order.state != WorkOrderState.COMPLETED:
+        raise ConflictError("work_order_not_completed", f"{work_order.reference} is {work_order.state}.")
 
 
 def save_work_order(work_order: WorkOrder) -> None:

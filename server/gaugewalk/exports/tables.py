@@ -1,0 +1,120 @@
+"""The three tables of a completed work order. Their rows are read lazily.
+
+Each event has two time columns: local time, which Excel reads as a date, and an exact ISO 8601 instant,
+which stays unambiguous when clocks go back.
+"""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+
+from django.db import models
+from django.db.models import Q, QuerySet
+
+from gaugewalk.alarms.models import AlarmEvent
+from gaugewalk.common.spreadsheets import Cell
+from gaugewalk.procedures.models import Step
+from gaugewalk.telemetry.models import DataType, StoredSample, Tag
+from gaugewalk.work_orders.models import StepResult, WorkOrder
+from gaugewalk.work_orders.selectors import get_effective_results
+
+Row = Sequence[Cell]
+
+
+class TableKind(models.TextChoices):
+    STEP_RESULTS = "step-results"
+    TAG_SAMPLES = "tag-samples"
+    ALARM_LOG = "alarm-log"
+
+
+@dataclass(frozen=True)
+class Table:
+    file_stem: str
+    header: Sequence[str]
+    rows: Iterator[Row]
+
+
+def build_table(work_order: WorkOrder, kind: TableKind) -> Table:
+    zone = work_order.organization.time_zone
+    match kind:
+        case TableKind.STEP_RESULTS:
+            header = ["Work order", "Procedure", "Version", "Step", "Type", "Text", "Required", "Minimum"]
+            header += ["Maximum", "Unit", "Done", "Value", "Out of range", "Note", "Photo", "Recorded by"]
+            header += [f"Recorded ({zone})", "Timestamp"]
+            rows = _iterate_step_rows(work_order)
+        case TableKind.TAG_SAMPLES:
+            header = ["Tag", "Device", "Value", "Unit", "Quality", f"Time ({zone})", "Timestamp"]
+            rows = _iterate_sample_rows(work_order)
+        case TableKind.ALARM_LOG:
+            header = ["Alarm", "Tag", "Priority", "Condition", "Threshold", "Value", "Unit", "State"]
+            header += [f"Triggered ({zone})", "Timestamp", "Acknowledged by", f"Acknowledged ({zone})"]
+            header += [f"Cleared ({zone})"]
+            rows = _iterate_alarm_rows(work_order)
+    return Table(f"{work_order.reference}-{kind}", header, rows)
+
+
+def _iterate_step_rows(work_order: WorkOrder) -> Iterator[Row]:
+    version = work_order.procedure_version
+    results = get_effective_results(work_order)
+    for step in version.steps.all():
+        yield (
+            *(work_order.reference, version.title, version.number),
+            *(step.index + 1, step.type, step.text, step.required, step.min, step.max, step.unit),
+            *_get_result_cells(step, results.get(step.id)),
+        )
+
+
+def _get_result_cells(step: Step, result: StepResult | None) -> Row:
+    if result is None:
+        return (False, *[None] * 7)
+    return (
+        True,
+        Decimal(result.value) if step.is_numeric and result.value is not None else result.value,
+        result.out_of_range,
+        result.note,
+        result.photo.name if result.photo else None,
+        result.recorded_by.display_name,
+        result.recorded_at,
+        result.recorded_at.isoformat(),
+    )
+
+
+def _iterate_sample_rows(work_order: WorkOrder) -> Iterator[Row]:
+    for tag in _get_tags(work_order).select_related("device").order_by("name", "id"):
+        device_name = tag.device.name if tag.device else None
+        value_column = "text_value" if tag.data_type == DataType.STRING else "number_value"
+        samples = StoredSample.objects.filter(tag_id=tag.id, ts__range=_get_period(work_order))
+        for value, quality, ts in (
+            samples.order_by("ts").values_list(value_column, "quality", "ts").iterator()
+        ):
+            cell = bool(value) if tag.data_type == DataType.BOOL and value is not None else value
+            yield tag.name, device_name, cell, tag.unit, quality, ts, ts.isoformat()
+
+
+def _iterate_alarm_rows(work_order: WorkOrder) -> Iterator[Row]:
+    """Yield every event that was active at some time during the work."""
+    start_time, end_time = _get_period(work_order)
+    events = AlarmEvent.objects.filter(
+        Q(cleared_at=None) | Q(cleared_at__gte=start_time),
+        tag__in=_get_tags(work_order),
+        triggered_at__lte=end_time,
+    )
+    for event in events.select_related("alarm", "tag", "ack_by").order_by("triggered_at").iterator():
+        yield (
+            *(event.alarm.name, event.tag.name, event.priority, event.condition, event.threshold),
+            *(event.value, event.tag.unit, event.state, event.triggered_at, event.triggered_at.isoformat()),
+            *(event.ack_by.display_name if event.ack_by else None, event.ack_at, event.cleared_at),
+        )
+
+
+def _get_tags(work_order: WorkOrder) -> QuerySet[Tag]:
+    step_tag_ids = work_order.procedure_version.steps.exclude(tag=None).values_list("tag_id", flat=True)
+    is_on_device = Q(device_id=work_order.device_id) if work_order.device_id else Q()
+    return Tag.objects.filter(Q(id__in=list(step_tag_ids)) | is_on_device)
+
+
+def _get_period(work_order: WorkOrder) -> tuple[datetime, datetime]:
+    """Return the start and the completion in ascending order: a phone's clock can reverse them."""
+    times = [time for time in (work_order.started_at, work_order.completed_at) if time is not None]
+    return min(times), max(times)
