@@ -2,6 +2,7 @@ from django.db import transaction
 
 from dev.demo.alarms import seed_alarms
 from dev.demo.plant_data import seed_plant_data
+from dev.demo.sites import seed_sites
 from dev.demo.team import DEMO_ORGANIZATION_NAME, seed_team
 from dev.demo.work_orders import seed_work_orders
 from gaugewalk.accounts.models import Organization
@@ -13,5 +14,6 @@ def seed_demo_plant() -> None:
         return
     organization = seed_team()
     seed_plant_data(organization)
+    seed_sites(organization)
     seed_alarms(organization)
     seed_work_orders(organization)

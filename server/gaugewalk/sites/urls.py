@@ -1,7 +1,12 @@
+from django.urls import path
+
 from gaugewalk.common.routers import create_router
 from gaugewalk.sites import views
 
 router = create_router()
+router.register("sites", views.SiteViewSet)
+router.register("zones", views.ZoneViewSet)
 router.register("devices", views.DeviceViewSet)
+router.register("markers", views.MarkerViewSet)
 
-urlpatterns = router.urls
+urlpatterns = [*router.urls, path("position", views.OwnPositionView.as_view())]

@@ -27,7 +27,7 @@ HEADROOM_M = 2.0
 MIN_WALL_HEIGHT_M = 1.6
 # Consecutive camera positions further apart than this are a tracking gap, not a step.
 MAX_STEP_M = 1.5
-# Fewer obstacle points than this in a square of 3 cells are noise.
+# Fewer obstacle points than this in a square of 5 cells are noise.
 MIN_OBSTACLE_POINT_COUNT = 3
 
 # Sides of squares, in cells.
@@ -41,6 +41,8 @@ MIN_WALL_LENGTH = 12
 @dataclass(frozen=True)
 class Evidence:
     floor: Mask
+    # The cells that the camera passed over, and those within a person's width of them.
+    track: Mask
     path: Mask
     obstacles: Mask
     tall_obstacles: Mask
@@ -69,16 +71,17 @@ def _collect_evidence(scan: Scan, raster: Raster) -> Evidence:
     heights = scan.points[:, 2]
     floor_points = scan.points[np.abs(heights) <= MAX_FLOOR_DEVIATION_M]
     floor_planes = [plane for plane in scan.planes if np.abs(plane[:, 2]).max() <= MAX_FLOOR_DEVIATION_M]
-    path = dilate_mask(raster.fill_polygons(_list_steps(scan.trajectory)), PATH_WIDTH)
+    track = raster.fill_polygons(_list_steps(scan.trajectory))
 
     obstacles = _find_obstacles(scan, raster, min_height=MAX_FLOOR_DEVIATION_M)
     tall_obstacles = _find_obstacles(scan, raster, min_height=MIN_WALL_HEIGHT_M)
     # A wall's plane often spans its doorway, and the camera cannot have passed through a wall. It can have
     # passed over a table, so low obstacles stay.
-    doorways = path & dilate_mask(tall_obstacles, 3)
+    doorways = _find_crossings(track, tall_obstacles)
     return Evidence(
         floor=(raster.count_points(floor_points) > 0) | raster.fill_polygons(floor_planes),
-        path=path,
+        track=track,
+        path=dilate_mask(track, PATH_WIDTH),
         obstacles=obstacles & ~doorways,
         tall_obstacles=tall_obstacles & ~doorways,
     )
@@ -88,11 +91,18 @@ def _find_obstacles(scan: Scan, raster: Raster, *, min_height: float) -> Mask:
     """Return the cells that hold anything between `min_height` and the headroom."""
     heights = scan.points[:, 2]
     counts = raster.count_points(scan.points[(heights > min_height) & (heights < HEADROOM_M)])
-    neighbourhood_counts = ndimage.correlate(counts, np.ones((3, 3), dtype=counts.dtype))
-    planes = [plane for plane in scan.planes if plane[:, 2].max() > min_height and plane[:, 2].min() < HEADROOM_M]
+    neighbourhood_counts = ndimage.correlate(counts, np.ones((5, 5), dtype=counts.dtype))
+    planes = [
+        plane for plane in scan.planes if plane[:, 2].max() > min_height and plane[:, 2].min() < HEADROOM_M
+    ]
     return np.asarray(
         ((counts > 0) & (neighbourhood_counts >= MIN_OBSTACLE_POINT_COUNT)) | raster.fill_polygons(planes)
     )
+
+
+def _find_crossings(track: Mask, obstacles: Mask) -> Mask:
+    """Return an opening of a person's width wherever `track` passes through `obstacles`, not beside them."""
+    return dilate_mask(dilate_mask(track, 2) & obstacles, PATH_WIDTH)
 
 
 def _list_steps(trajectory: Points) -> list[Points]:
@@ -105,17 +115,20 @@ def _list_steps(trajectory: Points) -> list[Points]:
 
 def _merge_evidence(earlier: Evidence, later: Evidence) -> Evidence:
     """An earlier obstacle is gone only where the later scan walked: not seeing it again proves nothing."""
+    removed_obstacles = _find_crossings(later.track, earlier.obstacles)
     return Evidence(
         floor=earlier.floor | later.floor,
+        track=earlier.track | later.track,
         path=earlier.path | later.path,
-        obstacles=(earlier.obstacles & ~later.path) | later.obstacles,
-        tall_obstacles=(earlier.tall_obstacles & ~later.path) | later.tall_obstacles,
+        obstacles=(earlier.obstacles & ~removed_obstacles) | later.obstacles,
+        tall_obstacles=(earlier.tall_obstacles & ~removed_obstacles) | later.tall_obstacles,
     )
 
 
 def _find_enclosed_areas(outlines: Mask, evidence: Evidence) -> Mask:
     """Return the insides of equipment. A floor plane extends under equipment, so only the path counts."""
-    is_open = evidence.path.copy()
+    # A gap too small to stand in is a bare patch on top of equipment, even if the camera passed over it.
+    is_open = evidence.path & remove_thin_parts(~outlines, PATH_WIDTH)
     is_open[0, 0] = True  # The margin, and with it everything outside the building.
     return ~outlines & ~_keep_regions(~outlines, containing=is_open)
 

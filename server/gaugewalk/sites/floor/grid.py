@@ -22,8 +22,12 @@ class Access(IntEnum):
 def resample_surfaces(source: Raster, surfaces: Cells) -> tuple[Raster, Cells]:
     """Return the grid's raster and surfaces. A cell is floor only if all that it overlaps is floor."""
     area = source.width * source.height
-    cell_size = next((size for size in CELL_SIZES_M if area / size**2 <= PREFERRED_CELL_COUNT), CELL_SIZES_M[-1])
-    column_count, row_count = (max(int(length / cell_size + 1e-6), 1) for length in (source.width, source.height))
+    cell_size = next(
+        (size for size in CELL_SIZES_M if area / size**2 <= PREFERRED_CELL_COUNT), CELL_SIZES_M[-1]
+    )
+    column_count, row_count = (
+        max(int(length / cell_size + 1e-6), 1) for length in (source.width, source.height)
+    )
     raster = Raster(source.min_x, source.min_y, cell_size, column_count, row_count)
 
     def find_overlaps(mask: NDArray[np.bool_]) -> NDArray[np.bool_]:

@@ -91,7 +91,7 @@ class Raster:
 
 
 def dilate_mask(mask: Mask, size: int) -> Mask:
-    """Grow `mask` with a square of `size` cells, which is odd. Squares keep a squared site's corners."""
+    """Grow `mask` with a square of `size` cells. Squares keep a squared site's corners."""
     return np.asarray(ndimage.maximum_filter(mask, size=size))
 
 

@@ -1,6 +1,7 @@
 """Draws the surfaces of a scanned site."""
 
 import numpy as np
+from numpy.typing import NDArray
 from PIL import Image, ImageColor
 from scipy import ndimage
 
@@ -11,6 +12,10 @@ MAX_PIXELS_PER_CELL = 8
 # Palette entries between the colours of two consecutive surfaces, for antialiasing.
 SHADE_COUNT = 16
 MIN_WALL_RUN_CELLS = 9
+OUTLINE_BLUR_CELLS = 1.2
+
+# The share of each cell that a layer covers, from 0 to 1.
+Coverage = NDArray[np.float32]
 
 # One colour for each `Surface`, in its order.
 LIGHT_COLORS = ("#FFFFFF00", "#FFFFFFFF", "#D4D5DAFF", "#5B5B64FF")
@@ -24,19 +29,20 @@ def render_surfaces(surfaces: Cells) -> tuple[Image.Image, Image.Image]:
     layers = [
         _smooth_outline((surfaces != Surface.UNSCANNED) | walls),
         _smooth_outline(surfaces == Surface.EQUIPMENT),
-        walls,
+        walls.astype(np.float32),
     ]
     shades = np.zeros(np.multiply(surfaces.shape, pixels_per_cell), dtype=np.uint8)
     image = Image.fromarray(shades)
     for index, layer in enumerate(layers, start=1):
-        image.paste(index * SHADE_COUNT, mask=_enlarge_mask(layer[::-1], pixels_per_cell))
+        image.paste(index * SHADE_COUNT, mask=_enlarge_layer(layer[::-1], pixels_per_cell))
     return _apply_colors(image, LIGHT_COLORS), _apply_colors(image, DARK_COLORS)
 
 
-def _smooth_outline(mask: Mask) -> Mask:
-    """Give each cell the majority of its neighbourhood, without erasing what is too small for that."""
-    majority = ndimage.uniform_filter(close_gaps(mask, 3).astype(np.float32), size=5) > 0.5
-    return np.asarray(majority | (mask & ~dilate_mask(remove_thin_parts(mask, 3), 5)))
+def _smooth_outline(mask: Mask) -> Coverage:
+    """Blur the outline. Parts so thin that the blur would erase them are thickened first."""
+    thin_parts = mask & ~dilate_mask(remove_thin_parts(mask, 3), 5)
+    thickened_mask = close_gaps(mask, 3) | dilate_mask(thin_parts, 3)
+    return np.asarray(ndimage.gaussian_filter(thickened_mask.astype(np.float32), OUTLINE_BLUR_CELLS))
 
 
 def _straighten_walls(walls: Mask) -> Mask:
@@ -47,11 +53,11 @@ def _straighten_walls(walls: Mask) -> Mask:
     return runs | (walls & ~dilate_mask(runs, 5))
 
 
-def _enlarge_mask(mask: Mask, factor: int) -> Image.Image:
+def _enlarge_layer(layer: Coverage, factor: int) -> Image.Image:
     """Interpolate, then steepen the ramp to about one pixel: edges come out smooth, not blocky or blurred."""
-    image = Image.fromarray(mask.astype(np.uint8) * 255)
+    image = Image.fromarray((layer * 255).astype(np.uint8))
     enlarged_image = image.resize((image.width * factor, image.height * factor), Image.Resampling.BICUBIC)
-    return enlarged_image.point([min(max((level - 128) * factor + 128, 0), 255) for level in range(256)])
+    return enlarged_image.point([min(max((level - 128) * 2 * factor + 128, 0), 255) for level in range(256)])
 
 
 def _apply_colors(shades: Image.Image, colors: tuple[str, ...]) -> Image.Image:

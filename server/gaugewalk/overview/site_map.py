@@ -1,0 +1,48 @@
+from collections.abc import Callable
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from gaugewalk.accounts.models import User
+from gaugewalk.accounts.scoping import ScopedViewSet
+from gaugewalk.common.serializers import Serializer
+from gaugewalk.overview import map_layers
+from gaugewalk.sites.models import Site
+
+MAX_LAYER_ITEM_COUNT = 500
+
+LAYER_QUERIES: dict[str, Callable[[User, Site], map_layers.LayerRows]] = {
+    "user_positions": map_layers.get_user_positions,
+    "alarms": map_layers.get_alarms,
+    "work_orders": map_layers.get_work_orders,
+    "devices": map_layers.get_pinned_devices,
+}
+
+
+class SiteMapSerializer(Serializer):
+    user_positions = map_layers.MapUserSerializer(many=True)
+    alarms = map_layers.MapAlarmSerializer(many=True)
+    work_orders = map_layers.MapWorkOrderSerializer(many=True)
+    devices = map_layers.MapDeviceSerializer(many=True)
+    messages = map_layers.MapItemSerializer(many=True, default=list)
+    truncated_layers = serializers.ListField(
+        child=serializers.CharField(),
+        help_text=f"The layers that hold only their {MAX_LAYER_ITEM_COUNT} most important items.",
+    )
+
+
+class SiteMapViewSet(ScopedViewSet[Site]):
+    queryset = Site.objects.all()
+
+    @extend_schema(responses=SiteMapSerializer)
+    def retrieve(self, request: Request, pk: str) -> Response:
+        site = self.get_object()
+        layers = {
+            name: list(get_rows(self.user, site)[: MAX_LAYER_ITEM_COUNT + 1])
+            for name, get_rows in LAYER_QUERIES.items()
+        }
+        site_map = {name: rows[:MAX_LAYER_ITEM_COUNT] for name, rows in layers.items()}
+        truncated_layers = [name for name, rows in layers.items() if len(rows) > MAX_LAYER_ITEM_COUNT]
+        return Response(SiteMapSerializer({**site_map, "truncated_layers": truncated_layers}).data)
