@@ -1097,6 +1097,11 @@ paths:
         name: q
         schema:
           type: string
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
       tags:
       - devices
       security:
@@ -1671,6 +1676,185 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /markers:
+    get:
+      operationId: markers_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - markers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMarkerList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: markers_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - markers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkerRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Marker'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /markers/{id}:
+    get:
+      operationId: markers_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - markers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Marker'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: markers_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - markers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMarkerRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Marker'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: markers_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - markers
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /markers/sheets:
+    post:
+      operationId: markers_sheets_create
+      description: Generate a PDF with one page for each marker, at true size.
+      tags:
+      - markers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkerSheetsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /me:
     get:
       operationId: me_retrieve
@@ -2096,6 +2280,23 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /position:
+    delete:
+      operationId: position_destroy
+      description: Take the user off the map at once.
+      tags:
+      - position
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /procedures:
     get:
       operationId: procedures_list
@@ -2303,6 +2504,273 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /search:
+    get:
+      operationId: search_retrieve
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - search
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResponse'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /sites:
+    get:
+      operationId: sites_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - sites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSiteList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: sites_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /sites/{id}:
+    get:
+      operationId: sites_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: sites_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSiteRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: sites_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /sites/{id}/grid:
+    get:
+      operationId: sites_grid_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WalkableGrid'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /sites/{id}/map:
+    get:
+      operationId: sites_map_retrieve
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteMap'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /sites/{id}/scans:
+    post:
+      operationId: sites_scans_create
+      description: Extend the site with a scan whose x and y are already site coordinates.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScanRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
         default:
           content:
             application/json:
@@ -3161,6 +3629,159 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /zones:
+    get:
+      operationId: zones_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - zones
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedZoneList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: zones_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - zones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ZoneRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Zone'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /zones/{id}:
+    get:
+      operationId: zones_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - zones
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Zone'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: zones_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - zones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedZoneRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Zone'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: zones_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - zones
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
 components:
   schemas:
     Alarm:
@@ -3500,6 +4121,50 @@ components:
       - target_id
       - target_name
       - target_type
+    Bounds:
+      type: object
+      description: The rectangle that the floor image covers. The image's top-left
+        corner is (min_x, max_y).
+      properties:
+        min_x:
+          type: number
+          format: double
+        min_y:
+          type: number
+          format: double
+        max_x:
+          type: number
+          format: double
+        max_y:
+          type: number
+          format: double
+      required:
+      - max_x
+      - max_y
+      - min_x
+      - min_y
+    BoundsRequest:
+      type: object
+      description: The rectangle that the floor image covers. The image's top-left
+        corner is (min_x, max_y).
+      properties:
+        min_x:
+          type: number
+          format: double
+        min_y:
+          type: number
+          format: double
+        max_x:
+          type: number
+          format: double
+        max_y:
+          type: number
+          format: double
+      required:
+      - max_x
+      - max_y
+      - min_x
+      - min_y
     BrowsePage:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -3777,7 +4442,8 @@ components:
       - name
     Device:
       type: object
-      description: Accepts a client-generated `id` on create, and ignores it on update.
+      description: 'Keeps a position whole: its coordinates are all set or all null,
+        and belong to one site.'
       properties:
         id:
           type: string
@@ -3816,7 +4482,8 @@ components:
       - y
     DeviceRequest:
       type: object
-      description: Accepts a client-generated `id` on create, and ignores it on update.
+      description: 'Keeps a position whole: its coordinates are all set or all null,
+        and belong to one site.'
       properties:
         id:
           type: string
@@ -4452,6 +5119,313 @@ components:
       required:
       - email
       - password
+    MapAlarm:
+      type: object
+      description: An active event. `id` is the event's.
+      properties:
+        id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        alarm_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        priority:
+          type: integer
+        triggered_at:
+          type: string
+          format: date-time
+        is_acknowledged:
+          type: boolean
+        tag_id:
+          type: string
+          format: uuid
+        device_id:
+          type: string
+          format: uuid
+        device_name:
+          type: string
+      required:
+      - alarm_id
+      - device_id
+      - device_name
+      - id
+      - is_acknowledged
+      - name
+      - priority
+      - tag_id
+      - triggered_at
+      - x
+      - y
+    MapDevice:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        name:
+          type: string
+        tag:
+          allOf:
+          - $ref: '#/components/schemas/MapTag'
+          nullable: true
+          description: The device's oldest tag, whose value the pin shows.
+      required:
+      - id
+      - name
+      - tag
+      - x
+      - y
+    MapMessage:
+      type: object
+      description: A marker. It holds no text, because phones keep the map in unencrypted
+        storage.
+      properties:
+        id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        conversation_id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        sender:
+          $ref: '#/components/schemas/UserSummary'
+        sent_at:
+          type: string
+          format: date-time
+      required:
+      - conversation_id
+      - id
+      - sender
+      - sent_at
+      - sequence
+      - x
+      - y
+    MapTag:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        unit:
+          type: string
+        data_type:
+          enum:
+          - number
+          - bool
+          - string
+          type: string
+          x-spec-enum-id: e5f087a82166e63b
+      required:
+      - data_type
+      - id
+      - unit
+    MapUser:
+      type: object
+      description: '`id` is the user''s.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        name:
+          type: string
+        recorded_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - name
+      - recorded_at
+      - x
+      - y
+    MapWorkOrder:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        reference:
+          type: string
+        name:
+          type: string
+        state:
+          enum:
+          - draft
+          - assigned
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: b32a59c9a09c9373
+        due_at:
+          type: string
+          format: date-time
+        device_name:
+          type: string
+      required:
+      - device_name
+      - due_at
+      - id
+      - name
+      - reference
+      - state
+      - x
+      - y
+    Marker:
+      type: object
+      description: x, y and z are the centre of the printed picture.
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          readOnly: true
+        image_url:
+          type: string
+          readOnly: true
+          description: The PNG to track, exactly as printed.
+        width_m:
+          type: number
+          format: double
+          readOnly: true
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        device_name:
+          type: string
+          readOnly: true
+          nullable: true
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        z:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        yaw:
+          type: number
+          format: double
+          nullable: true
+          description: 'The direction in which the printed side faces: radians counterclockwise
+            from +x.'
+      required:
+      - device_id
+      - device_name
+      - id
+      - image_url
+      - number
+      - site_id
+      - width_m
+      - x
+      - y
+      - yaw
+      - z
+    MarkerRequest:
+      type: object
+      description: x, y and z are the centre of the printed picture.
+      properties:
+        id:
+          type: string
+          format: uuid
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        z:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        yaw:
+          type: number
+          format: double
+          nullable: true
+          description: 'The direction in which the printed side faces: radians counterclockwise
+            from +x.'
+    MarkerSheetsRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        marker_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+          minItems: 1
+      required:
+      - marker_ids
     Media:
       type: object
       description: Nest it, read-only, in the serializer of an object whose readers
@@ -5103,6 +6077,20 @@ components:
       required:
       - next
       - results
+    PaginatedMarkerList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Marker'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedMemberList:
       type: object
       properties:
@@ -5173,6 +6161,20 @@ components:
       required:
       - next
       - results
+    PaginatedSiteList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedStepResultList:
       type: object
       properties:
@@ -5222,6 +6224,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/WorkOrderSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedZoneList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Zone'
         next:
           type: string
           format: uri
@@ -5384,7 +6400,8 @@ components:
           minimum: 0
     PatchedDeviceRequest:
       type: object
-      description: Accepts a client-generated `id` on create, and ignores it on update.
+      description: 'Keeps a position whole: its coordinates are all set or all null,
+        and belong to one site.'
       properties:
         id:
           type: string
@@ -5430,6 +6447,45 @@ components:
           items:
             type: string
             format: uuid
+    PatchedMarkerRequest:
+      type: object
+      description: x, y and z are the centre of the printed picture.
+      properties:
+        id:
+          type: string
+          format: uuid
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        z:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          nullable: true
+        yaw:
+          type: number
+          format: double
+          nullable: true
+          description: 'The direction in which the printed side faces: radians counterclockwise
+            from +x.'
     PatchedOrganizationSettingsRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -5470,6 +6526,34 @@ components:
             minLength: 1
             maxLength: 254
           maxItems: 20
+    PatchedSiteRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        scan:
+          allOf:
+          - $ref: '#/components/schemas/ScanRequest'
+          writeOnly: true
+          description: On create, unless there is a plan.
+        plan_id:
+          type: string
+          format: uuid
+          writeOnly: true
+        plan_width_m:
+          type: number
+          format: double
+          maximum: 300
+          minimum: 1
+          nullable: true
+          description: The real width of the whole plan image. Null for a scanned
+            site.
     PatchedTagRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -5544,6 +6628,36 @@ components:
           type: boolean
           writeOnly: true
           description: Applies on create.
+    PatchedZoneRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - walkway
+          - restricted
+          type: string
+          x-spec-enum-id: ac42a425a3bcdfa0
+        name:
+          type: string
+          maxLength: 100
+        points:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 2
+            minItems: 2
+          maxItems: 200
+          minItems: 3
     Procedure:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -5776,6 +6890,267 @@ components:
       - quality
       - ts
       - value
+    Scan:
+      type: object
+      description: Metres, right-handed, z up. The floor may be at any z.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated upload harmless.
+        trajectory:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 3
+            minItems: 3
+          description: The camera's positions, in order.
+          maxItems: 100000
+          minItems: 1
+        points:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 3
+            minItems: 3
+          maxItems: 500000
+        planes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScanPlane'
+          maxItems: 5000
+        markers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScanMarker'
+          maxItems: 500
+      required:
+      - id
+      - markers
+      - planes
+      - points
+      - trajectory
+    ScanMarker:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: An id that names no marker is ignored.
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        z:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        yaw:
+          type: number
+          format: double
+          description: 'The direction in which the printed side faces: radians counterclockwise
+            from +x.'
+      required:
+      - id
+      - x
+      - y
+      - yaw
+      - z
+    ScanMarkerRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: An id that names no marker is ignored.
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        z:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        yaw:
+          type: number
+          format: double
+          description: 'The direction in which the printed side faces: radians counterclockwise
+            from +x.'
+      required:
+      - id
+      - x
+      - y
+      - yaw
+      - z
+    ScanPlane:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          description: Of several planes with one id, the last counts.
+        vertices:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 3
+            minItems: 3
+          description: The boundary, in the scan's coordinates. A plane with fewer
+            than 3 is ignored.
+          maxItems: 500
+      required:
+      - id
+      - vertices
+    ScanPlaneRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          description: Of several planes with one id, the last counts.
+        vertices:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 3
+            minItems: 3
+          description: The boundary, in the scan's coordinates. A plane with fewer
+            than 3 is ignored.
+          maxItems: 500
+    ScanRequest:
+      type: object
+      description: Metres, right-handed, z up. The floor may be at any z.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated upload harmless.
+        trajectory:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 3
+            minItems: 3
+          description: The camera's positions, in order.
+          maxItems: 100000
+          minItems: 1
+        points:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 3
+            minItems: 3
+          maxItems: 500000
+        planes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScanPlaneRequest'
+          maxItems: 5000
+        markers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScanMarkerRequest'
+          maxItems: 500
+      required:
+      - trajectory
+    SearchResponse:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+        next:
+          type: string
+          nullable: true
+          description: 'Always null: only the best matches are returned.'
+        is_approximate:
+          type: boolean
+          description: Nothing matched as typed; these differ by a typo.
+      required:
+      - is_approximate
+      - next
+      - results
+    SearchResult:
+      type: object
+      description: A tag has its device's position. `x` and `y` are null when there
+        is none.
+      properties:
+        kind:
+          enum:
+          - device
+          - tag
+          type: string
+          x-spec-enum-id: f67a598d7422ecf7
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        device_name:
+          type: string
+          nullable: true
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        x:
+          type: number
+          format: double
+          nullable: true
+        y:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - device_id
+      - device_name
+      - id
+      - kind
+      - name
+      - site_id
+      - x
+      - y
     SessionTokens:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -5807,6 +7182,141 @@ components:
       - has_source
       - has_tag
       - has_teammate
+    Site:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        plan_width_m:
+          type: number
+          format: double
+          maximum: 300
+          minimum: 1
+          nullable: true
+          description: The real width of the whole plan image. Null for a scanned
+            site.
+        floor_status:
+          enum:
+          - building
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 203ede150db434fb
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        floor_image_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+          description: A cache key.
+        floor_image_url:
+          type: string
+          readOnly: true
+          nullable: true
+        dark_floor_image_url:
+          type: string
+          readOnly: true
+          nullable: true
+        scale_m_per_px:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        bounds:
+          allOf:
+          - $ref: '#/components/schemas/Bounds'
+          readOnly: true
+          nullable: true
+      required:
+      - bounds
+      - created_at
+      - dark_floor_image_url
+      - floor_image_id
+      - floor_image_url
+      - floor_status
+      - id
+      - name
+      - plan_width_m
+      - revision
+      - scale_m_per_px
+    SiteMap:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        user_positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapUser'
+        alarms:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapAlarm'
+        work_orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapWorkOrder'
+        devices:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapDevice'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapMessage'
+        truncated_layers:
+          type: array
+          items:
+            type: string
+          description: The layers that hold only their 500 most important items.
+      required:
+      - alarms
+      - devices
+      - messages
+      - truncated_layers
+      - user_positions
+      - work_orders
+    SiteRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        scan:
+          allOf:
+          - $ref: '#/components/schemas/ScanRequest'
+          writeOnly: true
+          description: On create, unless there is a plan.
+        plan_id:
+          type: string
+          format: uuid
+          writeOnly: true
+        plan_width_m:
+          type: number
+          format: double
+          maximum: 300
+          minimum: 1
+          nullable: true
+          description: The real width of the whole plan image. Null for a scanned
+            site.
+      required:
+      - name
     StaffingGaps:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -6349,6 +7859,47 @@ components:
           maxLength: 100
       required:
       - display_name
+    WalkableGrid:
+      type: object
+      description: |-
+        Cell (column, row) has index row * column_count + column and its lower corner at
+        (min_x + column * cell_size, min_y + row * cell_size).
+      properties:
+        revision:
+          type: integer
+          description: The site's revision.
+        min_x:
+          type: number
+          format: double
+        min_y:
+          type: number
+          format: double
+        cell_size:
+          type: number
+          format: double
+        column_count:
+          type: integer
+        row_count:
+          type: integer
+        run_values:
+          type: array
+          items:
+            type: integer
+          description: 0 blocked, 1 walkable, 2 walkable and on a walkway.
+        run_lengths:
+          type: array
+          items:
+            type: integer
+          description: How many consecutive cells have each of run_values.
+      required:
+      - cell_size
+      - column_count
+      - min_x
+      - min_y
+      - revision
+      - row_count
+      - run_lengths
+      - run_values
     WorkOrder:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -6764,9 +8315,78 @@ components:
       required:
       - completed_at
       - started_at
+    Zone:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - walkway
+          - restricted
+          type: string
+          x-spec-enum-id: ac42a425a3bcdfa0
+        name:
+          type: string
+          maxLength: 100
+        points:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 2
+            minItems: 2
+          maxItems: 200
+          minItems: 3
+      required:
+      - id
+      - kind
+      - name
+      - points
+      - site_id
+    ZoneRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        site_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - walkway
+          - restricted
+          type: string
+          x-spec-enum-id: ac42a425a3bcdfa0
+        name:
+          type: string
+          maxLength: 100
+        points:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 2
+            minItems: 2
+          maxItems: 200
+          minItems: 3
+      required:
+      - kind
+      - points
+      - site_id
   securitySchemes:
     bearerAuth:
       type: http
       scheme: bearer
       bearerFormat: JWT
-...

@@ -8,6 +8,8 @@ from rest_framework.response import Response
 from gaugewalk.accounts.models import User
 from gaugewalk.accounts.scoping import ScopedViewSet
 from gaugewalk.common.serializers import Serializer
+from gaugewalk.messaging.message_serializers import MapMessageSerializer
+from gaugewalk.messaging.selectors import get_map_messages
 from gaugewalk.overview import map_layers
 from gaugewalk.sites.models import Site
 
@@ -18,6 +20,7 @@ LAYER_QUERIES: dict[str, Callable[[User, Site], map_layers.LayerRows]] = {
     "alarms": map_layers.get_alarms,
     "work_orders": map_layers.get_work_orders,
     "devices": map_layers.get_pinned_devices,
+    "messages": get_map_messages,
 }
 
 
@@ -26,7 +29,7 @@ class SiteMapSerializer(Serializer):
     alarms = map_layers.MapAlarmSerializer(many=True)
     work_orders = map_layers.MapWorkOrderSerializer(many=True)
     devices = map_layers.MapDeviceSerializer(many=True)
-    messages = map_layers.MapItemSerializer(many=True, default=list)
+    messages = MapMessageSerializer(many=True)
     truncated_layers = serializers.ListField(
         child=serializers.CharField(),
         help_text=f"The layers that hold only their {MAX_LAYER_ITEM_COUNT} most important items.",
