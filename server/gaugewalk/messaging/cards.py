@@ -42,7 +42,7 @@ def load_cards(reader: User, kind: str, target_ids: list[UUID]) -> Iterator[Card
 def load_message_cards(reader: User, messages: Iterable[Message]) -> dict[UUID, Card]:
     """Map the id of each message that shares an object to `reader`'s card, with one query a kind."""
     targets = {message.id: (message.card_kind, message.card_target_id) for message in messages}
-    cards = {}
+    cards: dict[tuple[str, UUID | None], Card] = {}
     for kind in CardKind:
         target_ids = [
             target_id for target_kind, target_id in targets.values() if target_kind == kind and target_id

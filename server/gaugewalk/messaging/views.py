@@ -101,14 +101,14 @@ class ConversationViewSet(CreateMixin[Conversation], ReadMixin[Conversation]):
     @extend_schema(responses=MemberSerializer(many=True))
     @action(detail=True, url_path="members", ordering=("display_name", "id"))
     def list_members(self, request: Request, pk: str) -> Response:
-        members = self.paginate_queryset(get_members(self.get_object()))
+        members = self._get_page(get_members(self.get_object()))
         return self.get_paginated_response(MemberSerializer(members, many=True).data)
 
     @extend_schema(responses=MessageSerializer(many=True))
     @action(detail=True, url_path="messages", ordering=("-sequence",))
     def list_messages(self, request: Request, pk: str) -> Response:
         """Newest first."""
-        messages = self.paginate_queryset(get_messages().filter(conversation=self.get_object())) or []
+        messages = self._get_page(get_messages().filter(conversation=self.get_object()))
         return self.get_paginated_response(serialize_messages(messages, self.user, request))
 
     @extend_schema(request=NewMessageSerializer, responses={201: MessageSerializer, 200: MessageSerializer})
@@ -131,3 +131,6 @@ class ConversationViewSet(CreateMixin[Conversation], ReadMixin[Conversation]):
         if not messages:
             raise ConflictError("id_taken", f"id {message_id} belongs to another message.", field="id")
         return Response(serialize_messages(messages, self.user, request)[0], status=status_code)
+
+    def _get_page(self, rows: QuerySet[Any]) -> list[Any]:
+        return self.paginate_queryset(rows) or []
