@@ -23,12 +23,31 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: end_time
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: max_priority
+        schema:
+          type: integer
       - name: page_size
         required: false
         in: query
         description: Number of results to return per page.
         schema:
           type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+        description: Part of an alarm, tag or device name, or of a note.
+      - in: query
+        name: start_time
+        schema:
+          type: string
+          format: date-time
       - in: query
         name: state
         schema:
@@ -38,9 +57,15 @@ paths:
           - active
           - cleared
           - open
+          - unacknowledged
         description: |+
-          `active` includes acknowledged events. `open` adds those that cleared unacknowledged.
+          `active` includes acknowledged events. `open` adds those that cleared unacknowledged. Only `cleared` includes shelved events.
 
+      - in: query
+        name: tag_id
+        schema:
+          type: string
+          format: uuid
       tags:
       - alarm-events
       security:
@@ -97,6 +122,11 @@ paths:
         required: true
       tags:
       - alarm-events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcknowledgementRequest'
       security:
       - bearerAuth: []
       responses:
@@ -112,11 +142,106 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /alarm-events/acknowledge:
+    post:
+      operationId: alarm_events_acknowledge_many
+      description: Acknowledge all of `event_ids`, or none if one is unknown.
+      tags:
+      - alarm-events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkAcknowledgementRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AcknowledgedEvents'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /alarm-events/export:
+    get:
+      operationId: alarm_events_export_retrieve
+      parameters:
+      - in: query
+        name: alarm_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: end_time
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: max_priority
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+        description: Part of an alarm, tag or device name, or of a note.
+      - in: query
+        name: start_time
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: state
+        schema:
+          type: string
+          enum:
+          - acknowledged
+          - active
+          - cleared
+          - open
+          - unacknowledged
+        description: |+
+          `active` includes acknowledged events. `open` adds those that cleared unacknowledged. Only `cleared` includes shelved events.
+
+      - in: query
+        name: tag_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - alarm-events
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /alarms:
     get:
       operationId: alarms_list
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - name: cursor
         required: false
@@ -129,6 +254,10 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: is_shelved
+        schema:
+          type: boolean
       - name: page_size
         required: false
         in: query
@@ -163,8 +292,7 @@ paths:
           description: ''
     post:
       operationId: alarms_create
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       tags:
       - alarms
       requestBody:
@@ -191,8 +319,7 @@ paths:
   /alarms/{id}:
     get:
       operationId: alarms_retrieve
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -219,8 +346,7 @@ paths:
           description: ''
     patch:
       operationId: alarms_partial_update
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -252,8 +378,7 @@ paths:
           description: ''
     delete:
       operationId: alarms_destroy
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -268,6 +393,128 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /alarms/{id}/shelve:
+    post:
+      operationId: alarms_shelve_create
+      description: A `CrudViewSet` that records each create, update and delete.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alarms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShelvingRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alarm'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /alarms/{id}/unshelve:
+    post:
+      operationId: alarms_unshelve_create
+      description: A `CrudViewSet` that records each create, update and delete.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alarms
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alarm'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /alarms/replay:
+    get:
+      operationId: alarms_replay_retrieve
+      description: Evaluate a rule against the last 7 days of a tag. Nothing is stored.
+      parameters:
+      - in: query
+        name: condition
+        schema:
+          enum:
+          - gt
+          - lt
+          - eq
+          - bad_quality
+          type: string
+          x-spec-enum-id: 7729b1685ee626b0
+          minLength: 1
+        required: true
+      - in: query
+        name: deadband
+        schema:
+          type: number
+          format: double
+          minimum: 0
+          default: 0.0
+      - in: query
+        name: on_delay_seconds
+        schema:
+          type: integer
+          maximum: 86400
+          minimum: 0
+          default: 0
+      - in: query
+        name: tag_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: threshold
+        schema:
+          type: number
+          format: double
+          default: 0.0
+      tags:
+      - alarms
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Replay'
+          description: ''
         default:
           content:
             application/json:
@@ -1492,6 +1739,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /history-storage:
+    get:
+      operationId: history_storage_retrieve
+      tags:
+      - history-storage
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StorageUsage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: history_storage_partial_update
+      tags:
+      - history-storage
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRetentionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StorageUsage'
           description: ''
         default:
           content:
@@ -2932,9 +3223,53 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /tags/{id}/export:
+    get:
+      operationId: tags_export_retrieve
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
+      parameters:
+      - in: query
+        name: end_time
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start_time
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /tags/{id}/history:
     get:
       operationId: tags_history_retrieve
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
       parameters:
       - in: query
         name: bucket_count
@@ -2971,6 +3306,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/History'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /tags/{id}/samples:
+    get:
+      operationId: tags_samples_retrieve
+      description: List the samples newest first. The last one is the value that held
+        at `start_time`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: end_time
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+      - in: query
+        name: start_time
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SamplePage'
           description: ''
         default:
           content:
@@ -3784,6 +4168,40 @@ paths:
           description: ''
 components:
   schemas:
+    AcknowledgedEvents:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlarmEvent'
+      required:
+      - events
+    AcknowledgementRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        note:
+          type: string
+          default: ''
+          maxLength: 1000
+    ActivePeriod:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        start_time:
+          type: string
+          format: date-time
+        end_time:
+          type: string
+          format: date-time
+        trigger_count:
+          type: integer
+      required:
+      - end_time
+      - start_time
+      - trigger_count
     Alarm:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -3816,6 +4234,10 @@ components:
           type: number
           format: double
           minimum: 0
+        on_delay_seconds:
+          type: integer
+          maximum: 86400
+          minimum: 0
         priority:
           type: integer
           maximum: 4
@@ -3832,15 +4254,45 @@ components:
             format: uuid
         enabled:
           type: boolean
+        corrective_action:
+          type: string
+          maxLength: 2000
+        escalation_group_id:
+          type: string
+          format: uuid
+          nullable: true
+        escalation_delay_minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        shelved_until:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        shelved_by_name:
+          type: string
+          readOnly: true
+          nullable: true
+        shelve_reason:
+          type: string
+          readOnly: true
       required:
       - condition
+      - corrective_action
       - deadband
       - enabled
+      - escalation_delay_minutes
+      - escalation_group_id
       - group_ids
       - id
       - name
+      - on_delay_seconds
       - priority
       - recipient_ids
+      - shelve_reason
+      - shelved_by_name
+      - shelved_until
       - tag
       - tag_id
       - threshold
@@ -3901,6 +4353,9 @@ components:
           type: string
           format: date-time
           nullable: true
+        ack_note:
+          type: string
+          maxLength: 1000
         cleared_at:
           type: string
           format: date-time
@@ -3915,17 +4370,29 @@ components:
           type: string
           x-spec-enum-id: 1de80286f1efd8a7
           nullable: true
+        escalated_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_shelved:
+          type: boolean
+        corrective_action:
+          type: string
       required:
       - ack_at
       - ack_by
       - ack_by_name
+      - ack_note
       - alarm_id
       - alarm_name
       - clear_reason
       - cleared_at
       - condition
+      - corrective_action
       - deadband
+      - escalated_at
       - id
+      - is_shelved
       - priority
       - state
       - tag
@@ -3961,6 +4428,10 @@ components:
           type: number
           format: double
           minimum: 0
+        on_delay_seconds:
+          type: integer
+          maximum: 86400
+          minimum: 0
         priority:
           type: integer
           maximum: 4
@@ -3977,6 +4448,17 @@ components:
             format: uuid
         enabled:
           type: boolean
+        corrective_action:
+          type: string
+          maxLength: 2000
+        escalation_group_id:
+          type: string
+          format: uuid
+          nullable: true
+        escalation_delay_minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
       required:
       - condition
       - name
@@ -4225,12 +4707,33 @@ components:
           format: double
         sample_count:
           type: integer
+        has_gap:
+          type: boolean
+          description: The value was unknown for part of the bucket.
       required:
+      - has_gap
       - max
       - mean
       - min
       - sample_count
       - ts
+    BulkAcknowledgementRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        note:
+          type: string
+          default: ''
+          maxLength: 1000
+        event_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+      required:
+      - event_ids
     Conversation:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -6320,6 +6823,10 @@ components:
           type: number
           format: double
           minimum: 0
+        on_delay_seconds:
+          type: integer
+          maximum: 86400
+          minimum: 0
         priority:
           type: integer
           maximum: 4
@@ -6336,6 +6843,17 @@ components:
             format: uuid
         enabled:
           type: boolean
+        corrective_action:
+          type: string
+          maxLength: 2000
+        escalation_group_id:
+          type: string
+          format: uuid
+          nullable: true
+        escalation_delay_minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
     PatchedConversationUpdateRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -6526,6 +7044,16 @@ components:
             minLength: 1
             maxLength: 254
           maxItems: 20
+    PatchedRetentionRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        retention_days:
+          type: integer
+          maximum: 36500
+          minimum: 7
+          nullable: true
+          description: Null keeps everything.
     PatchedSiteRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -6866,6 +7394,32 @@ components:
           type: boolean
       required:
       - is_open
+    Replay:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        start_time:
+          type: string
+          format: date-time
+        end_time:
+          type: string
+          format: date-time
+        trigger_count:
+          type: integer
+        active_seconds:
+          type: number
+          format: double
+        active_periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivePeriod'
+          description: Excursions close in time are merged.
+      required:
+      - active_periods
+      - active_seconds
+      - end_time
+      - start_time
+      - trigger_count
     Sample:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -6886,10 +7440,29 @@ components:
           - bad
           type: string
           x-spec-enum-id: 2abd157f910a5be2
+        is_stale:
+          type: boolean
+          description: No collector has read the tag since `ts`. Implies bad.
       required:
+      - is_stale
       - quality
       - ts
       - value
+    SamplePage:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sample'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     Scan:
       type: object
       description: Metres, right-handed, z up. The floor may be at any z.
@@ -7182,6 +7755,21 @@ components:
       - has_source
       - has_tag
       - has_teammate
+    ShelvingRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        duration_minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - duration_minutes
+      - reason
     Site:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -7526,6 +8114,32 @@ components:
       - id
       - recorded_at
       - step_id
+    StorageUsage:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        retention_days:
+          type: integer
+          maximum: 36500
+          minimum: 7
+          nullable: true
+          description: Null keeps everything.
+        size_bytes:
+          type: integer
+        growth_bytes_per_day:
+          type: integer
+        sample_count:
+          type: integer
+        oldest_sample_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - growth_bytes_per_day
+      - oldest_sample_at
+      - retention_days
+      - sample_count
+      - size_bytes
     Tag:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.

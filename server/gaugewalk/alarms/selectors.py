@@ -9,9 +9,19 @@ def get_recipients(alarms: QuerySet[Alarm]) -> QuerySet[User]:
     """Return each user once who is named by one of `alarms` or is in one of its groups, and may respond."""
     is_named = Q(id__in=alarms.values("recipients"))
     is_group_member = Q(id__in=alarms.values("groups__members"))
-    return User.objects.filter(is_named | is_group_member, is_active=True, role__in=RESPONDER_ROLES)
+    return _get_responders().filter(is_named | is_group_member)
+
+
+def get_escalation_recipients(alarm: Alarm) -> QuerySet[User]:
+    if alarm.escalation_group_id is None:
+        return User.objects.none()
+    return _get_responders().filter(work_groups=alarm.escalation_group_id)
 
 
 def get_events() -> ScopedQuerySet[AlarmEvent]:
     """Return events with the related rows that `AlarmEventSerializer` reads."""
     return AlarmEvent.objects.select_related("alarm", "tag__device", "ack_by")
+
+
+def _get_responders() -> QuerySet[User]:
+    return User.objects.filter(is_active=True, role__in=RESPONDER_ROLES)

@@ -5,6 +5,7 @@ from uuid import UUID
 import psycopg
 from django.db import Error as DjangoDatabaseError
 
+from gaugewalk.collector.leases import LeaseKeeper
 from gaugewalk.collector.locks import SourceLocks
 from gaugewalk.collector.outputs import LiveValuePublisher, SampleWriter, TransitionWriter
 from gaugewalk.collector.pipeline import SourcePipeline
@@ -16,6 +17,7 @@ from gaugewalk.telemetry.samples import Sample
 logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SECONDS = 0.25
+ALARM_TIMER_INTERVAL_SECONDS = 0.25
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
@@ -27,12 +29,15 @@ class Collector:
         self._publisher = LiveValuePublisher()
         self._sample_writer = SampleWriter()
         self._transition_writer = TransitionWriter()
+        self._lease_keeper = LeaseKeeper(self._sample_writer)
         self._runners: dict[UUID, tuple[SourceRunner, asyncio.Task[None]]] = {}
+        self._pipelines: dict[UUID, SourcePipeline] = {}
 
     async def run(self, stop_event: asyncio.Event) -> None:
         """Collect until `stop_event` is set, then store what is buffered."""
-        outputs = (self._publisher, self._sample_writer, self._transition_writer)
+        outputs = (self._publisher, self._sample_writer, self._transition_writer, self._lease_keeper)
         output_tasks = [asyncio.create_task(output.run()) for output in outputs]
+        output_tasks.append(asyncio.create_task(self._run_alarm_timers()))
         try:
             while not stop_event.is_set():
                 await self._poll_sources()
@@ -42,6 +47,7 @@ class Collector:
                 await self._transition_writer.flush()
                 await _cancel_tasks(output_tasks)
                 await self._sample_writer.flush()
+                await self._lease_keeper.expire_leases()
         finally:
             await self._stop_runners(set(self._runners))
             await _cancel_tasks(output_tasks)
@@ -54,7 +60,9 @@ class Collector:
         except (DjangoDatabaseError, psycopg.Error) as error:
             logger.warning("Polling sources failed; running sources continue: %s", error)
             return
-        await self._stop_runners(self._runners.keys() - held_ids)
+        lost_ids = self._runners.keys() - held_ids
+        await self._stop_runners(lost_ids)
+        self._lease_keeper.abandon_leases(lost_ids)
         for source_id in held_ids:
             if source_id not in self._runners:
                 self._start_runner(source_id)
@@ -62,13 +70,25 @@ class Collector:
             runner.stored_revision, runner.stored_status = source_states[source_id]
 
     def _start_runner(self, source_id: UUID) -> None:
-        runner = SourceRunner(
-            source_id, SourcePipeline(self._handle_samples, self._transition_writer.add_transition)
-        )
-        self._runners[source_id] = runner, asyncio.create_task(runner.run())
+        pipeline = SourcePipeline(self._handle_samples, self._transition_writer.add_transition)
+        runner = SourceRunner(source_id, pipeline)
+        self._pipelines[source_id] = pipeline
+        self._runners[source_id] = runner, asyncio.create_task(self._run_source(source_id, runner))
+
+    async def _run_source(self, source_id: UUID, runner: SourceRunner) -> None:
+        await self._lease_keeper.acquire_lease(source_id)
+        await runner.run()
 
     async def _stop_runners(self, source_ids: set[UUID]) -> None:
+        for source_id in source_ids:
+            del self._pipelines[source_id]
         await _cancel_tasks([self._runners.pop(source_id)[1] for source_id in source_ids])
+
+    async def _run_alarm_timers(self) -> None:
+        while True:
+            await asyncio.sleep(ALARM_TIMER_INTERVAL_SECONDS)
+            for pipeline in self._pipelines.values():
+                pipeline.trigger_due_alarms()
 
     def _handle_samples(self, samples: list[Sample]) -> None:
         self._publisher.add_samples(samples)

@@ -1,16 +1,18 @@
 """Loads what the collector needs to know about one source."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef
 
+from gaugewalk.alarms.evaluator import AlarmEvaluator
 from gaugewalk.alarms.models import Alarm, AlarmEvent
 from gaugewalk.alarms.rules import AlarmRule
 from gaugewalk.telemetry.drivers.base import MonitoredTag
 from gaugewalk.telemetry.models import DataSource
 from gaugewalk.telemetry.samples import Sample
-from gaugewalk.telemetry.selectors import get_latest_samples
+from gaugewalk.telemetry.selectors import get_stored_samples
 
 
 @dataclass(slots=True)
@@ -18,8 +20,8 @@ class AlarmState:
     alarm_id: UUID
     tag_id: UUID
     revision: int
-    rule: AlarmRule
-    is_active: bool
+    priority: int
+    evaluator: AlarmEvaluator
 
 
 @dataclass(frozen=True)
@@ -43,8 +45,13 @@ def load_configuration(source_id: UUID) -> SourceConfiguration:
             alarm.id,
             alarm.tag_id,
             alarm.revision,
-            AlarmRule(alarm.condition, alarm.threshold, alarm.deadband),
-            alarm.is_active,
+            alarm.priority,
+            AlarmEvaluator(
+                AlarmRule(alarm.condition, alarm.threshold, alarm.deadband),
+                timedelta(seconds=alarm.on_delay_seconds),
+                is_active=alarm.is_active,
+                pending_since=alarm.pending_since,
+            ),
         )
         for alarm in Alarm.objects.filter(tag__source=source, enabled=True, archived_at=None).annotate(
             is_active=Exists(uncleared_events)
@@ -56,4 +63,4 @@ def load_configuration(source_id: UUID) -> SourceConfiguration:
         MonitoredTag(tag_id, node_id, data_type, has_alarm=tag_id in alarm_tag_ids)
         for tag_id, node_id, data_type in tags.values_list("id", "node_id", "data_type")
     ]
-    return SourceConfiguration(source, monitored_tags, alarms, get_latest_samples(tags))
+    return SourceConfiguration(source, monitored_tags, alarms, get_stored_samples(tags))

@@ -20,6 +20,8 @@ class SourceLocks:
             if self._connection is None:
                 parameters = {**connection.get_connection_params(), "cursor_factory": psycopg.AsyncCursor}
                 self._connection = await psycopg.AsyncConnection.connect(autocommit=True, **parameters)
+                # A machine that freezes or loses power does not close its connection.
+                await self._connection.execute("SET idle_session_timeout = '20s'")
             cursor = await self._connection.execute(
                 "SELECT id FROM unnest(%s::uuid[]) AS id "
                 "WHERE pg_try_advisory_lock(hashtextextended(id::text, 0))",

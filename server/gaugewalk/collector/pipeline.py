@@ -3,26 +3,25 @@
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from django.utils import timezone
 
+from gaugewalk.alarms.evaluator import PhaseChange
 from gaugewalk.collector.configuration import AlarmState, SourceConfiguration
 from gaugewalk.telemetry.drivers.base import Reading
-from gaugewalk.telemetry.samples import BAD, Sample
+from gaugewalk.telemetry.samples import BAD, TIMESTAMP_RESOLUTION, Sample
 
 MAX_CLOCK_SKEW = timedelta(seconds=60)
-TIMESTAMP_RESOLUTION = timedelta(microseconds=1)
 
 
 @dataclass(frozen=True)
 class AlarmTransition:
     alarm_id: UUID
     revision: int
-    is_active: bool
-    value: float | None
-    detected_at: datetime
+    priority: int
+    change: PhaseChange
 
 
 class SourcePipeline:
@@ -43,7 +42,9 @@ class SourcePipeline:
 
         A stored sample can be arbitrarily old, so only samples that this pipeline has read are evaluated.
         """
-        self._tag_ids = [tag.id for tag in configuration.tags]
+        tag_ids = [tag.id for tag in configuration.tags]
+        removed_tag_ids = set(self._tag_ids).difference(tag_ids)
+        self._tag_ids = tag_ids
         self._stored_samples = configuration.stored_samples
         # The database trails the state in memory, so an unchanged alarm keeps the latter.
         current_alarms = {
@@ -56,8 +57,13 @@ class SourcePipeline:
             alarm = current_alarms.get((loaded_alarm.alarm_id, loaded_alarm.revision), loaded_alarm)
             alarms_by_tag_id[alarm.tag_id].append(alarm)
             if sample := self._live_samples.get(alarm.tag_id):
-                self._evaluate_alarm(alarm, sample)
+                changes = alarm.evaluator.evaluate_sample(timezone.now(), sample.value, sample.quality)
+                self._report_changes(alarm, changes)
         self._alarms_by_tag_id = dict(alarms_by_tag_id)
+        # An archived tag can be restored, and its last value must not bridge the time between.
+        self.handle_readings([(tag_id, None, None, BAD) for tag_id in removed_tag_ids])
+        for tag_id in removed_tag_ids:
+            del self._live_samples[tag_id]
 
     def handle_readings(self, readings: list[Reading]) -> None:
         """Give each reading a timestamp that is plausible and unique for its tag, then evaluate it."""
@@ -70,10 +76,12 @@ class SourcePipeline:
                 ts = receipt_time
             if previous is not None and ts <= previous.ts:
                 ts = max(receipt_time, previous.ts + TIMESTAMP_RESOLUTION)
+            if isinstance(value, str):
+                value = _sanitize_text(value)
             sample = self._live_samples[tag_id] = Sample(tag_id, ts, value, quality)
             samples.append(sample)
             for alarm in self._alarms_by_tag_id.get(tag_id, ()):
-                self._evaluate_alarm(alarm, sample)
+                self._report_changes(alarm, alarm.evaluator.evaluate_sample(receipt_time, value, quality))
         self._handle_samples(samples)
 
     def mark_tags_bad(self) -> None:
@@ -83,11 +91,18 @@ class SourcePipeline:
             [(tag_id, None, None, BAD) for tag_id in self._tag_ids if tag_id not in bad_tag_ids]
         )
 
-    def _evaluate_alarm(self, alarm: AlarmState, sample: Sample) -> None:
-        is_active = alarm.rule.evaluate_sample(alarm.is_active, sample.value, sample.quality)
-        if is_active != alarm.is_active:
-            alarm.is_active = is_active
-            value = float(sample.value) if isinstance(sample.value, float | bool) else None
-            self._handle_transition(
-                AlarmTransition(alarm.alarm_id, alarm.revision, is_active, value, timezone.now())
-            )
+    def trigger_due_alarms(self) -> None:
+        """Trigger each alarm whose on-delay has elapsed with no new sample."""
+        now = timezone.now()
+        for alarms in self._alarms_by_tag_id.values():
+            for alarm in alarms:
+                self._report_changes(alarm, alarm.evaluator.advance_time(now))
+
+    def _report_changes(self, alarm: AlarmState, changes: list[PhaseChange]) -> None:
+        for change in changes:
+            self._handle_transition(AlarmTransition(alarm.alarm_id, alarm.revision, alarm.priority, change))
+
+
+def _sanitize_text(text: str) -> str:
+    """Remove what PostgreSQL rejects, which would fail the whole batch: NUL and lone surrogates."""
+    return text.replace("\0", "").encode(errors="replace").decode()

@@ -14,6 +14,8 @@ class CursorPagination(pagination.CursorPagination):
     page_size = 50
     page_size_query_param = "page_size"
     max_page_size = MAX_PAGE_SIZE
+    # A cursor counts rows with an equal first sort key. DRF stops counting at 1,000 and then repeats a page.
+    offset_cutoff = 1_000_000
 
     def get_ordering(self, request: Any, queryset: Any, view: Any) -> tuple[str, ...]:
         return tuple(view.ordering)

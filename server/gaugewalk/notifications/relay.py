@@ -17,8 +17,10 @@ logger = logging.getLogger(__name__)
 REVALIDATION_INTERVAL_SECONDS = 15
 
 BusHandler = Callable[[BusMessage], Awaitable[None]]
+PeriodicJob = Callable[[], Awaitable[None]]
 
 _handlers: dict[str, BusHandler] = {}
+_job_intervals: dict[PeriodicJob, float] = {revalidate_sockets: REVALIDATION_INTERVAL_SECONDS}
 _tasks: list[asyncio.Task[None]] = []
 
 
@@ -28,6 +30,16 @@ def register_bus_handler(message_type: str) -> Callable[[BusHandler], BusHandler
         return handler
 
     return register_handler
+
+
+def register_periodic_job(*, interval_seconds: float) -> Callable[[PeriodicJob], PeriodicJob]:
+    """Run the decorated coroutine function every `interval_seconds` in each web process."""
+
+    def register_job(job: PeriodicJob) -> PeriodicJob:
+        _job_intervals[job] = interval_seconds
+        return job
+
+    return register_job
 
 
 @register_bus_handler("emit")
@@ -45,7 +57,7 @@ async def _start_relay() -> None:
     channel_name = await layer.new_channel()
     await layer.group_add(BUS_GROUP, channel_name)
     _tasks.append(asyncio.create_task(_relay_messages(channel_name)))
-    _tasks.append(asyncio.create_task(_revalidate_periodically()))
+    _tasks.extend(asyncio.create_task(_run_periodically(*entry)) for entry in _job_intervals.items())
 
 
 async def _stop_relay() -> None:
@@ -62,13 +74,13 @@ async def _relay_messages(channel_name: str) -> None:
             logger.exception("The handler of bus message type %s failed", message["type"])
 
 
-async def _revalidate_periodically() -> None:
+async def _run_periodically(job: PeriodicJob, interval_seconds: float) -> None:
     while True:
-        await asyncio.sleep(REVALIDATION_INTERVAL_SECONDS)
+        await asyncio.sleep(interval_seconds)
         try:
-            await revalidate_sockets()
+            await job()
         except Exception:
-            logger.exception("Socket revalidation failed")
+            logger.exception("The periodic job %s failed", job.__name__)
 
 
 socket_application = socketio.ASGIApp(socket_server, on_startup=_start_relay, on_shutdown=_stop_relay)

@@ -1,16 +1,33 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from datetime import datetime
 from uuid import UUID
 
 from django.db.models import OuterRef, QuerySet, Subquery
 from django.db.models.functions import JSONArray
+from django.utils import timezone
 
 from gaugewalk.telemetry.models import DataType, StoredSample, Tag
-from gaugewalk.telemetry.samples import Sample, SampleValue
+from gaugewalk.telemetry.samples import BAD, TIMESTAMP_RESOLUTION, Sample, SampleValue, StaleSample
+
+READ_BATCH_SIZE = 10_000
 
 
 def get_latest_samples(tags: QuerySet[Tag]) -> dict[UUID, Sample]:
-    """Return the newest stored sample of each of `tags` that has one, in one query."""
+    """Return the current sample of each of `tags` that has one. It is stale if no collector reads the tag."""
+    samples = get_stored_samples(tags)
+    uncollected_tags = tags.filter(source__lease__expires_at__lte=timezone.now())
+    for tag_id, stop_time in uncollected_tags.values_list("id", "source__lease__collected_until"):
+        if tag_id in samples:
+            samples[tag_id] = StaleSample(tag_id, max(stop_time, samples[tag_id].ts), None, BAD)
+    return samples
+
+
+def get_latest_samples_by_id(tag_ids: Iterable[UUID]) -> dict[UUID, Sample]:
+    return get_latest_samples(Tag.objects.filter(id__in=list(tag_ids)))
+
+
+def get_stored_samples(tags: QuerySet[Tag]) -> dict[UUID, Sample]:
+    """Return the newest stored sample of each of `tags` that has one, however old, in one query."""
     newest_row = (
         StoredSample.objects.filter(tag_id=OuterRef("id"))
         .order_by("-ts")
@@ -25,8 +42,22 @@ def get_latest_samples(tags: QuerySet[Tag]) -> dict[UUID, Sample]:
     return samples
 
 
-def get_latest_samples_by_id(tag_ids: Iterable[UUID]) -> dict[UUID, Sample]:
-    return get_latest_samples(Tag.objects.filter(id__in=tag_ids))
+def iterate_samples(tag: Tag, start_time: datetime, end_time: datetime) -> Iterator[Sample]:
+    """Yield the samples from `start_time` up to but excluding `end_time`, oldest first.
+
+    Each batch is its own query, so a slow consumer holds no lock on the partitions.
+    """
+    while True:
+        rows = list(
+            StoredSample.objects.filter(tag_id=tag.id, ts__gte=start_time, ts__lt=end_time)
+            .order_by("ts")
+            .values_list("ts", "number_value", "text_value", "quality")[:READ_BATCH_SIZE]
+        )
+        for ts, number_value, text_value, quality in rows:
+            yield Sample(tag.id, ts, decode_stored_value(tag.data_type, number_value, text_value), quality)
+        if len(rows) < READ_BATCH_SIZE:
+            return
+        start_time = rows[-1][0] + TIMESTAMP_RESOLUTION
 
 
 def decode_stored_value(data_type: str, number_value: float | None, text_value: str | None) -> SampleValue:

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from typing import Any
 
 from django.db.models import Manager
@@ -16,7 +15,6 @@ from gaugewalk.telemetry.samples import QUALITIES, SampleValue
 from gaugewalk.telemetry.selectors import get_latest_samples_by_id
 
 MAX_IMPORTED_TAG_COUNT = 10_000
-MAX_BUCKET_COUNT = 2000
 
 
 class DataSourceSerializer(ModelSerializer[DataSource]):
@@ -55,6 +53,7 @@ class SampleSerializer(Serializer):
     ts = serializers.DateTimeField()
     value = SampleValueField(allow_null=True)
     quality = serializers.ChoiceField(QUALITIES)
+    is_stale = serializers.BooleanField(help_text="No collector has read the tag since `ts`. Implies bad.")
 
 
 class TagListSerializer(serializers.ListSerializer[Any]):
@@ -130,27 +129,3 @@ class BrowsedNodeSerializer(Serializer):
 class BrowsePageSerializer(Serializer):
     results = BrowsedNodeSerializer(many=True)
     next = serializers.URLField(allow_null=True)
-
-
-class HistoryQuerySerializer(Serializer):
-    start_time = serializers.DateTimeField()
-    end_time = serializers.DateTimeField()
-    bucket_count = serializers.IntegerField(min_value=1, max_value=MAX_BUCKET_COUNT, default=200)
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs["end_time"] - attrs["start_time"] < timedelta(seconds=1):
-            raise serializers.ValidationError({"end_time": "end_time must be 1 s or more after start_time."})
-        return attrs
-
-
-class BucketSerializer(Serializer):
-    ts = serializers.DateTimeField()
-    min = serializers.FloatField()
-    max = serializers.FloatField()
-    mean = serializers.FloatField()
-    sample_count = serializers.IntegerField()
-
-
-class HistorySerializer(Serializer):
-    bucket_seconds = serializers.FloatField()
-    buckets = BucketSerializer(many=True)

@@ -13,7 +13,6 @@ from gaugewalk.accounts.roles import ADMIN_ROLES, MANAGEMENT_ROLES
 from gaugewalk.accounts.scoping import CrudViewSet, ReadMixin
 from gaugewalk.common.serializers import validate_input
 from gaugewalk.telemetry import serializers
-from gaugewalk.telemetry.history import get_history
 from gaugewalk.telemetry.models import DataSource, Tag
 from gaugewalk.telemetry.services import sources
 
@@ -78,10 +77,3 @@ class TagViewSet(mixins.UpdateModelMixin, mixins.DestroyModelMixin, ReadMixin[Ta
 
     def perform_destroy(self, instance: Tag) -> None:
         sources.archive_tags(source_id=instance.source_id, tag_ids=[instance.id])
-
-    @extend_schema(parameters=[serializers.HistoryQuerySerializer], responses=serializers.HistorySerializer)
-    @action(detail=True, url_path="history")
-    def get_history(self, request: Request, pk: str) -> Response:
-        tag = self.get_object()
-        query = validate_input(serializers.HistoryQuerySerializer, request.query_params)
-        return Response(serializers.HistorySerializer(get_history(tag_id=tag.id, **query)).data)

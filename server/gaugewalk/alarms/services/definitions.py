@@ -12,7 +12,9 @@ from gaugewalk.alarms.services.events import clear_event
 from gaugewalk.telemetry.services.sources import increment_source_revision
 
 RECIPIENT_FIELDS = ("recipients", "groups")
-RULE_FIELDS = frozenset({"tag", "condition", "threshold", "deadband", "enabled", "archived_at"})
+CONDITION_FIELDS = frozenset({"tag", "condition", "threshold", "enabled", "archived_at"})
+# The fields that the collector holds in memory.
+RULE_FIELDS = CONDITION_FIELDS | {"deadband", "on_delay_seconds", "priority"}
 
 
 @transaction.atomic
@@ -32,6 +34,8 @@ def update_alarm(*, alarm: Alarm, changes: Mapping[str, Any]) -> None:
     changed_fields = {name for name in RULE_FIELDS & changes.keys() if getattr(alarm, name) != changes[name]}
     if changed_fields:
         alarm.revision += 1
+    if changed_fields & CONDITION_FIELDS:
+        alarm.pending_since = None
     _save_values(alarm, changes)
     reason = _get_clear_reason(alarm, changed_fields)
     if reason is not None:

@@ -1,6 +1,7 @@
 import pytest
 
-from gaugewalk.alarms.tests.factories import AlarmEventFactory
+from gaugewalk.accounts.models import AuditEntry
+from gaugewalk.alarms.tests.factories import AlarmEventFactory, AlarmFactory
 from gaugewalk.telemetry.tests.factories import TagFactory
 
 
@@ -71,3 +72,39 @@ def test_deleting_the_source_closes_its_events(create_client, admin, event):
 
     event.refresh_from_db()
     assert event.clear_reason == "archived"
+
+
+@pytest.mark.parametrize(
+    ("rule", "expected_status"),
+    [
+        ({"threshold": 1, "deadband": 0}, 201),
+        ({"threshold": 80}, 400),
+        ({"threshold": 1, "deadband": 2}, 400),
+    ],
+)
+def test_boolean_alarm_must_be_able_to_trigger_and_clear(
+    create_client, manager, alarm_body, rule, expected_status
+):
+    tag = TagFactory(organization=manager.organization, data_type="bool")
+
+    response = create_client(manager).post(
+        "/alarms", {**alarm_body, "tag_id": tag.id, "condition": "eq", **rule}
+    )
+
+    assert response.status_code == expected_status
+
+
+def test_change_from_bad_quality_needs_a_threshold(create_client, manager):
+    alarm = AlarmFactory(organization=manager.organization, condition="bad_quality")
+
+    assert (
+        create_client(manager).patch(f"/alarms/{alarm.id}", {"condition": "gt"}).json()["field"]
+        == "threshold"
+    )
+
+
+def test_edit_is_audited(create_client, manager, event):
+    create_client(manager).patch(f"/alarms/{event.alarm_id}", {"threshold": 90})
+
+    [change] = AuditEntry.objects.get(actor=manager).changes
+    assert (change["field"], change["before"], change["after"]) == ("threshold", "80", "90")

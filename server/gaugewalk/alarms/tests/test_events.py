@@ -1,43 +1,10 @@
-from datetime import timedelta
-
-import pytest
-from django.utils import timezone
+from django.db import connection
 
 from gaugewalk.accounts.tests.factories import GroupFactory
-from gaugewalk.alarms.services.events import record_recovery, trigger_alarm
-from gaugewalk.alarms.tasks import notify_due_events
-from gaugewalk.alarms.tests.factories import AlarmFactory
+from gaugewalk.alarms.signals import alarm_triggered
+from gaugewalk.alarms.tests.factories import AlarmEventFactory
+from gaugewalk.alarms.tests.transitions import clear_alarm, trigger_event
 from gaugewalk.notifications.models import Notification
-
-
-@pytest.fixture
-def alarm(organization, tech):
-    alarm = AlarmFactory(organization=organization)
-    alarm.recipients.add(tech)
-    return alarm
-
-
-@pytest.fixture
-def count_notifications_at(time_machine):
-    start_time = timezone.now()
-
-    def count_notifications_at(minutes):
-        time_machine.move_to(start_time + timedelta(minutes=minutes), tick=False)
-        notify_due_events()
-        return Notification.objects.count()
-
-    time_machine.move_to(start_time, tick=False)
-    return count_notifications_at
-
-
-def trigger_event(alarm, **changes):
-    type(alarm).objects.filter(id=alarm.id).update(**changes)
-    trigger_alarm(alarm_id=alarm.id, revision=0, value=85, triggered_at=timezone.now())
-    return alarm.events.order_by("triggered_at").last()
-
-
-def clear_alarm(alarm):
-    record_recovery(alarm_id=alarm.id, revision=0, cleared_at=timezone.now())
 
 
 def test_urgent_alarm_notifies_at_once(alarm, tech):
@@ -124,3 +91,37 @@ def test_cleared_event_stays_open_until_acknowledged(create_client, alarm, tech)
     client.post(f"/alarm-events/{event.id}/acknowledge")
 
     assert (len(open_before), client.get("/alarm-events?state=open").json()["results"]) == (1, [])
+
+
+def test_acknowledgement_keeps_its_note(create_client, alarm, tech):
+    path = f"/alarm-events/{trigger_event(alarm).id}/acknowledge"
+
+    assert create_client(tech).post(path, {"note": "On my way"}).json()["ack_note"] == "On my way"
+
+
+def test_several_events_are_acknowledged_at_once(create_client, tech):
+    event_ids = [AlarmEventFactory(organization=tech.organization).id for _ in range(3)]
+
+    response = create_client(tech).post("/alarm-events/acknowledge", {"event_ids": event_ids})
+
+    assert [event["state"] for event in response.json()["events"]] == ["acknowledged"] * 3
+
+
+def test_event_of_another_organization_fails_the_whole_acknowledgement(create_client, alarm, tech):
+    event = trigger_event(alarm)
+    body = {"event_ids": [event.id, AlarmEventFactory().id]}
+
+    response = create_client(tech).post("/alarm-events/acknowledge", body)
+
+    assert (response.status_code, alarm.events.get().ack_at) == (404, None)
+
+
+def test_failing_receiver_does_not_lose_the_event(alarm):
+    def execute_invalid_query(**kwargs):
+        connection.cursor().execute("SELECT 1 / 0")
+
+    alarm_triggered.connect(execute_invalid_query)
+    event = trigger_event(alarm)
+    alarm_triggered.disconnect(execute_invalid_query)
+
+    assert Notification.objects.get().target_id == event.id

@@ -4,8 +4,10 @@ from datetime import timedelta
 
 from django.utils import timezone
 
+from gaugewalk.alarms.models import Alarm
 from gaugewalk.alarms.tasks import notify_due_events
 from gaugewalk.telemetry.models import StoredSample
+from gaugewalk.telemetry.services.sources import archive_tags
 from testing.live_fixtures import RunningCollector
 from testing.waiting import wait_until
 
@@ -92,3 +94,36 @@ def test_two_collectors_store_each_sample_once(tag, collector, background_loop, 
     second_collector.stop()
 
     assert StoredSample.objects.filter(tag_id=tag.id, ts__gte=start_time, number_value=61).count() == 1
+
+
+def test_restart_keeps_the_on_delay(add_alarm, collector, write_values, time_machine):
+    alarm = add_alarm(on_delay_seconds=600)
+    write_values(85)
+    pending_since = wait_until(lambda: Alarm.objects.get().pending_since)
+    collector.stop()
+
+    time_machine.move_to(pending_since + timedelta(seconds=599))
+    collector.start()
+
+    assert wait_until(alarm.events.first).triggered_at >= pending_since + timedelta(seconds=600)
+
+
+def test_restart_leaves_a_gap_in_a_steady_value(tag, collector, write_values, wait_for_value):
+    write_values(60)
+    collector.stop()
+    wait_for_value(None)
+
+    collector.start()
+    wait_for_value(60)
+
+    values = StoredSample.objects.filter(tag_id=tag.id).order_by("ts").values_list("number_value", flat=True)
+    assert list(values)[-3:] == [60, None, 60]
+
+
+def test_archived_tag_ends_with_a_gap(tag, collector, write_values, wait_for_value):
+    write_values(60)
+
+    archive_tags(source_id=tag.source_id, tag_ids=[tag.id])
+
+    wait_for_value(None)
+    assert StoredSample.objects.filter(tag_id=tag.id).latest("ts").quality == "bad"

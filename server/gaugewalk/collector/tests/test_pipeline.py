@@ -31,3 +31,13 @@ def test_missing_or_skewed_timestamp_becomes_the_receipt_time(get_timestamps, so
 
 def test_timestamp_that_does_not_advance_is_made_unique(get_timestamps):
     assert get_timestamps([NOW] * 3) == [NOW + timedelta(microseconds=index) for index in range(3)]
+
+
+def test_text_that_postgresql_rejects_is_sanitized():
+    samples = []
+
+    SourcePipeline(samples.extend, lambda transition: None).handle_readings(
+        [(uuid4(), None, "Auto\0\ud800", "good")]
+    )
+
+    assert samples[0].value == "Auto?"

@@ -53,7 +53,7 @@ def test_tag_has_its_latest_sample(create_client, tech, data_type, value):
 
     sample = create_client(tech).get(f"/tags/{tag.id}").json()["latest_sample"]
 
-    assert sample == {"ts": "2026-03-02T00:01:00Z", "value": value, "quality": "good"}
+    assert sample == {"ts": "2026-03-02T00:01:00Z", "value": value, "quality": "good", "is_stale": False}
     assert type(sample["value"]) is type(value)
 
 
@@ -61,7 +61,7 @@ def test_bucket_aggregates_its_samples(tag, get_minute_buckets):
     store_values(tag, {0: 1.0, 10: 8.0, 59: 3.0})
 
     assert get_minute_buckets(1) == [
-        {"ts": "2026-03-01T23:58:00Z", "min": 1, "max": 8, "mean": 4, "sample_count": 3}
+        {"ts": "2026-03-01T23:58:00Z", "min": 1, "max": 8, "mean": 4, "sample_count": 3, "has_gap": False}
     ]
 
 
