@@ -1,6 +1,7 @@
 from django.db import transaction
 
 from dev.demo.alarms import seed_alarms
+from dev.demo.messages import seed_messages
 from dev.demo.plant_data import seed_plant_data
 from dev.demo.sites import seed_sites
 from dev.demo.team import DEMO_ORGANIZATION_NAME, seed_team
@@ -17,3 +18,4 @@ def seed_demo_plant() -> None:
     seed_sites(organization)
     seed_alarms(organization)
     seed_work_orders(organization)
+    seed_messages(organization)

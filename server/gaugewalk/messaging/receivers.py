@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID
 
+from django.db.models import F
 from django.db.models.signals import m2m_changed, pre_delete
 from django.dispatch import receiver
 
@@ -10,6 +11,8 @@ from gaugewalk.media.signing import scoped_link_used
 from gaugewalk.messaging.message_serializers import MEDIA_LINK_SCOPE
 from gaugewalk.messaging.models import Message
 from gaugewalk.messaging.services.conversations import announce_change, detach_conversations
+from gaugewalk.sites.models import Site
+from gaugewalk.sites.signals import site_rescaled
 
 
 @receiver(m2m_changed, sender=Group.members.through)
@@ -29,3 +32,8 @@ def require_membership(scope: str, media_id: UUID, user: User, **kwargs: Any) ->
     messages = Message.objects.visible_to(user).filter(attachments__media_id=media_id)
     if scope == MEDIA_LINK_SCOPE and not messages.exists():
         raise ForbiddenError("invalid_link", "The token's user is not a member of the file's conversation.")
+
+
+@receiver(site_rescaled)
+def rescale_message_locations(site: Site, factor: float, **kwargs: Any) -> None:
+    Message.objects.filter(site=site).update(x=F("x") * factor, y=F("y") * factor)

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from gaugewalk.accounts.tests.factories import GroupFactory
+from gaugewalk.accounts.tests.factories import GroupFactory, UserFactory
 
 
 @pytest.fixture
@@ -36,3 +36,13 @@ def send(create_client):
 @pytest.fixture
 def list_messages(create_client):
     return lambda user, path: create_client(user).get(f"{path}/messages").json()["results"]
+
+
+@pytest.fixture(params=["colleague", "admin", "removed member"])
+def non_member(request, create_client, send, group_path, night_shift, organization, tech, manager):
+    user = UserFactory(organization=organization, role="admin" if request.param == "admin" else "tech")
+    if request.param == "removed member":
+        night_shift.members.add(user)
+        send(user, group_path, text="Last shift")
+        create_client(manager).patch(f"/groups/{night_shift.id}", {"member_ids": [tech.id, manager.id]})
+    return user

@@ -9,16 +9,6 @@ from gaugewalk.work_orders.tests.factories import WorkOrderFactory
 from testing.waiting import wait_until
 
 
-@pytest.fixture(params=["colleague", "admin", "removed member"])
-def non_member(request, create_client, send, group_path, night_shift, organization, tech, manager):
-    user = UserFactory(organization=organization, role="admin" if request.param == "admin" else "tech")
-    if request.param == "removed member":
-        night_shift.members.add(user)
-        send(user, group_path, text="Last shift")
-        create_client(manager).patch(f"/groups/{night_shift.id}", {"member_ids": [tech.id, manager.id]})
-    return user
-
-
 @pytest.mark.parametrize(
     ("method", "suffix"), [("get", ""), ("get", "/messages"), ("get", "/members"), ("post", "/messages")]
 )
