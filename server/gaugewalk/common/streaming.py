@@ -12,5 +12,6 @@ class ChunkedResponse(StreamingHttpResponse):
         # A slow client must not hold a pooled connection that only the view needed.
         await sync_to_async(close_old_connections)()
         chunks = iter(self)
-        while (chunk := await sync_to_async(next)(chunks, None)) is not None:
+        read_chunk = sync_to_async(lambda: next(chunks, None))
+        while (chunk := await read_chunk()) is not None:
             yield chunk

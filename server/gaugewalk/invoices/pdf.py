@@ -38,7 +38,6 @@ _render_lock = threading.Lock()
 class PrintedLine(NamedTuple):
     description: str
     quantity: str
-    unit: str
     price: str
     amount: str
 
@@ -63,16 +62,14 @@ def _build_context(invoice: Invoice, lines: Sequence[InvoiceLine], language: str
 
     labour_line = PrintedLine(
         labels["labour"],
-        f"{invoice.labour_hours:,.2f}",
-        labels["hour"],
+        f"{invoice.labour_hours:,.2f} {labels['hour']}",
         format_money(invoice.rate_per_hour),
         format_money(invoice.labour_amount),
     )
     item_lines = [
         PrintedLine(
             line.description,
-            f"{line.quantity.normalize():,f}",
-            line.unit,
+            f"{line.quantity.normalize():,f} {line.unit}",
             format_money(line.price),
             format_money(line.amount),
         )

@@ -4,6 +4,8 @@ import unicodedata
 import pytest
 from pypdf import PdfReader
 
+from gaugewalk.invoices.templatetags.bidi import render_paragraphs
+
 MULTILINGUAL_TEXT = "Výměna čerpadla / Насос / مضخة / 水泵 / CO₂"
 
 
@@ -48,3 +50,10 @@ def test_invoice_is_in_the_language_of_its_author(manager, read_pages):
     manager.save()
 
     assert "Subtotal" not in read_pages("Seal kit")[0]
+
+
+def test_each_line_of_user_text_gets_its_own_direction():
+    assert (
+        render_paragraphs("8 Cannery Lane\n8 شارع")
+        == '<p dir="ltr">8 Cannery Lane</p><p dir="rtl">8 شارع</p>'
+    )

@@ -30,7 +30,6 @@ html[dir='rtl'] {
 
 body,
 h1,
-h2,
 p {
   margin: 0;
 }
@@ -42,7 +41,7 @@ h1 {
   string-set: invoice-number content();
 }
 
-h2 {
+.issuer {
   margin-bottom: 1.5mm;
   font-size: 16pt;
   font-weight: 800;
@@ -78,8 +77,8 @@ th {
   font-weight: 600;
 }
 
-.multiline {
-  white-space: pre-line;
+p:empty {
+  height: 1lh;
 }
 
 .label {
@@ -135,32 +134,33 @@ th {
 }
 
 .totals {
-  width: 50%;
-  margin: 4mm 0 0 auto;
+  margin: 4mm 0 0 50%;
   break-inside: avoid;
   break-before: avoid;
 }
 
 html[dir='rtl'] .totals {
-  margin: 4mm auto 0 0;
+  margin: 4mm 50% 0 0;
 }
 
 .totals td {
   padding: 1mm 3mm 2.5mm;
 }
 
-.totals .total {
+.total {
+  border-radius: 3mm;
   background: #dbee69;
-}
-
-.totals .total td {
-  padding: 3.5mm 3mm;
   font-size: 13pt;
   font-weight: 800;
   color: #18181b;
 }
 
+.total td {
+  padding: 3.5mm 3mm;
+}
+
 .note {
   margin-top: 12mm;
+  text-align: var(--start);
   break-inside: avoid;
 }

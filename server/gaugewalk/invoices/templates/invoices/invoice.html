@@ -1,4 +1,4 @@
-<!doctype html>
+{% load bidi %}<!doctype html>
 <html lang="{{ language }}" dir="{{ is_right_to_left|yesno:'rtl,ltr' }}">
   <head>
     <meta charset="utf-8" />
@@ -12,8 +12,8 @@
     <table class="heading">
       <tr>
         <td>
-          <h2>{{ organization.name }}</h2>
-          <p class="muted multiline">{{ organization.address }}</p>
+          <div class="issuer">{{ organization.name|render_paragraphs }}</div>
+          <div class="muted">{{ organization.address|render_paragraphs }}</div>
         </td>
         <td class="end">
           <p class="label">{{ labels.invoice }}</p>
@@ -29,13 +29,14 @@
         {% if invoice.bill_to %}
         <td>
           <p class="label">{{ labels.bill_to }}</p>
-          <p class="multiline">{{ invoice.bill_to }}</p>
+          {{ invoice.bill_to|render_paragraphs }}
         </td>
         {% endif %}
         <td>
           <p class="label">{{ labels.work_order }}</p>
-          <p class="strong">{{ work_order.title }}</p>
-          <p>{{ work_order.reference }}{% if work_order.device %} · {{ work_order.device.name }}{% endif %}</p>
+          <div class="strong">{{ work_order.title|render_paragraphs }}</div>
+          <p dir="ltr">{{ work_order.reference }}</p>
+          {{ work_order.device.name|render_paragraphs }}
         </td>
         <td class="times">
           <p class="label">{{ labels.started }}</p>
@@ -58,8 +59,8 @@
       <tbody>
         {% for line in lines %}
         <tr>
-          <td class="description">{{ line.description }}</td>
-          <td class="end">{{ line.quantity }} <span class="muted">{{ line.unit }}</span></td>
+          <td class="description">{{ line.description|render_paragraphs }}</td>
+          <td class="end">{{ line.quantity|render_paragraphs }}</td>
           <td class="end figure">{{ line.price }}</td>
           <td class="end figure strong">{{ line.amount }}</td>
         </tr>
@@ -67,27 +68,31 @@
       </tbody>
     </table>
 
-    <table class="totals">
-      <tr>
-        <td class="muted">{{ labels.subtotal }}</td>
-        <td class="end figure">{{ subtotal }}</td>
-      </tr>
-      {% if invoice.tax_rate %}
-      <tr>
-        <td class="muted">{{ labels.tax }} {{ tax_rate }}%</td>
-        <td class="end figure">{{ tax_amount }}</td>
-      </tr>
-      {% endif %}
-      <tr class="total">
-        <td>{{ labels.total }}</td>
-        <td class="end figure">{{ invoice.currency }} {{ total }}</td>
-      </tr>
-    </table>
+    <section class="totals">
+      <table>
+        <tr>
+          <td class="muted">{{ labels.subtotal }}</td>
+          <td class="end figure">{{ subtotal }}</td>
+        </tr>
+        {% if invoice.tax_rate %}
+        <tr>
+          <td class="muted">{{ labels.tax }} {{ tax_rate }}%</td>
+          <td class="end figure">{{ tax_amount }}</td>
+        </tr>
+        {% endif %}
+      </table>
+      <table class="total">
+        <tr>
+          <td>{{ labels.total }}</td>
+          <td class="end figure">{{ invoice.currency }} {{ total }}</td>
+        </tr>
+      </table>
+    </section>
 
     {% if invoice.note %}
     <section class="note">
       <p class="label">{{ labels.note }}</p>
-      <p class="multiline">{{ invoice.note }}</p>
+      {{ invoice.note|render_paragraphs }}
     </section>
     {% endif %}
   </body>
