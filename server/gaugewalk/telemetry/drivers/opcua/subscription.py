@@ -2,14 +2,15 @@
 
 import itertools
 import time
-from collections.abc import Iterator, Sequence
-from typing import TypeVar
+from collections import defaultdict
+from collections.abc import Sequence
 
-from asyncua import Client, ua
+from asyncua import ua
 
-from gaugewalk.telemetry.drivers.base import MonitoredTag, ReadingHandler, SourceError
-from gaugewalk.telemetry.drivers.opcua_values import convert_data_value
-from gaugewalk.telemetry.samples import BAD
+from gaugewalk.telemetry.drivers.base import MonitoredTag, ReadingSink, SourceError
+from gaugewalk.telemetry.drivers.opcua.client import OpcUaClient
+from gaugewalk.telemetry.drivers.opcua.node_ids import is_uri_form
+from gaugewalk.telemetry.drivers.opcua.values import convert_data_value
 
 PUBLISHING_INTERVAL_MS = 50
 KEEP_ALIVE_COUNT = 20
@@ -19,15 +20,21 @@ DEFAULT_QUEUE_SIZE = 10
 MAX_ITEMS_PER_CALL = 1000
 # Added to the server's keep-alive period before a silent subscription counts as failed.
 SILENCE_MARGIN_SECONDS = 5
-
-ItemT = TypeVar("ItemT")
+ITEM_ERROR_CODES = {
+    ua.StatusCodes.BadNodeIdUnknown: "node_not_found",
+    ua.StatusCodes.BadNodeIdInvalid: "node_not_found",
+    ua.StatusCodes.BadTooManyMonitoredItems: "too_many_tags",
+    ua.StatusCodes.BadTooManyOperations: "too_many_tags",
+    ua.StatusCodes.BadNotReadable: "access_denied",
+    ua.StatusCodes.BadUserAccessDenied: "access_denied",
+}
 
 
 class OpcUaSubscription:
-    def __init__(self, client: Client, sampling_interval_ms: int, handle_readings: ReadingHandler) -> None:
+    def __init__(self, client: OpcUaClient, sampling_interval_ms: int, sink: ReadingSink) -> None:
         self._client = client
         self._sampling_interval_ms = sampling_interval_ms
-        self._handle_readings = handle_readings
+        self._sink = sink
         self._client_handles = itertools.count(1)
         self._tags_by_handle: dict[int, MonitoredTag] = {}
         self._item_ids_by_handle: dict[int, int] = {}
@@ -45,30 +52,45 @@ class OpcUaSubscription:
         self._subscription_id = result.SubscriptionId
         keep_alive_seconds = result.RevisedPublishingInterval * result.RevisedMaxKeepAliveCount / 1000
         self._silence_timeout = keep_alive_seconds + SILENCE_MARGIN_SECONDS
-        limit_node = self._client.get_node(
-            ua.ObjectIds.Server_ServerCapabilities_OperationLimits_MaxMonitoredItemsPerCall
-        )
-        limit = (await limit_node.read_data_value(raise_on_bad_status=False)).Value
-        self._items_per_call = min((limit and limit.Value) or MAX_ITEMS_PER_CALL, MAX_ITEMS_PER_CALL)
+        limit_id = ua.ObjectIds.Server_ServerCapabilities_OperationLimits_MaxMonitoredItemsPerCall
+        self._items_per_call = await self._client.read_operation_limit(limit_id, MAX_ITEMS_PER_CALL)
+
+    @property
+    def item_count(self) -> int:
+        return len(self._item_ids_by_handle)
 
     async def replace_tags(self, tags: Sequence[MonitoredTag]) -> None:
+        """Monitor exactly `tags`. Those that the server rejected before are tried again."""
         requested_tags = set(tags)
         current_tags = set(self._tags_by_handle.values())
         obsolete_handles = [
             handle for handle, tag in self._tags_by_handle.items() if tag not in requested_tags
         ]
-        for handles in self._split_into_calls(obsolete_handles):
-            await self._delete_items(handles)
-        for new_tags in self._split_into_calls([tag for tag in tags if tag not in current_tags]):
-            await self._create_items(new_tags)
+        for index in range(0, len(obsolete_handles), self._items_per_call):
+            await self._delete_items(obsolete_handles[index : index + self._items_per_call])
+        new_tags = [tag for tag in tags if tag not in current_tags]
+        self._sink.reject_tags([tag.id for tag in new_tags if is_uri_form(tag.node_id)], "namespace_missing")
+        # If the server runs out of items, the tags with alarms have theirs already.
+        pending_tags = sorted(
+            (tag for tag in new_tags if not is_uri_form(tag.node_id)), key=lambda tag: not tag.has_alarm
+        )
+        while pending_tags:
+            chunk = pending_tags[: self._items_per_call]
+            try:
+                await self._create_items(chunk)
+            except ua.uaerrors.BadTooManyOperations:
+                # The server's limit is lower than the one that it publishes, if any.
+                if len(chunk) == 1:
+                    raise
+                self._items_per_call = len(chunk) // 2
+                continue
+            except ua.uaerrors.BadTooManyMonitoredItems:
+                self._sink.reject_tags([tag.id for tag in chunk], "too_many_tags")
+            del pending_tags[: len(chunk)]
 
     def check_activity(self) -> None:
         if self._is_closed_by_server or time.monotonic() - self._last_publish_time > self._silence_timeout:
             raise SourceError("connection_lost", "The subscription stopped publishing.")
-
-    def _split_into_calls(self, items: list[ItemT]) -> Iterator[list[ItemT]]:
-        for start_index in range(0, len(items), self._items_per_call):
-            yield items[start_index : start_index + self._items_per_call]
 
     async def _delete_items(self, handles: list[int]) -> None:
         for handle in handles:
@@ -82,20 +104,27 @@ class OpcUaSubscription:
         tags_by_handle = {next(self._client_handles): tag for tag in tags}
         # Registered first: the initial values can be published before the call returns.
         self._tags_by_handle.update(tags_by_handle)
-        results = await self._client.uaclient.create_monitored_items(
-            ua.CreateMonitoredItemsParameters(
-                SubscriptionId=self._subscription_id,
-                TimestampsToReturn=ua.TimestampsToReturn.Source,
-                ItemsToCreate=[self._build_item(handle, tag) for handle, tag in tags_by_handle.items()],
+        try:
+            results = await self._client.uaclient.create_monitored_items(
+                ua.CreateMonitoredItemsParameters(
+                    SubscriptionId=self._subscription_id,
+                    TimestampsToReturn=ua.TimestampsToReturn.Source,
+                    ItemsToCreate=[self._build_item(handle, tag) for handle, tag in tags_by_handle.items()],
+                )
             )
-        )
-        rejected_tags = []
+        except ua.UaStatusCodeError:
+            for handle in tags_by_handle:
+                del self._tags_by_handle[handle]
+            raise
+        rejected_ids = defaultdict(list)
         for handle, result in zip(tags_by_handle, results, strict=True):
             if result.StatusCode.is_good():
                 self._item_ids_by_handle[handle] = result.MonitoredItemId
             else:
-                rejected_tags.append(self._tags_by_handle.pop(handle))
-        self._handle_readings([(tag.id, None, None, BAD) for tag in rejected_tags])
+                error_code = ITEM_ERROR_CODES.get(result.StatusCode.value, "read_refused")
+                rejected_ids[error_code].append(self._tags_by_handle.pop(handle).id)
+        for error_code, tag_ids in rejected_ids.items():
+            self._sink.reject_tags(tag_ids, error_code)
 
     def _build_item(self, handle: int, tag: MonitoredTag) -> ua.MonitoredItemCreateRequest:
         interval_ms = self._sampling_interval_ms
@@ -122,7 +151,7 @@ class OpcUaSubscription:
             if isinstance(notification, ua.StatusChangeNotification):
                 self._is_closed_by_server = True
             elif isinstance(notification, ua.DataChangeNotification):
-                self._handle_readings(
+                self._sink.add_readings(
                     [
                         convert_data_value(tag, item.Value)
                         for item in notification.MonitoredItems

@@ -1,0 +1,113 @@
+"""Reads blocks over and over, and reports what has changed."""
+
+import asyncio
+import time
+from collections.abc import Sequence
+from uuid import UUID
+
+from gaugewalk.telemetry.drivers.base import ConnectionSettings, MonitoredTag, Reading, ReadingSink
+from gaugewalk.telemetry.drivers.modbus.blocks import Block, plan_blocks
+from gaugewalk.telemetry.drivers.modbus.connection import ModbusConnection, ReadRefusedError, UnitSilentError
+from gaugewalk.telemetry.models import DataType
+from gaugewalk.telemetry.samples import BAD, GOOD, SampleValue
+
+MIN_INTERVAL_SECONDS = 0.02
+REFUSED_BLOCK_RETRY_SECONDS = 5
+# Every attempt at a silent unit behind a gateway holds up the other units for the request timeout.
+SILENT_UNIT_RETRY_SECONDS = 30
+
+
+class ModbusPoller:
+    def __init__(self, connection: ModbusConnection, settings: ConnectionSettings, sink: ReadingSink) -> None:
+        self._connection = connection
+        self._settings = settings
+        self._sink = sink
+        self._blocks: list[Block] = []
+        self._reported_values: dict[UUID, SampleValue] = {}
+        self._silent_unit_ids: set[int] = set()
+        self._has_new_tags = asyncio.Event()
+        self.has_answer = False
+
+    def replace_tags(self, tags: Sequence[MonitoredTag]) -> None:
+        self._blocks = plan_blocks(tags, self._settings.unit_id)
+        self._silent_unit_ids.clear()
+        self._has_new_tags.set()
+
+    async def run(self) -> None:
+        """Poll until the connection fails or every unit is silent, then raise `SourceError`."""
+        interval = max(self._settings.sampling_interval_ms / 1000, MIN_INTERVAL_SECONDS)
+        while True:
+            self._has_new_tags.clear()
+            start_time = time.monotonic()
+            await (self._poll_blocks() if self._blocks else self._probe_unit())
+            try:
+                async with asyncio.timeout(max(start_time + interval - time.monotonic(), 0.001)):
+                    await self._has_new_tags.wait()
+            except TimeoutError:
+                continue
+
+    async def _probe_unit(self) -> None:
+        try:
+            await self._connection.read_block(self._settings.unit_id, "holding", 0, 1)
+        except ReadRefusedError:
+            pass  # A refusal proves the unit alive as well as data does.
+        self.has_answer = True
+
+    async def _poll_blocks(self) -> None:
+        blocks = self._blocks
+        index = 0
+        while index < len(blocks) and blocks is self._blocks:
+            block = blocks[index]
+            if block.next_read_time <= time.monotonic() and (halves := await self._poll_block(block)):
+                blocks[index : index + 1] = halves
+            else:
+                index += 1
+
+    async def _poll_block(self, block: Block) -> list[Block]:
+        """Return the halves that replace `block` if the device refuses to read it whole."""
+        count = block.end_address - block.address
+        try:
+            words = await self._connection.read_block(block.unit_id, block.table, block.address, count)
+        except UnitSilentError:
+            self._silent_unit_ids.add(block.unit_id)
+            if all(other.unit_id in self._silent_unit_ids for other in self._blocks):
+                raise
+            for other in self._blocks:
+                if other.unit_id == block.unit_id:
+                    self._reject_block(other, "unit_not_responding", SILENT_UNIT_RETRY_SECONDS)
+            return []
+        except ReadRefusedError as error:
+            self.has_answer = True
+            is_busy = error.code == "device_busy"
+            halves = [] if is_busy else block.split()
+            if not halves:
+                self._reject_block(block, error.code, 0 if is_busy else REFUSED_BLOCK_RETRY_SECONDS)
+            return halves
+        self.has_answer = True
+        self._silent_unit_ids.discard(block.unit_id)
+        # A block that `replace_tags` has dropped during the request would decode with old settings.
+        if words != block.last_words and block in self._blocks:
+            self._report_changes(block, words)
+        return []
+
+    def _reject_block(self, block: Block, error_code: str, retry_delay: float) -> None:
+        block.last_words = None
+        block.next_read_time = time.monotonic() + retry_delay
+        for tag, _ in block.tag_points:
+            self._reported_values.pop(tag.id, None)
+        self._sink.reject_tags([tag.id for tag, _ in block.tag_points], error_code)
+
+    def _report_changes(self, block: Block, words: list[int]) -> None:
+        readings: list[Reading] = []
+        for tag, point in block.tag_points:
+            span = slice(point.address - block.address, point.end_address - block.address)
+            if block.last_words is not None and words[span] == block.last_words[span]:
+                continue
+            value = point.decode_value(words[span])
+            if value is not None:
+                value = bool(value) if tag.data_type == DataType.BOOL else float(value)
+            if tag.id not in self._reported_values or self._reported_values[tag.id] != value:
+                self._reported_values[tag.id] = value
+                readings.append((tag.id, None, value, BAD if value is None else GOOD))
+        block.last_words = words
+        self._sink.add_readings(readings)
