@@ -1,1 +1,1 @@
-pytest_plugins = ["testing.api_fixtures", "testing.live_fixtures"]
+pytest_plugins = ["testing.api_fixtures", "testing.driver_fixtures", "testing.live_fixtures"]

@@ -162,7 +162,8 @@ LOGGING: dict[str, Any] = {
     "loggers": {
         "gaugewalk": {"level": env.str("LOG_LEVEL", default="INFO")},
         "django.request": {"level": "ERROR"},
-        # asyncua logs a traceback for each failed reconnection; the collector logs the outage once.
+        # These libraries log each failed reconnection; the collector logs the outage once.
         "asyncua": {"level": "CRITICAL"},
+        "pymodbus": {"level": "CRITICAL"},
     },
 }

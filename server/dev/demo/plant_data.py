@@ -2,9 +2,10 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from dev.ports import OPCUA_PORT
+from dev.ports import MODBUS_PORT, MQTT_PORT, OPCUA_PORT
+from dev.simulator import modbus_server, mqtt_server
 from dev.simulator.opcua_server import get_node_id
-from dev.simulator.plant import SIGNALS
+from dev.simulator.plant import MODBUS_SIGNALS, MQTT_SIGNALS, SIGNALS, Signal
 from gaugewalk.accounts.models import Organization
 from gaugewalk.sites.models import Device
 from gaugewalk.telemetry.models import DataSource, SourceKind, Tag
@@ -20,23 +21,36 @@ def get_demo_tag(organization: Organization, signal_name: str) -> Tag:
 
 
 def seed_plant_data(organization: Organization) -> None:
-    source = DataSource.objects.create(
-        organization=organization,
-        name="Pump house PLC",
-        kind=SourceKind.OPCUA,
-        endpoint=f"opc.tcp://127.0.0.1:{OPCUA_PORT}",
+    def create_source(name: str, kind: SourceKind, endpoint: str) -> DataSource:
+        return DataSource.objects.create(organization=organization, name=name, kind=kind, endpoint=endpoint)
+
+    _seed_tags(
+        create_source("Pump house PLC", SourceKind.OPCUA, f"opc.tcp://127.0.0.1:{OPCUA_PORT}"),
+        {signal: get_node_id(signal.name) for signal in SIGNALS},
     )
+    _seed_tags(
+        create_source("Wireless sensors", SourceKind.MQTT, f"mqtt://127.0.0.1:{MQTT_PORT}"),
+        {signal: mqtt_server.get_node_id(signal) for signal in MQTT_SIGNALS},
+    )
+    _seed_tags(
+        create_source("Compressor controller", SourceKind.MODBUS, f"modbus://127.0.0.1:{MODBUS_PORT}"),
+        {signal: modbus_server.get_node_id(MODBUS_SIGNALS, signal) for signal in MODBUS_SIGNALS},
+    )
+
+
+def _seed_tags(source: DataSource, node_ids: dict[Signal, str]) -> None:
+    organization = source.organization
     start_time = timezone.now() - HISTORY_DURATION
     timestamps = [
         start_time + index * HISTORY_INTERVAL for index in range(HISTORY_DURATION // HISTORY_INTERVAL)
     ]
-    for signal in SIGNALS:
+    for signal, node_id in node_ids.items():
         device, _ = Device.objects.get_or_create(organization=organization, name=signal.device_name)
         tag = Tag.objects.create(
             organization=organization,
             source=source,
             device=device,
-            node_id=get_node_id(signal.name),
+            node_id=node_id,
             name=signal.label,
             unit=signal.unit,
             data_type=signal.data_type,

@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 from asyncua import Node, Server, ua
 
 from dev.simulator.plant import Signal, SignalValue
+from gaugewalk.telemetry.drivers.certificates import KeyPair, get_application_uri
 
 NAMESPACE_URI = "urn:gaugewalk:simulator"
 STATUS_CODES = {"good": ua.StatusCodes.Good, "uncertain": ua.StatusCodes.Uncertain, "bad": ua.StatusCodes.Bad}
@@ -16,15 +17,16 @@ def get_node_id(signal_name: str) -> str:
 class OpcUaPlantServer:
     """Serves `signals` over OPC UA on loopback, as one object for each device."""
 
-    def __init__(self, port: int, signals: Sequence[Signal]) -> None:
+    def __init__(self, port: int, signals: Sequence[Signal], key_pair: KeyPair | None = None) -> None:
         self.endpoint = f"opc.tcp://127.0.0.1:{port}"
         self._signals = signals
+        self._key_pair = key_pair
         self._server = Server()
 
     async def start(self) -> None:
         await self._server.init()
         self._server.set_endpoint(self.endpoint)
-        self._server.set_security_policy([ua.SecurityPolicyType.NoSecurity])
+        await self._configure_security()
         namespace_index = await self._server.register_namespace(NAMESPACE_URI)
         device_nodes: dict[str, Node] = {}
         for signal in self._signals:
@@ -44,6 +46,19 @@ class OpcUaPlantServer:
             SourceTimestamp=datetime.now(UTC),
         )
         await self._server.write_attribute_value(ua.NodeId.from_string(get_node_id(signal_name)), data_value)
+
+    async def _configure_security(self) -> None:
+        """With a key pair, also offer Sign and SignAndEncrypt, to any client certificate."""
+        policies = [ua.SecurityPolicyType.NoSecurity]
+        if self._key_pair is not None:
+            await self._server.set_application_uri(get_application_uri(self._key_pair.load_certificate()))
+            await self._server.load_certificate(self._key_pair.certificate_pem.encode(), "pem")
+            await self._server.load_private_key(self._key_pair.private_key_pem.encode(), format="pem")
+            policies += [
+                ua.SecurityPolicyType.Basic256Sha256_Sign,
+                ua.SecurityPolicyType.Basic256Sha256_SignAndEncrypt,
+            ]
+        self._server.set_security_policy(policies)
 
     async def _add_variable(self, device_node: Node, signal: Signal, namespace_index: int) -> None:
         node_id = ua.NodeId.from_string(get_node_id(signal.name))

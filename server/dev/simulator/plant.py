@@ -56,3 +56,17 @@ SIGNALS = (
     Signal("B1.SteamPressure", "Steam pressure", "Boiler B-1", 9.5, "bar", 0.7),
     Signal("B1.FlueTemperature", "Flue temperature", "Boiler B-1", 182.0, "°C", 14),
 )
+
+MQTT_SIGNALS = (
+    Signal("CT1.SupplyTemperature", "Supply temperature", "Cooling tower CT-1", 27.0, "°C", 2),
+    Signal("CT1.ReturnTemperature", "Return temperature", "Cooling tower CT-1", 34.0, "°C", 3),
+    Signal("CT1.Conductivity", "Conductivity", "Cooling tower CT-1", 1450.0, "µS/cm", 120),
+    Signal("CT1.FanRunning", "Fan running", "Cooling tower CT-1", True),
+)
+
+MODBUS_SIGNALS = (
+    Signal("C1.LinePressure", "Line pressure", "Air compressor C-1", 7.4, "bar", 0.4),
+    Signal("C1.OilTemperature", "Oil temperature", "Air compressor C-1", 78.0, "°C", 5),
+    Signal("C1.Power", "Power", "Air compressor C-1", 52.0, "kW", 9),
+    Signal("C1.Loaded", "Loaded", "Air compressor C-1", True),
+)

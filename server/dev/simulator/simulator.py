@@ -2,11 +2,13 @@
 
 import asyncio
 import time
+from collections.abc import Mapping, Sequence
+from typing import Protocol
 
 from aiohttp import web
 
-from dev.simulator.opcua_server import STATUS_CODES, OpcUaPlantServer
-from dev.simulator.plant import SIGNALS, Signal, SignalValue
+from dev.simulator.opcua_server import STATUS_CODES
+from dev.simulator.plant import Signal, SignalValue
 
 UPDATE_INTERVAL_SECONDS = 1
 # A subscriber queues 100 changes between publishes, 50 ms apart; this pace leaves room for a slow one.
@@ -14,14 +16,27 @@ REPLAY_INTERVAL_SECONDS = 0.002
 MAX_REQUEST_BYTES = 50_000_000
 
 
+class PlantServer(Protocol):
+    async def start(self) -> None: ...
+
+    async def write_value(self, signal_name: str, value: SignalValue, quality: str = "good") -> None: ...
+
+
 class PlantSimulator:
-    def __init__(self, opcua_port: int) -> None:
-        self._server = OpcUaPlantServer(opcua_port, SIGNALS)
-        self._signals_by_name = {signal.name: signal for signal in SIGNALS}
-        self._held_names: set[str] = set()
+    def __init__(self, signals_by_server: Mapping[PlantServer, Sequence[Signal]]) -> None:
+        self._servers = list(signals_by_server)
+        self._servers_by_name = {
+            signal.name: server for server, signals in signals_by_server.items() for signal in signals
+        }
+        self._signals_by_name = {
+            signal.name: signal for signals in signals_by_server.values() for signal in signals
+        }
+        # The value and the quality of each held signal.
+        self._held_values: dict[str, tuple[SignalValue, str]] = {}
 
     async def run(self, control_port: int) -> None:
-        await self._server.start()
+        for server in self._servers:
+            await server.start()
         application = web.Application(client_max_size=MAX_REQUEST_BYTES)
         application.add_routes(
             [
@@ -33,9 +48,10 @@ class PlantSimulator:
         await runner.setup()
         await web.TCPSite(runner, "127.0.0.1", control_port).start()
         while True:
-            for signal in SIGNALS:
-                if signal.name not in self._held_names:
-                    await self._server.write_value(signal.name, signal.compute_value(time.time()))
+            for name, signal in self._signals_by_name.items():
+                # A held value is written again: an MQTT tag whose publisher is silent turns stale.
+                value, quality = self._held_values.get(name) or (signal.compute_value(time.time()), "good")
+                await self._servers_by_name[name].write_value(name, value, quality)
             await asyncio.sleep(UPDATE_INTERVAL_SECONDS)
 
     async def _hold_signal(self, request: web.Request) -> web.Response:
@@ -46,14 +62,14 @@ class PlantSimulator:
         if quality not in STATUS_CODES:
             raise web.HTTPBadRequest(text=f"quality must be one of {', '.join(STATUS_CODES)}.")
         values = [_parse_value(signal, value) for value in body["values"]]
-        self._held_names.add(signal.name)
         for value in values:
-            await self._server.write_value(signal.name, value, quality)
+            self._held_values[signal.name] = value, quality
+            await self._servers_by_name[signal.name].write_value(signal.name, value, quality)
             await asyncio.sleep(REPLAY_INTERVAL_SECONDS)
         return web.Response(status=204)
 
     async def _release_signal(self, request: web.Request) -> web.Response:
-        self._held_names.discard(self._get_signal(request).name)
+        self._held_values.pop(self._get_signal(request).name, None)
         return web.Response(status=204)
 
     def _get_signal(self, request: web.Request) -> Signal:

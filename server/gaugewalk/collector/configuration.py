@@ -9,10 +9,11 @@ from django.db.models import Exists, OuterRef
 from gaugewalk.alarms.evaluator import AlarmEvaluator
 from gaugewalk.alarms.models import Alarm, AlarmEvent
 from gaugewalk.alarms.rules import AlarmRule
-from gaugewalk.telemetry.drivers.base import MonitoredTag
+from gaugewalk.telemetry.drivers.base import ConnectionSettings, MonitoredTag
 from gaugewalk.telemetry.models import DataSource
 from gaugewalk.telemetry.samples import Sample
 from gaugewalk.telemetry.selectors import get_stored_samples
+from gaugewalk.telemetry.services.connections import load_connection_settings, load_monitored_tags
 
 
 @dataclass(slots=True)
@@ -27,14 +28,10 @@ class AlarmState:
 @dataclass(frozen=True)
 class SourceConfiguration:
     source: DataSource
+    connection_settings: ConnectionSettings
     tags: list[MonitoredTag]
     alarms: list[AlarmState]
     stored_samples: dict[UUID, Sample]
-
-    def get_connection_settings(self) -> tuple[object, ...]:
-        """Return the settings whose change needs a new connection."""
-        source = self.source
-        return source.kind, source.endpoint, source.security_mode, source.sampling_interval_ms
 
 
 def load_configuration(source_id: UUID) -> SourceConfiguration:
@@ -59,8 +56,7 @@ def load_configuration(source_id: UUID) -> SourceConfiguration:
     ]
     alarm_tag_ids = {alarm.tag_id for alarm in alarms}
     tags = source.tags.filter(archived_at=None)
-    monitored_tags = [
-        MonitoredTag(tag_id, node_id, data_type, has_alarm=tag_id in alarm_tag_ids)
-        for tag_id, node_id, data_type in tags.values_list("id", "node_id", "data_type")
-    ]
-    return SourceConfiguration(source, monitored_tags, alarms, get_stored_samples(tags))
+    monitored_tags = load_monitored_tags(source_id, tags, alarm_tag_ids)
+    return SourceConfiguration(
+        source, load_connection_settings(source), monitored_tags, alarms, get_stored_samples(tags)
+    )

@@ -55,7 +55,9 @@ class SourceRunner:
                 await self._handle_failure(error)
             except Exception as error:
                 logger.exception("Reading source %s failed", self._source_id)
-                await self._handle_failure(SourceError("protocol_error", f"Unexpected {type(error).__name__}."))
+                await self._handle_failure(
+                    SourceError("protocol_error", f"Unexpected {type(error).__name__}.")
+                )
 
     async def _read_until_settings_change(self) -> None:
         configuration = await self._get_current_configuration()

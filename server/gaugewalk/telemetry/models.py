@@ -9,6 +9,8 @@ from gaugewalk.common.models import BaseModel
 from gaugewalk.common.search_keys import create_search_key_field
 from gaugewalk.sites.models import Device
 
+MAX_STALE_AFTER_SECONDS = 31 * 24 * 3600
+
 
 class SourceKind(models.TextChoices):
     OPCUA = "opcua"
@@ -84,7 +86,9 @@ class Tag(ArchivableModel):
     data_type = models.CharField(max_length=10, choices=DataType)
     device = models.ForeignKey(Device, null=True, on_delete=models.SET_NULL, related_name="tags")
     # MQTT: the tag turns bad after this long without a value. 0 disables the timeout.
-    stale_after_seconds = models.PositiveIntegerField(default=300, validators=[MaxValueValidator(2_678_400)])
+    stale_after_seconds = models.PositiveIntegerField(
+        default=300, validators=[MaxValueValidator(MAX_STALE_AFTER_SECONDS)]
+    )
     # Why the driver cannot read the tag while its source is connected.
     error_code = models.CharField(max_length=40, null=True)  # noqa: DJ001
 

@@ -7,38 +7,9 @@ from rest_framework import serializers
 from gaugewalk.accounts.scoping import VisibleIdField
 from gaugewalk.common.serializers import ModelSerializer, Serializer
 from gaugewalk.sites.models import Device
-from gaugewalk.telemetry.drivers.base import SourceError
-from gaugewalk.telemetry.drivers.endpoints import resolve_endpoint
-from gaugewalk.telemetry.drivers.opcua import validate_node_id
-from gaugewalk.telemetry.models import DataSource, DataType, Tag
+from gaugewalk.telemetry.models import SourceKind, Tag
 from gaugewalk.telemetry.samples import QUALITIES, SampleValue
 from gaugewalk.telemetry.selectors import get_latest_samples_by_id
-
-MAX_IMPORTED_TAG_COUNT = 10_000
-
-
-class DataSourceSerializer(ModelSerializer[DataSource]):
-    tag_count = serializers.IntegerField(read_only=True)
-
-    class Meta:
-        model = DataSource
-        read_only_fields = ("status", "status_changed_at", "last_error_code", "last_error", "tag_count")
-        fields = (
-            "id",
-            "name",
-            "kind",
-            "endpoint",
-            "security_mode",
-            "sampling_interval_ms",
-            *read_only_fields,
-        )
-
-    def validate_endpoint(self, endpoint: str) -> str:
-        try:
-            resolve_endpoint(endpoint)
-        except SourceError as error:
-            raise serializers.ValidationError(error.message, code=error.code) from error
-        return endpoint
 
 
 @extend_schema_field(
@@ -70,13 +41,25 @@ class TagSerializer(ModelSerializer[Tag]):
         source="device", queryset=Device.objects.all(), allow_null=True, required=False
     )
     device_name = serializers.CharField(source="device.name", allow_null=True, read_only=True)
+    source_name = serializers.CharField(source="source.name", read_only=True)
+    source_kind = serializers.ChoiceField(SourceKind.choices, source="source.kind", read_only=True)
     latest_sample = serializers.SerializerMethodField()
 
     class Meta:
         model = Tag
         list_serializer_class = TagListSerializer
-        read_only_fields = ("source_id", "node_id", "data_type", "device_name", "latest_sample")
-        fields = ("id", "name", "unit", "device_id", *read_only_fields)
+        read_only_fields = ("source_id", "data_type", "error_code", "device_name", "latest_sample")
+        fields = (
+            "id",
+            "name",
+            "unit",
+            "node_id",
+            "stale_after_seconds",
+            "device_id",
+            "source_name",
+            "source_kind",
+            *read_only_fields,
+        )
 
     @extend_schema_field(SampleSerializer(allow_null=True))
     def get_latest_sample(self, tag: Tag) -> dict[str, Any] | None:
@@ -85,47 +68,3 @@ class TagSerializer(ModelSerializer[Tag]):
         else:
             sample = get_latest_samples_by_id([tag.id]).get(tag.id)
         return None if sample is None else SampleSerializer(sample).data
-
-
-class TagDefinitionSerializer(Serializer):
-    node_id = serializers.CharField(max_length=1000)
-    name = serializers.CharField(max_length=200)
-    data_type = serializers.ChoiceField(DataType.choices)
-    unit = serializers.CharField(max_length=30, allow_blank=True, required=False)
-    device_id = VisibleIdField(
-        source="device", queryset=Device.objects.all(), allow_null=True, required=False
-    )
-
-    def validate_node_id(self, node_id: str) -> str:
-        try:
-            validate_node_id(node_id)
-        except SourceError as error:
-            raise serializers.ValidationError(error.message, code=error.code) from error
-        return node_id
-
-
-class TagImportSerializer(Serializer):
-    tags = serializers.ListField(
-        child=TagDefinitionSerializer(), min_length=1, max_length=MAX_IMPORTED_TAG_COUNT
-    )
-
-
-class ImportedTagsSerializer(Serializer):
-    tags = TagSerializer(many=True)
-
-
-class BrowseQuerySerializer(Serializer):
-    node_id = serializers.CharField(max_length=1000, required=False)
-
-
-class BrowsedNodeSerializer(Serializer):
-    node_id = serializers.CharField()
-    name = serializers.CharField()
-    data_type = serializers.ChoiceField(DataType.choices, allow_null=True)
-    has_children = serializers.BooleanField()
-    unit = serializers.CharField()
-
-
-class BrowsePageSerializer(Serializer):
-    results = BrowsedNodeSerializer(many=True)
-    next = serializers.URLField(allow_null=True)

@@ -11,7 +11,7 @@ from gaugewalk.telemetry.drivers.base import NodeIdError, SourceError
 from gaugewalk.telemetry.drivers.endpoints import TLS_SCHEMES, parse_endpoint, resolve_host
 from gaugewalk.telemetry.drivers.mqtt.node_ids import validate_topic_filter
 from gaugewalk.telemetry.drivers.registry import normalize_node_id
-from gaugewalk.telemetry.models import DataSource, SecurityMode, SourceKind, Tag
+from gaugewalk.telemetry.models import DataSource, DataType, SecurityMode, SourceKind, Tag
 from gaugewalk.telemetry.serializers import SampleValueField, TagSerializer
 
 MAX_IMPORTED_TAG_COUNT = 10_000
@@ -73,7 +73,9 @@ class DataSourceSerializer(ModelSerializer[DataSource]):
 
     def validate_kind(self, kind: str) -> str:
         if self.instance is not None and kind != self.instance.kind:
-            raise serializers.ValidationError("kind cannot change. Add another source.", code="kind_immutable")
+            raise serializers.ValidationError(
+                "kind cannot change. Add another source.", code="kind_immutable"
+            )
         return kind
 
     def validate_server_fingerprint(self, text: str) -> str:
@@ -173,13 +175,15 @@ class ImportedTagsSerializer(Serializer):
 class BrowseQuerySerializer(Serializer):
     node_id = serializers.CharField(max_length=1000, required=False)
     cursor = serializers.CharField(max_length=1000, default="", allow_blank=True, trim_whitespace=False)
-    page_size = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, default=DEFAULT_BROWSE_PAGE_SIZE)
+    page_size = serializers.IntegerField(
+        min_value=1, max_value=MAX_PAGE_SIZE, default=DEFAULT_BROWSE_PAGE_SIZE
+    )
 
 
 class BrowsedNodeSerializer(Serializer):
     node_id = serializers.CharField()
     name = serializers.CharField()
-    data_type = serializers.ChoiceField(Tag._meta.get_field("data_type").choices or [], allow_null=True)
+    data_type = serializers.ChoiceField(DataType.choices, allow_null=True)
     has_children = serializers.BooleanField()
     unit = serializers.CharField()
     value = SampleValueField(allow_null=True)

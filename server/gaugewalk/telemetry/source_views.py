@@ -80,7 +80,9 @@ class DataSourceViewSet(AuditedViewSet[DataSource]):
         tags = source.tags.filter(archived_at=None, node_id__in=[node.node_id for node in page.nodes])
         tag_ids = dict(tags.values_list("node_id", "id"))
         results = [{**vars(node), "tag_id": tag_ids.get(node.node_id)} for node in page.nodes]
-        next_url = page.next_cursor and replace_query_param(request.build_absolute_uri(), "cursor", page.next_cursor)
+        next_url = page.next_cursor and replace_query_param(
+            request.build_absolute_uri(), "cursor", page.next_cursor
+        )
         return Response(serializers.BrowsePageSerializer({"results": results, "next": next_url}).data)
 
     @extend_schema(

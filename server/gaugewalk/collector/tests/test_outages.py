@@ -1,15 +1,11 @@
 import pytest
 
-from testing.tcp_proxy import TcpProxy
 from testing.waiting import wait_until
 
 
 @pytest.fixture
-def proxy(plc, background_loop):
-    proxy = TcpProxy(plc.port)
-    background_loop.run(proxy.start())
-    yield proxy
-    background_loop.run(proxy.stop())
+def proxy(plc, start_proxy):
+    return start_proxy(plc.port)
 
 
 @pytest.fixture
@@ -43,5 +39,8 @@ def test_outage_is_reported_once_and_alarms_resume(
     write_values(85)
 
     assert wait_until(alarm.events.first).value == 85
-    assert [push["title"] for push in get_pushes(admin)] == ["Pump house PLC is offline"]
-    assert get_pushes(tech)[0]["title"] == "Pump house PLC is offline"
+    assert [push["title"] for push in get_pushes(admin)] == [
+        "Pump house PLC is offline",
+        "Pump house PLC is back online",
+    ]
+    assert [push["title"] for push in get_pushes(tech)[:2]] == [push["title"] for push in get_pushes(admin)]

@@ -27,7 +27,9 @@ EXPORT_HEADER = [column.name for column in COLUMNS]
 
 
 def iterate_device_rows(devices: QuerySet[Device]) -> Iterator[list[Cell]]:
-    rows = devices.order_by("name", "id").values_list("id", "name", "description", "site__name", "x", "y", "pinned")
+    rows = devices.order_by("name", "id").values_list(
+        "id", "name", "description", "site__name", "x", "y", "pinned"
+    )
     for device_id, *cells in rows:
         yield [*cells, str(device_id)]
 
@@ -118,5 +120,7 @@ class DevicePlanner:
 def _parse_coordinate(row: Row, column: str) -> float | None:
     number = row.parse_number(column)
     if number is not None and abs(number) > MAX_COORDINATE_M:
-        raise CellError(column, "number_out_of_range", f"{column} is over {MAX_COORDINATE_M} m from the origin.")
+        raise CellError(
+            column, "number_out_of_range", f"{column} is over {MAX_COORDINATE_M} m from the origin."
+        )
     return None if number is None else float(number)

@@ -89,5 +89,7 @@ class NameIndex(Generic[NamedT]):
         if not rows:
             raise CellError(column, "name_not_found", f"No {column} is named {name!r}.")
         if len(rows) > 1:
-            raise CellError(column, "name_ambiguous", f"{len(rows)} {column}s are named {name!r}. Rename one.")
+            raise CellError(
+                column, "name_ambiguous", f"{len(rows)} {column}s are named {name!r}. Rename one."
+            )
         return rows[0]

@@ -73,7 +73,9 @@ class Row:
             raise CellError(column, "number_ambiguous", message)
         separator = "." if mark == "," else ","
         integer_pattern = rf"\d{{0,20}}|\d{{1,3}}([{separator}]\d{{3}}){{1,6}}"
-        if not re.fullmatch(rf"[-+]?(?=[.,]?\d)({integer_pattern})([{mark}]\d{{0,20}})?([eE][-+]?\d\d?)?", text):
+        if not re.fullmatch(
+            rf"[-+]?(?=[.,]?\d)({integer_pattern})([{mark}]\d{{0,20}})?([eE][-+]?\d\d?)?", text
+        ):
             raise CellError(column, "number_invalid", f"{column} {cell!r} is not a number.")
         return Decimal(text.replace(separator, "").replace(mark, "."))
 
@@ -96,7 +98,9 @@ def read_table(data: bytes, columns: Sequence[Column]) -> Table:
     delimiter, header_number, header = _find_header(text, columns, names_by_key)
     names = [names_by_key.get(_build_header_key(title)) for title in header]
     if duplicate := next((name for name in names if name and names.count(name) > 1), None):
-        raise InvalidInputError("column_duplicated", f"Two columns mean {duplicate}. Remove one.", field="file")
+        raise InvalidInputError(
+            "column_duplicated", f"Two columns mean {duplicate}. Remove one.", field="file"
+        )
     records = [
         (number, record)
         for number, record in _iterate_records(text, delimiter, start_number=header_number + 1)

@@ -51,7 +51,14 @@ DATA_TYPES_BY_TEXT = {
 
 def iterate_tag_rows(tags: QuerySet[Tag]) -> Iterator[list[Cell]]:
     rows = tags.order_by("source__name", "device__name", "name", "id").values_list(
-        "source__kind", "stale_after_seconds", "source__name", "node_id", "name", "data_type", "unit", "device__name"
+        "source__kind",
+        "stale_after_seconds",
+        "source__name",
+        "node_id",
+        "name",
+        "data_type",
+        "unit",
+        "device__name",
     )
     for kind, stale_after_seconds, *cells in rows:
         yield [*cells, stale_after_seconds if kind == SourceKind.MQTT else None]
@@ -91,7 +98,9 @@ class TagPlanner:
             raise CellError("node_id", "row_duplicated", f"Row {first_row_number} has the same node_id.")
         tag = self._get_tags(source).get(node_id)
         if tag is not None and data_type not in (None, tag.data_type):
-            raise CellError("data_type", "data_type_conflict", f"The tag exists with data_type {tag.data_type}.")
+            raise CellError(
+                "data_type", "data_type_conflict", f"The tag exists with data_type {tag.data_type}."
+            )
         definition: dict[str, Any] = {
             "node_id": node_id,
             "name": row.get_text("name", max_length=200, is_required=True),
@@ -106,7 +115,9 @@ class TagPlanner:
         if tag is not None and all(getattr(tag, name) == value for name, value in definition.items()):
             return RowChange(row.number, RowAction.KEEP, definition["name"], node_id)
         self.definitions[source].append(definition)
-        return RowChange(row.number, RowAction.UPDATE if tag else RowAction.CREATE, definition["name"], node_id)
+        return RowChange(
+            row.number, RowAction.UPDATE if tag else RowAction.CREATE, definition["name"], node_id
+        )
 
     def _get_source(self, row: Row) -> DataSource:
         name = row.get_text("source", max_length=100, is_required=self._default_source is None)
@@ -136,7 +147,9 @@ class TagPlanner:
 def _parse_data_type(row: Row) -> str | None:
     text = row.cells.get("data_type", "")
     if text and text.lower() not in DATA_TYPES_BY_TEXT:
-        raise CellError("data_type", "data_type_invalid", f"data_type {text!r} is not number, bool or string.")
+        raise CellError(
+            "data_type", "data_type_invalid", f"data_type {text!r} is not number, bool or string."
+        )
     return DATA_TYPES_BY_TEXT.get(text.lower())
 
 

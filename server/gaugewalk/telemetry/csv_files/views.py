@@ -32,7 +32,9 @@ class CsvUploadSerializer(Serializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         file = attrs.pop("file")
         if file.size > MAX_FILE_BYTES:
-            raise InvalidInputError("file_too_large", f"The file is over {MAX_FILE_BYTES} bytes.", field="file")
+            raise InvalidInputError(
+                "file_too_large", f"The file is over {MAX_FILE_BYTES} bytes.", field="file"
+            )
         return {**attrs, "data": file.read()}
 
 
@@ -94,13 +96,17 @@ class TagFileViewSet(ScopedViewSet[Tag]):
     @action(detail=False, methods=["post"], url_path="import", parser_classes=[MultiPartParser])
     def import_file(self, request: Request) -> Response:
         values = validate_input(TagCsvUploadSerializer, request.data, request=request)
-        return render_report(tags.import_tag_file(actor=self.user, source=values.pop("source", None), **values))
+        return render_report(
+            tags.import_tag_file(actor=self.user, source=values.pop("source", None), **values)
+        )
 
     @extend_schema(parameters=[SourceChoiceSerializer], responses=CSV_RESPONSES)
     @action(detail=False, url_path="export")
     def export_file(self, request: Request) -> HttpResponseBase:
         require_role(self.user, MANAGEMENT_ROLES)
-        rows = self.get_queryset().filter(**validate_input(SourceChoiceSerializer, request.query_params, request=request))
+        rows = self.get_queryset().filter(
+            **validate_input(SourceChoiceSerializer, request.query_params, request=request)
+        )
         return create_csv_response("tags.csv", tags.EXPORT_HEADER, tags.iterate_tag_rows(rows))
 
 

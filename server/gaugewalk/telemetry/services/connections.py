@@ -42,7 +42,9 @@ def get_client_key_pair(organization_id: UUID) -> KeyPair:
         key_pair = generate_key_pair(
             common_name="Gaugewalk", application_uri=f"urn:gaugewalk:{organization_id}", host_name="gaugewalk"
         )
-        row, _ = ClientCertificate.objects.get_or_create(organization_id=organization_id, defaults=vars(key_pair))
+        row, _ = ClientCertificate.objects.get_or_create(
+            organization_id=organization_id, defaults=vars(key_pair)
+        )
     return KeyPair(row.certificate_pem, row.private_key_pem)
 
 
@@ -94,7 +96,9 @@ def check_source_connection(*, source: DataSource) -> None:
     source.refresh_from_db()
 
 
-def browse_source(*, source: DataSource, parent_node_id: str | None, cursor: str, page_size: int) -> BrowsePage:
+def browse_source(
+    *, source: DataSource, parent_node_id: str | None, cursor: str, page_size: int
+) -> BrowsePage:
     try:
         return _run_operation(source, lambda driver: driver.browse_nodes(parent_node_id, cursor, page_size))
     except NodeIdError as error:

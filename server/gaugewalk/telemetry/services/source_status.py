@@ -72,7 +72,9 @@ def _list_notified_users(source: DataSource, start_time: datetime) -> list[User]
     return list(User.objects.filter(id__in=notifications.values("user_id"), is_active=True))
 
 
-def _notify_of_status(source: DataSource, users: list[User], title: LocalizedText, body: LocalizedText) -> None:
+def _notify_of_status(
+    source: DataSource, users: list[User], title: LocalizedText, body: LocalizedText
+) -> None:
     notify_users(
         users=users,
         kind=NotificationKind.SOURCE,

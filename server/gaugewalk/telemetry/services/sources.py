@@ -1,17 +1,17 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from django.db import transaction
 from django.db.models import F
 from django.utils import timezone
 
-from gaugewalk.common.errors import ConflictError
-from gaugewalk.telemetry.drivers.base import BrowsedNode, SourceError
-from gaugewalk.telemetry.drivers.registry import connect_to_source
+from gaugewalk.accounts.audit import audit_update, record_audit_entry
+from gaugewalk.accounts.models import AuditAction, User
+from gaugewalk.common.errors import ConflictError, InvalidInputError
+from gaugewalk.telemetry.drivers.base import NodeIdError
+from gaugewalk.telemetry.drivers.registry import normalize_node_id
 from gaugewalk.telemetry.models import DataSource, Tag
-from gaugewalk.telemetry.services.source_status import record_source_status
 from gaugewalk.telemetry.signals import tags_archived
 
 
@@ -41,17 +41,45 @@ def archive_tags(*, source_id: UUID, tag_ids: list[UUID]) -> None:
 
 
 @transaction.atomic
-def import_tags(*, source: DataSource, definitions: list[Mapping[str, Any]]) -> list[Tag]:
+def update_tag(*, actor: User, tag: Tag, changes: Mapping[str, Any]) -> None:
+    """A new `node_id` keeps the tag's history and alarms, so an address or a scale can be corrected."""
+    increment_source_revision(source_id=tag.source_id)
+    if "node_id" in changes:
+        source = DataSource.objects.get(id=tag.source_id)
+        try:
+            node_id = normalize_node_id(source, changes["node_id"], tag.data_type)
+        except NodeIdError as error:
+            raise InvalidInputError(error.code, str(error), field="node_id") from error
+        _release_node_id(source.tags.filter(node_id=node_id).exclude(id=tag.id).first())
+        changes = {**changes, "node_id": node_id}
+    with audit_update(actor=actor, target=tag, field_names=list(changes)):
+        Tag.objects.filter(id=tag.id).update(**changes)
+    tag.refresh_from_db()
+
+
+def _release_node_id(holder: Tag | None) -> None:
+    if holder is None:
+        return
+    if holder.archived_at is None:
+        raise ConflictError("node_id_taken", f"Tag {holder.name!r} has this node_id.", field="node_id")
+    # A deleted tag keeps its history under an id that no node has.
+    Tag.objects.filter(id=holder.id).update(node_id=f"s={holder.id}")
+
+
+@transaction.atomic
+def import_tags(*, actor: User, source: DataSource, definitions: Sequence[Mapping[str, Any]]) -> list[Tag]:
     """Return one tag for each of `definitions`, in order. A node that already has a tag keeps it, with
     its history and the fields that the definition omits; an archived tag is restored."""
     increment_source_revision(source_id=source.id)  # Also locks the source against a concurrent import.
     node_ids = [definition["node_id"] for definition in definitions]
-    tags_by_node_id = {tag.node_id: tag for tag in source.tags.filter(node_id__in=node_ids)}
+    tags_by_node_id = {
+        tag.node_id: tag for tag in source.tags.filter(node_id__in=node_ids).prefetch_related("device")
+    }
     for definition in definitions:
-        new_tag = Tag(
+        tag = tags_by_node_id.get(definition["node_id"]) or Tag(
             organization_id=source.organization_id, source=source, data_type=definition["data_type"]
         )
-        tag = tags_by_node_id.setdefault(definition["node_id"], new_tag)
+        tags_by_node_id[definition["node_id"]] = tag
         if tag.data_type != definition["data_type"] and tag.archived_at is None:
             message = f"node_id {tag.node_id!r} is already a tag with data_type {tag.data_type}."
             raise ConflictError("data_type_conflict", message, field="tags")
@@ -61,31 +89,13 @@ def import_tags(*, source: DataSource, definitions: list[Mapping[str, Any]]) -> 
         tags_by_node_id.values(),
         update_conflicts=True,
         unique_fields=["id"],
-        update_fields=["name", "unit", "data_type", "device", "archived_at"],
+        update_fields=["name", "unit", "data_type", "device", "stale_after_seconds", "archived_at"],
+        batch_size=2000,
+    )
+    record_audit_entry(
+        actor=actor,
+        action=AuditAction.TAGS_IMPORTED,
+        target=source,
+        after={"tag_count": len(tags_by_node_id)},
     )
     return [tags_by_node_id[node_id] for node_id in node_ids]
-
-
-def check_source_connection(*, source: DataSource) -> None:
-    """Connect once, and record the outcome as the status of `source`."""
-
-    async def try_connection() -> SourceError | None:
-        try:
-            async with connect_to_source(source):
-                return None
-        except SourceError as error:
-            return error
-
-    record_source_status(source_id=source.id, error=async_to_sync(try_connection)())
-    source.refresh_from_db()
-
-
-def browse_source(*, source: DataSource, parent_node_id: str | None) -> list[BrowsedNode]:
-    async def browse_nodes() -> list[BrowsedNode]:
-        async with connect_to_source(source) as driver:
-            return await driver.browse_nodes(parent_node_id)
-
-    try:
-        return async_to_sync(browse_nodes)()
-    except SourceError as error:
-        raise ConflictError(error.code, error.message) from error

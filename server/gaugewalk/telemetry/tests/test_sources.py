@@ -14,7 +14,7 @@ def source(organization):
 
 
 @pytest.mark.parametrize(
-    "endpoint", ["127.0.0.1", "http://127.0.0.1", "opc.tcp://127.0.0.1:x", "opc.tcp://a:b@127.0.0.1"]
+    "endpoint", ["opc.tcp://", "http://127.0.0.1", "opc.tcp://127.0.0.1:x", "opc.tcp://a:b@127.0.0.1"]
 )
 def test_malformed_endpoint_is_refused(create_client, admin, endpoint):
     response = create_client(admin).post("/datasources", {**SOURCE, "endpoint": endpoint})

@@ -29,9 +29,13 @@ async def browse_children(
     connection: ModbusConnection, unit_id: int, parent_node_id: str | None, cursor: str, page_size: int
 ) -> BrowsePage:
     if parent_node_id is None:
-        return BrowsePage([BrowsedNode(table, name, has_children=True) for table, name in TABLE_NAMES.items()])
+        return BrowsePage(
+            [BrowsedNode(table, name, has_children=True) for table, name in TABLE_NAMES.items()]
+        )
     if parent_node_id in TABLE_NAMES:
-        return await _list_addresses(connection, unit_id, parent_node_id, parse_offset_cursor(cursor), page_size)
+        return await _list_addresses(
+            connection, unit_id, parent_node_id, parse_offset_cursor(cursor), page_size
+        )
     return await _list_byte_orders(connection, unit_id, parse_point(parent_node_id))
 
 
@@ -66,7 +70,9 @@ async def _list_addresses(
 async def _list_byte_orders(connection: ModbusConnection, default_unit_id: int, point: Point) -> BrowsePage:
     unit_id = default_unit_id if point.unit_id is None else point.unit_id
     try:
-        words = await connection.read_block(unit_id, point.table, point.address, point.end_address - point.address)
+        words = await connection.read_block(
+            unit_id, point.table, point.address, point.end_address - point.address
+        )
     except ReadRefusedError as error:
         raise NodeIdError(f"The device refused to read {point.format_node_id()}.", code=error.code) from error
     orders = BYTE_ORDERS[:1] if point.table in BIT_TABLES else BYTE_ORDERS

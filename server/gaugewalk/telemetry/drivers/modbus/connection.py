@@ -6,7 +6,7 @@ from pymodbus.exceptions import ModbusException
 
 from gaugewalk.telemetry.drivers.base import SourceError
 from gaugewalk.telemetry.drivers.endpoints import ResolvedEndpoint, translate_network_error
-from gaugewalk.telemetry.drivers.modbus.points import BIT_TABLES
+from gaugewalk.telemetry.drivers.modbus.points import BIT_TABLES, MAX_UNIT_ID
 
 REQUEST_TIMEOUT_SECONDS = 2
 BUSY_CODES = (ExcCodes.ACKNOWLEDGE, ExcCodes.DEVICE_BUSY)
@@ -23,7 +23,9 @@ class ReadRefusedError(Exception):
 
 class UnitSilentError(SourceError):
     def __init__(self, unit_id: int) -> None:
-        message = f"The host accepts connections, but unit {unit_id} does not answer. Check unit_id and the port."
+        message = (
+            f"The host accepts connections, but unit {unit_id} does not answer. Check unit_id and the port."
+        )
         super().__init__("unit_not_responding", message)
 
 
@@ -38,6 +40,8 @@ class ModbusConnection:
             retries=1,
             reconnect_delay=0,
         )
+        # By default a few silent units behind a gateway close the connection to all of them.
+        self._client.set_max_no_responses(2 * MAX_UNIT_ID)
 
     async def open(self) -> None:
         if await self._client.connect():

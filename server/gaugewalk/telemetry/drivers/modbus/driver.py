@@ -1,7 +1,13 @@
 import asyncio
 from collections.abc import Sequence
 
-from gaugewalk.telemetry.drivers.base import BrowsePage, ConnectionSettings, MonitoredTag, ReadingSink, ServerInfo
+from gaugewalk.telemetry.drivers.base import (
+    BrowsePage,
+    ConnectionSettings,
+    MonitoredTag,
+    ReadingSink,
+    ServerInfo,
+)
 from gaugewalk.telemetry.drivers.endpoints import resolve_endpoint
 from gaugewalk.telemetry.drivers.modbus.browsing import browse_children
 from gaugewalk.telemetry.drivers.modbus.connection import ModbusConnection

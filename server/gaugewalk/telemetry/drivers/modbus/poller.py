@@ -3,6 +3,7 @@
 import asyncio
 import time
 from collections.abc import Sequence
+from contextlib import suppress
 from uuid import UUID
 
 from gaugewalk.telemetry.drivers.base import ConnectionSettings, MonitoredTag, Reading, ReadingSink
@@ -12,9 +13,9 @@ from gaugewalk.telemetry.models import DataType
 from gaugewalk.telemetry.samples import BAD, GOOD, SampleValue
 
 MIN_INTERVAL_SECONDS = 0.02
-REFUSED_BLOCK_RETRY_SECONDS = 5
-# Every attempt at a silent unit behind a gateway holds up the other units for the request timeout.
-SILENT_UNIT_RETRY_SECONDS = 30
+DEFAULT_RETRY_DELAY_SECONDS = 5
+# A request that gets no answer holds up every other block for the request timeout.
+RETRY_DELAYS_BY_ERROR_CODE = {"device_busy": 0, "read_ignored": 30, "unit_not_responding": 30}
 
 
 class ModbusPoller:
@@ -47,10 +48,8 @@ class ModbusPoller:
                 continue
 
     async def _probe_unit(self) -> None:
-        try:
+        with suppress(ReadRefusedError):  # A refusal proves the unit alive as well as data does.
             await self._connection.read_block(self._settings.unit_id, "holding", 0, 1)
-        except ReadRefusedError:
-            pass  # A refusal proves the unit alive as well as data does.
         self.has_answer = True
 
     async def _poll_blocks(self) -> None:
@@ -65,23 +64,22 @@ class ModbusPoller:
 
     async def _poll_block(self, block: Block) -> list[Block]:
         """Return the halves that replace `block` if the device refuses to read it whole."""
-        count = block.end_address - block.address
         try:
-            words = await self._connection.read_block(block.unit_id, block.table, block.address, count)
+            words = await self._read_block(block)
         except UnitSilentError:
             self._silent_unit_ids.add(block.unit_id)
             if all(other.unit_id in self._silent_unit_ids for other in self._blocks):
                 raise
             for other in self._blocks:
                 if other.unit_id == block.unit_id:
-                    self._reject_block(other, "unit_not_responding", SILENT_UNIT_RETRY_SECONDS)
+                    self._reject_block(other, "unit_not_responding")
             return []
         except ReadRefusedError as error:
             self.has_answer = True
-            is_busy = error.code == "device_busy"
-            halves = [] if is_busy else block.split()
+            self._silent_unit_ids.discard(block.unit_id)
+            halves = [] if error.code == "device_busy" else block.split()
             if not halves:
-                self._reject_block(block, error.code, 0 if is_busy else REFUSED_BLOCK_RETRY_SECONDS)
+                self._reject_block(block, error.code)
             return halves
         self.has_answer = True
         self._silent_unit_ids.discard(block.unit_id)
@@ -90,9 +88,29 @@ class ModbusPoller:
             self._report_changes(block, words)
         return []
 
-    def _reject_block(self, block: Block, error_code: str, retry_delay: float) -> None:
+    async def _read_block(self, block: Block) -> list[int]:
+        try:
+            return await self._request_block(block)
+        except UnitSilentError:
+            # Some devices ignore a request for an address that they lack. Another block tells which it is.
+            others = [
+                other for other in self._blocks if other.unit_id == block.unit_id and other is not block
+            ]
+            if not others:
+                raise
+            with suppress(ReadRefusedError):
+                await self._request_block(max(others, key=lambda other: other.last_words is not None))
+            raise ReadRefusedError("read_ignored") from None
+
+    async def _request_block(self, block: Block) -> list[int]:
+        count = block.end_address - block.address
+        return await self._connection.read_block(block.unit_id, block.table, block.address, count)
+
+    def _reject_block(self, block: Block, error_code: str) -> None:
         block.last_words = None
-        block.next_read_time = time.monotonic() + retry_delay
+        block.next_read_time = time.monotonic() + RETRY_DELAYS_BY_ERROR_CODE.get(
+            error_code, DEFAULT_RETRY_DELAY_SECONDS
+        )
         for tag, _ in block.tag_points:
             self._reported_values.pop(tag.id, None)
         self._sink.reject_tags([tag.id for tag, _ in block.tag_points], error_code)

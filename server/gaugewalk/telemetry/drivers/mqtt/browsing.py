@@ -7,7 +7,12 @@ from itertools import islice
 from gaugewalk.telemetry.drivers.base import BrowsedNode, BrowsePage
 from gaugewalk.telemetry.drivers.mqtt.connection import Message
 from gaugewalk.telemetry.drivers.mqtt.node_ids import CONTROL_CHARACTER_PATTERN, SPARKPLUG_PREFIX, TopicField
-from gaugewalk.telemetry.drivers.mqtt.payloads import convert_value, infer_data_type, list_fields, parse_document
+from gaugewalk.telemetry.drivers.mqtt.payloads import (
+    convert_value,
+    infer_data_type,
+    list_fields,
+    parse_document,
+)
 
 MAX_FIELDS_PER_MESSAGE = 2000
 MAX_NODE_ID_LENGTH = 1000
@@ -25,7 +30,11 @@ class TopicListing:
         for message in messages:
             for node in _describe_message(message):
                 is_importable = len(node.node_id) <= MAX_NODE_ID_LENGTH
-                if node.node_id > self._cursor and is_importable and not CONTROL_CHARACTER_PATTERN.search(node.node_id):
+                if (
+                    node.node_id > self._cursor
+                    and is_importable
+                    and not CONTROL_CHARACTER_PATTERN.search(node.node_id)
+                ):
                     self._nodes[node.node_id] = node
         if len(self._nodes) > 10 * self._page_size:
             self._nodes = {node.node_id: node for node in self._list_first_nodes()}

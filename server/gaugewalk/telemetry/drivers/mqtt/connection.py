@@ -85,7 +85,9 @@ class MqttConnection:
             _, message_id = self._get_client().subscribe([(topic_filter, 1) for topic_filter in chunk])
             result = self._subscription_results[message_id or 0] = self._loop.create_future()
             await self._wait_for_answer(result, timeout=CONNECT_TIMEOUT_SECONDS)
-            denied_filters |= {name for name, code in zip(chunk, result.result(), strict=False) if code.is_failure}
+            denied_filters |= {
+                name for name, code in zip(chunk, result.result(), strict=False) if code.is_failure
+            }
         return denied_filters
 
     def unsubscribe(self, topic_filters: Sequence[str]) -> None:
@@ -112,7 +114,9 @@ class MqttConnection:
     # The methods below run on the client's thread.
 
     def _run_client(self) -> None:
-        error = SourceError("wrong_protocol", "The host does not answer MQTT. Check the port and security_mode.")
+        error = SourceError(
+            "wrong_protocol", "The host does not answer MQTT. Check the port and security_mode."
+        )
         try:
             client = self._connect_client()
             if self._is_closed:
@@ -123,7 +127,9 @@ class MqttConnection:
         except SourceError as source_error:
             error = source_error
         except (ssl.SSLError, ConnectionResetError):
-            error = SourceError("tls_failed", "The TLS handshake failed. Check that this is the broker's TLS port.")
+            error = SourceError(
+                "tls_failed", "The TLS handshake failed. Check that this is the broker's TLS port."
+            )
         except OSError as network_error:
             error = translate_network_error(network_error)
         finally:
@@ -176,7 +182,9 @@ class MqttConnection:
             message = "The broker rejected the login. Check username and password."
             self._resolve_future(self._failure, SourceError("credentials_rejected", message))
         else:
-            self._resolve_future(self._failure, SourceError("protocol_error", f"The broker answered: {reason}."))
+            self._resolve_future(
+                self._failure, SourceError("protocol_error", f"The broker answered: {reason}.")
+            )
 
     def _handle_suback(self, client: Client, userdata: None, message_id: int, codes: Any, _: Any) -> None:
         self._call_on_loop(lambda: self._subscription_results.pop(message_id).set_result(codes))

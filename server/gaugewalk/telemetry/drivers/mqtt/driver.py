@@ -50,7 +50,9 @@ class MqttDriver:
             validate_topic_filter(topic_filter)
         self._listing = TopicListing(cursor, page_size)
         if await self._get_connection().subscribe(topic_filters) == set(topic_filters):
-            message = f"The broker denies {', '.join(topic_filters)}. Use a topic filter that this login may read."
+            message = (
+                f"The broker denies {', '.join(topic_filters)}. Use a topic filter that this login may read."
+            )
             raise NodeIdError(message, code="access_denied")
         await asyncio.sleep(LISTEN_SECONDS)
         self._get_connection().check_connection()

@@ -29,7 +29,9 @@ def parse_topic_field(node_id: str) -> TopicField:
     if not topic or "+" in topic or CONTROL_CHARACTER_PATTERN.search(node_id):
         raise NodeIdError(f"node_id {node_id!r} must start with one topic, without wildcards.")
     if separator and not pointer.startswith("/"):
-        raise NodeIdError(f"In node_id {node_id!r}, # must be followed by a JSON Pointer such as /motor/temp.")
+        raise NodeIdError(
+            f"In node_id {node_id!r}, # must be followed by a JSON Pointer such as /motor/temp."
+        )
     keys = (key.replace("~1", "/").replace("~0", "~") for key in pointer.split("/")[1:])
     return TopicField(topic, tuple(keys))
 

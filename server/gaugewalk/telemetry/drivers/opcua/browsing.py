@@ -44,7 +44,9 @@ async def browse_children(client: OpcUaClient, parent: ua.NodeId, offset: int, p
         # PLCs expose the members of an array or a structure as its children.
         if node_id not in variants or isinstance(variants[node_id].Value, list):
             return BrowsedNode(text_id, name, has_children=True, unsupported_reason="array")
-        data_type = DATA_TYPES_BY_NODE_ID.get(type_ids[node_id].Value) or _infer_data_type(variants[node_id].Value)
+        data_type = DATA_TYPES_BY_NODE_ID.get(type_ids[node_id].Value) or _infer_data_type(
+            variants[node_id].Value
+        )
         if data_type is None:
             return BrowsedNode(text_id, name, has_children=True, unsupported_reason="complex_type")
         value = convert_variant(variants[node_id], data_type)
@@ -111,7 +113,9 @@ async def _read_attribute(
     chunk_size = await client.read_operation_limit(limit_id, MAX_NODES_PER_CALL) if node_ids else 1
     data_values = []
     for index in range(0, len(node_ids), chunk_size):
-        data_values += await client.uaclient.read_attributes(node_ids[index : index + chunk_size], attribute_id)
+        data_values += await client.uaclient.read_attributes(
+            node_ids[index : index + chunk_size], attribute_id
+        )
     return {
         node_id: data_value.Value if data_value.Value and not data_value.StatusCode.is_bad() else ua.Variant()
         for node_id, data_value in zip(node_ids, data_values, strict=True)
@@ -131,7 +135,9 @@ async def _read_units(client: OpcUaClient, node_ids: Sequence[ua.NodeId]) -> dic
     results = []
     try:
         for index in range(0, len(paths), chunk_size):
-            results += await client.uaclient.translate_browsepaths_to_nodeids(paths[index : index + chunk_size])
+            results += await client.uaclient.translate_browsepaths_to_nodeids(
+                paths[index : index + chunk_size]
+            )
     except ua.UaStatusCodeError:
         return {}  # Small embedded servers lack this service, and units are optional.
     property_ids = {

@@ -6,7 +6,9 @@ from asyncua import ua
 from gaugewalk.telemetry.drivers.base import SourceError
 from gaugewalk.telemetry.drivers.endpoints import translate_network_error
 
-CERTIFICATE_REJECTED_MESSAGE = "The server rejected Gaugewalk's certificate. Add it to the server's trust list."
+CERTIFICATE_REJECTED_MESSAGE = (
+    "The server rejected Gaugewalk's certificate. Add it to the server's trust list."
+)
 
 # code, message, and the names of the status codes that mean it.
 STATUS_ERRORS = (
