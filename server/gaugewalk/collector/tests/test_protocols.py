@@ -98,7 +98,9 @@ def test_every_change_is_stored_now_whatever_its_timestamp(opcua_server, add_tag
     background_loop.run(opcua_server.write_value(tag.node_id, math.inf))
 
     wait_for_last_value(tag, None)
-    recent_samples = StoredSample.objects.filter(ts__range=(now - timedelta(minutes=5), datetime.now(UTC)))
+    recent_samples = StoredSample.objects.filter(
+        tag_id=tag.id, ts__range=(now - timedelta(minutes=5), datetime.now(UTC))
+    )
     assert (list_values(tag), recent_samples.count()) == ([1, 2, 3, 4, 5, 6, 7, None], 8)
 
 
