@@ -1078,8 +1078,7 @@ paths:
   /datasources:
     get:
       operationId: datasources_list
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - name: cursor
         required: false
@@ -1112,8 +1111,7 @@ paths:
           description: ''
     post:
       operationId: datasources_create
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       tags:
       - datasources
       requestBody:
@@ -1140,8 +1138,7 @@ paths:
   /datasources/{id}:
     get:
       operationId: datasources_retrieve
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -1168,8 +1165,7 @@ paths:
           description: ''
     patch:
       operationId: datasources_partial_update
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -1201,8 +1197,7 @@ paths:
           description: ''
     delete:
       operationId: datasources_destroy
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -1226,9 +1221,14 @@ paths:
   /datasources/{id}/browse:
     get:
       operationId: datasources_browse_retrieve
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 1000
       - in: path
         name: id
         schema:
@@ -1241,6 +1241,13 @@ paths:
           type: string
           minLength: 1
           maxLength: 1000
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 100
       tags:
       - datasources
       security:
@@ -1261,8 +1268,7 @@ paths:
   /datasources/{id}/tags:
     post:
       operationId: datasources_tags_create
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -1296,8 +1302,7 @@ paths:
   /datasources/{id}/test:
     post:
       operationId: datasources_test_create
-      description: Creates a row in the user's organization. A replay of a client
-        `id` answers 200 with the stored row.
+      description: A `CrudViewSet` that records each create, update and delete.
       parameters:
       - in: path
         name: id
@@ -1315,6 +1320,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DataSource'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /datasources/client-certificate:
+    get:
+      operationId: datasources_client_certificate_retrieve
+      description: The certificate that OPC UA servers must trust.
+      tags:
+      - datasources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /datasources/client-certificate/download:
+    get:
+      operationId: datasources_client_certificate_download_retrieve
+      description: A `CrudViewSet` that records each create, update and delete.
+      tags:
+      - datasources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/pkix-cert:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           content:
@@ -1473,6 +1521,57 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /devices/export:
+    get:
+      operationId: devices_export_retrieve
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
+      tags:
+      - devices
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /devices/import:
+    post:
+      operationId: devices_import_create
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
+      tags:
+      - devices
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CsvUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvImportReport'
+          description: ''
         default:
           content:
             application/json:
@@ -3362,6 +3461,63 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /tags/export:
+    get:
+      operationId: tags_export_list
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
+      parameters:
+      - in: query
+        name: source_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /tags/import:
+    post:
+      operationId: tags_import_create
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
+      tags:
+      - tags
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/TagCsvUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvImportReport'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /training-runs:
     post:
       operationId: training_runs_create
@@ -4683,12 +4839,29 @@ components:
           type: boolean
         unit:
           type: string
+        value:
+          oneOf:
+          - type: number
+          - type: boolean
+          - type: string
+          nullable: true
+        unsupported_reason:
+          type: string
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The tag that reads this node, if one does.
       required:
       - data_type
       - has_children
       - name
       - node_id
+      - tag_id
       - unit
+      - unsupported_reason
+      - value
     Bucket:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -4734,6 +4907,49 @@ components:
           minItems: 1
       required:
       - event_ids
+    Certificate:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        subject:
+          type: string
+        fingerprint:
+          type: string
+          description: SHA-256, in lowercase hex.
+        thumbprint:
+          type: string
+          description: SHA-1, which most PLC engineering tools display.
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - fingerprint
+      - subject
+      - thumbprint
+    CertificateRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        subject:
+          type: string
+          minLength: 1
+        fingerprint:
+          type: string
+          minLength: 1
+          description: SHA-256, in lowercase hex.
+        thumbprint:
+          type: string
+          minLength: 1
+          description: SHA-1, which most PLC engineering tools display.
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - fingerprint
+      - subject
+      - thumbprint
     Conversation:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -4794,6 +5010,101 @@ components:
       - read_sequence
       - title
       - unread_count
+    CsvImportReport:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        created_count:
+          type: integer
+        updated_count:
+          type: integer
+        unchanged_count:
+          type: integer
+        error_count:
+          type: integer
+        ignored_columns:
+          type: array
+          items:
+            type: string
+        new_device_names:
+          type: array
+          items:
+            type: string
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvRowChange'
+          description: The first 200.
+        row_errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvRowError'
+          description: The first 200.
+      required:
+      - changes
+      - created_count
+      - error_count
+      - ignored_columns
+      - new_device_names
+      - row_errors
+      - unchanged_count
+      - updated_count
+    CsvRowChange:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        row_number:
+          type: integer
+        change:
+          enum:
+          - create
+          - update
+          - keep
+          type: string
+          x-spec-enum-id: 6facdd47a2ffb5e5
+        name:
+          type: string
+        detail:
+          type: string
+      required:
+      - change
+      - detail
+      - name
+      - row_number
+    CsvRowError:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        row_number:
+          type: integer
+        column:
+          type: string
+          nullable: true
+        value:
+          type: string
+        code:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - column
+      - message
+      - row_number
+      - value
+    CsvUploadRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        file:
+          type: string
+          format: binary
+        is_preview:
+          type: boolean
+          default: false
+          description: Report the changes without making them.
+      required:
+      - file
     CurrentUser:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -4870,6 +5181,36 @@ components:
           type: integer
           maximum: 3600000
           minimum: 0
+        username:
+          type: string
+          maxLength: 200
+        has_password:
+          type: boolean
+          readOnly: true
+        server_fingerprint:
+          type: string
+          maxLength: 100
+        offered_certificate:
+          allOf:
+          - $ref: '#/components/schemas/Certificate'
+          readOnly: true
+          nullable: true
+        topic_filters:
+          type: array
+          items:
+            type: string
+            maxLength: 500
+          maxItems: 20
+        unit_id:
+          type: integer
+          maximum: 255
+          minimum: 0
+        tag_count:
+          type: integer
+          readOnly: true
+        unreadable_tag_count:
+          type: integer
+          readOnly: true
         status:
           enum:
           - unknown
@@ -4891,21 +5232,30 @@ components:
           type: string
           readOnly: true
           nullable: true
-        tag_count:
+        clock_skew_seconds:
           type: integer
           readOnly: true
+          nullable: true
       required:
+      - clock_skew_seconds
       - endpoint
+      - has_password
       - id
       - kind
       - last_error
       - last_error_code
       - name
+      - offered_certificate
       - sampling_interval_ms
       - security_mode
+      - server_fingerprint
       - status
       - status_changed_at
       - tag_count
+      - topic_filters
+      - unit_id
+      - unreadable_tag_count
+      - username
     DataSourceRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -4938,6 +5288,27 @@ components:
         sampling_interval_ms:
           type: integer
           maximum: 3600000
+          minimum: 0
+        username:
+          type: string
+          maxLength: 200
+        password:
+          type: string
+          writeOnly: true
+          maxLength: 500
+        server_fingerprint:
+          type: string
+          maxLength: 100
+        topic_filters:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+          maxItems: 20
+        unit_id:
+          type: integer
+          maximum: 255
           minimum: 0
       required:
       - endpoint
@@ -6916,6 +7287,27 @@ components:
           type: integer
           maximum: 3600000
           minimum: 0
+        username:
+          type: string
+          maxLength: 200
+        password:
+          type: string
+          writeOnly: true
+          maxLength: 500
+        server_fingerprint:
+          type: string
+          maxLength: 100
+        topic_filters:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+          maxItems: 20
+        unit_id:
+          type: integer
+          maximum: 255
+          minimum: 0
     PatchedDeviceRequest:
       type: object
       description: 'Keeps a position whole: its coordinates are all set or all null,
@@ -7096,6 +7488,14 @@ components:
         unit:
           type: string
           maxLength: 30
+        node_id:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        stale_after_seconds:
+          type: integer
+          maximum: 2678400
+          minimum: 0
         device_id:
           type: string
           format: uuid
@@ -8153,16 +8553,31 @@ components:
         unit:
           type: string
           maxLength: 30
+        node_id:
+          type: string
+          maxLength: 1000
+        stale_after_seconds:
+          type: integer
+          maximum: 2678400
+          minimum: 0
         device_id:
           type: string
           format: uuid
           nullable: true
+        source_name:
+          type: string
+          readOnly: true
+        source_kind:
+          enum:
+          - opcua
+          - mqtt
+          - modbus
+          type: string
+          x-spec-enum-id: 39a28a28bf0fb2eb
+          readOnly: true
         source_id:
           type: string
           format: uuid
-          readOnly: true
-        node_id:
-          type: string
           readOnly: true
         data_type:
           enum:
@@ -8172,6 +8587,10 @@ components:
           type: string
           x-spec-enum-id: e5f087a82166e63b
           readOnly: true
+        error_code:
+          type: string
+          readOnly: true
+          nullable: true
         device_name:
           type: string
           readOnly: true
@@ -8185,15 +8604,34 @@ components:
       - data_type
       - device_id
       - device_name
+      - error_code
       - id
       - latest_sample
       - name
       - node_id
       - source_id
+      - source_kind
+      - source_name
+      - stale_after_seconds
       - unit
+    TagCsvUploadRequest:
+      type: object
+      description: '`source_id` is the source of the rows that name none.'
+      properties:
+        file:
+          type: string
+          format: binary
+        is_preview:
+          type: boolean
+          default: false
+          description: Report the changes without making them.
+        source_id:
+          type: string
+          format: uuid
+      required:
+      - file
     TagDefinitionRequest:
       type: object
-      description: Base of the request and response bodies that map to no model.
       properties:
         node_id:
           type: string
@@ -8217,6 +8655,10 @@ components:
           type: string
           format: uuid
           nullable: true
+        stale_after_seconds:
+          type: integer
+          maximum: 2678400
+          minimum: 0
       required:
       - data_type
       - name

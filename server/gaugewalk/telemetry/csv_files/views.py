@@ -100,7 +100,9 @@ class TagFileViewSet(ScopedViewSet[Tag]):
             tags.import_tag_file(actor=self.user, source=values.pop("source", None), **values)
         )
 
-    @extend_schema(parameters=[SourceChoiceSerializer], responses=CSV_RESPONSES)
+    @extend_schema(
+        operation_id="tags_export_list", parameters=[SourceChoiceSerializer], responses=CSV_RESPONSES
+    )
     @action(detail=False, url_path="export")
     def export_file(self, request: Request) -> HttpResponseBase:
         require_role(self.user, MANAGEMENT_ROLES)
