@@ -6083,17 +6083,16 @@ components:
           format: uuid
         sequence:
           type: integer
-          maximum: 2147483647
-          minimum: 0
-        sender:
-          $ref: '#/components/schemas/UserSummary'
+        name:
+          type: string
+          description: The sender's.
         sent_at:
           type: string
           format: date-time
       required:
       - conversation_id
       - id
-      - sender
+      - name
       - sent_at
       - sequence
       - x

@@ -13,7 +13,7 @@ from gaugewalk.common.serializers import ModelSerializer, Serializer
 from gaugewalk.media.models import MediaKind
 from gaugewalk.media.serializers import MediaIdField, MediaSerializer
 from gaugewalk.messaging.cards import Card, load_cards, load_message_cards
-from gaugewalk.messaging.models import Attachment, CardKind, Message
+from gaugewalk.messaging.models import CardKind, Message
 from gaugewalk.messaging.services.sending import Location
 from gaugewalk.sites.fields import CoordinateField
 from gaugewalk.sites.models import Device, Site
@@ -79,8 +79,7 @@ class AttachedMediaField(serializers.ListField):
     child = MediaSerializer()
 
     def get_attribute(self, instance: Message) -> list[Any]:
-        attachments: Sequence[Attachment] = list(instance.attachments.all())
-        return [attachment.media for attachment in attachments]
+        return [attachment.media for attachment in instance.attachment_list]
 
 
 class MessageSerializer(ModelSerializer[Message]):
@@ -121,23 +120,21 @@ class MessagePreviewSerializer(ModelSerializer[Message]):
         serializers.ChoiceField(["text", "location", MediaKind.IMAGE, MediaKind.VIDEO, *CardKind.values])
     )
     def get_content_kind(self, message: Message) -> str:
-        for attachment in message.attachments.all():
+        for attachment in message.attachment_list:
             return attachment.media.kind
         return message.card_kind or ("text" if message.text else "location")
 
 
-class MapMessageSerializer(ModelSerializer[Message]):
+class MapMessageSerializer(Serializer):
     """A marker. It holds no text, because phones keep the map in unencrypted storage."""
 
-    conversation_id = serializers.UUIDField()
+    id = serializers.UUIDField()
     x = serializers.FloatField()
     y = serializers.FloatField()
-    sender = UserSummarySerializer()
-    sent_at = serializers.DateTimeField(source="created_at")
-
-    class Meta:
-        model = Message
-        fields = ("id", "x", "y", "conversation_id", "sequence", "sender", "sent_at")
+    conversation_id = serializers.UUIDField()
+    sequence = serializers.IntegerField()
+    name = serializers.CharField(help_text="The sender's.")
+    sent_at = serializers.DateTimeField()
 
 
 class NewLocationSerializer(Serializer):

@@ -77,6 +77,8 @@ class ReadState(models.Model):
 
 class Message(ScopedModel):
     reader_roles = ALL_ROLES
+    # Set by a prefetch. A plain list costs far less for each row than a related manager.
+    attachment_list: list["Attachment"]
 
     conversation = models.ForeignKey(
         Conversation, on_delete=models.CASCADE, related_name="messages", db_index=False

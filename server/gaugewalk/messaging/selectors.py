@@ -44,11 +44,15 @@ def count_unread_messages(user: User) -> int:
 def get_messages() -> ScopedQuerySet[Message]:
     """Return messages with the related rows that `MessageSerializer` reads."""
     attachments = Attachment.objects.select_related("media").defer("media__keyset")
-    return Message.objects.select_related("sender", "site", "nearby_device").prefetch_related(
-        Prefetch("attachments", attachments)
+    # A page has few distinct senders and sites, so a prefetch builds fewer objects than a join.
+    return Message.objects.prefetch_related(
+        "sender", "site", "nearby_device", Prefetch("attachments", attachments, to_attr="attachment_list")
     )
 
 
-def get_map_messages(user: User, site: Site) -> QuerySet[Message]:
+def get_map_messages(user: User, site: Site) -> QuerySet[Message, Any]:
     messages = Message.objects.visible_to(user).filter(site=site, created_at__gt=timezone.now() - MAP_PERIOD)
-    return messages.select_related("sender").defer("text").order_by("-created_at")[:MAX_MAP_MESSAGE_COUNT]
+    markers = messages.order_by("-created_at").values(
+        "id", "x", "y", "conversation_id", "sequence", name=F("sender__display_name"), sent_at=F("created_at")
+    )
+    return markers[:MAX_MAP_MESSAGE_COUNT]

@@ -13,7 +13,9 @@ from gaugewalk.messaging.models import Conversation
 class ConversationSerializer(ModelSerializer[Conversation]):
     group_id = serializers.UUIDField(allow_null=True)
     group_name = serializers.CharField(source="group.name", allow_null=True)
-    participants = MemberSerializer(many=True, help_text="The members who were named one by one.")
+    participants = MemberSerializer(
+        source="participant_list", many=True, help_text="The members who were named one by one."
+    )
     last_message = MessagePreviewSerializer(allow_null=True)
     read_sequence = serializers.IntegerField()
     unread_count = serializers.IntegerField()

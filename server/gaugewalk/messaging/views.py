@@ -9,6 +9,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
+from gaugewalk.accounts.models import User
 from gaugewalk.accounts.roles import ALL_ROLES
 from gaugewalk.accounts.scoping import CreateMixin, ReadMixin
 from gaugewalk.common.errors import ConflictError
@@ -33,6 +34,7 @@ from gaugewalk.messaging.services.reading import mark_conversation_read, set_mut
 from gaugewalk.messaging.services.sending import send_message
 
 ACTIONS_THAT_RENDER_CONVERSATIONS = {"list", "retrieve", "create"}
+MEMBER_COLUMNS = ("display_name", "role", "is_active")
 
 
 @extend_schema_view(
@@ -55,9 +57,9 @@ class ConversationViewSet(CreateMixin[Conversation], ReadMixin[Conversation]):
         attachments = Attachment.objects.select_related("media").only("message_id", "media__kind")
         return annotate_read_state(conversations, self.user).prefetch_related(
             "group",
-            "participants",
-            Prefetch("last_message", Message.objects.select_related("sender")),
-            Prefetch("last_message__attachments", attachments),
+            Prefetch("participants", User.objects.only(*MEMBER_COLUMNS), to_attr="participant_list"),
+            "last_message__sender",
+            Prefetch("last_message__attachments", attachments, to_attr="attachment_list"),
         )
 
     def get_serializer(self, *args: Any, **kwargs: Any) -> BaseSerializer[Any]:
