@@ -1,7 +1,7 @@
 """The three tables of a completed work order. Their rows are read lazily.
 
-Each event has two time columns: local time, which Excel reads as a date, and an exact ISO 8601 instant,
-which stays unambiguous when clocks go back.
+A result and a sample have two time columns: local time, which Excel reads as a date, and `timestamp`,
+an exact ISO 8601 instant that stays unambiguous when clocks go back.
 """
 
 from collections.abc import Iterator, Sequence
@@ -12,14 +12,20 @@ from decimal import Decimal
 from django.db import models
 from django.db.models import Q, QuerySet
 
+from gaugewalk.alarms.export import FIELDS_BY_HEADER, iterate_event_rows
 from gaugewalk.alarms.models import AlarmEvent
 from gaugewalk.common.spreadsheets import Cell
 from gaugewalk.procedures.models import Step
-from gaugewalk.telemetry.models import DataType, StoredSample, Tag
+from gaugewalk.telemetry.models import Tag
+from gaugewalk.telemetry.selectors import TIMESTAMP_RESOLUTION, iterate_samples
 from gaugewalk.work_orders.models import StepResult, WorkOrder
 from gaugewalk.work_orders.selectors import get_effective_results
 
 Row = Sequence[Cell]
+
+STEP_HEADER = ["work_order", "procedure", "version", "step", "type", "text", "required", "min", "max", "unit"]
+RESULT_HEADER = ["done", "value", "out_of_range", "note", "photo", "recorded_by", "recorded_at", "timestamp"]
+SAMPLE_HEADER = ["tag", "device", "value", "unit", "quality", "time", "timestamp"]
 
 
 class TableKind(models.TextChoices):
@@ -36,21 +42,13 @@ class Table:
 
 
 def build_table(work_order: WorkOrder, kind: TableKind) -> Table:
-    zone = work_order.organization.time_zone
     match kind:
         case TableKind.STEP_RESULTS:
-            header = ["Work order", "Procedure", "Version", "Step", "Type", "Text", "Required", "Minimum"]
-            header += ["Maximum", "Unit", "Done", "Value", "Out of range", "Note", "Photo", "Recorded by"]
-            header += [f"Recorded ({zone})", "Timestamp"]
-            rows = _iterate_step_rows(work_order)
+            header, rows = STEP_HEADER + RESULT_HEADER, _iterate_step_rows(work_order)
         case TableKind.TAG_SAMPLES:
-            header = ["Tag", "Device", "Value", "Unit", "Quality", f"Time ({zone})", "Timestamp"]
-            rows = _iterate_sample_rows(work_order)
+            header, rows = SAMPLE_HEADER, _iterate_sample_rows(work_order)
         case TableKind.ALARM_LOG:
-            header = ["Alarm", "Tag", "Priority", "Condition", "Threshold", "Value", "Unit", "State"]
-            header += [f"Triggered ({zone})", "Timestamp", "Acknowledged by", f"Acknowledged ({zone})"]
-            header += [f"Cleared ({zone})"]
-            rows = _iterate_alarm_rows(work_order)
+            header, rows = list(FIELDS_BY_HEADER), iterate_event_rows(_get_alarm_events(work_order))
     return Table(f"{work_order.reference}-{kind}", header, rows)
 
 
@@ -67,7 +65,7 @@ def _iterate_step_rows(work_order: WorkOrder) -> Iterator[Row]:
 
 def _get_result_cells(step: Step, result: StepResult | None) -> Row:
     if result is None:
-        return (False, *[None] * 7)
+        return (False, *[None] * (len(RESULT_HEADER) - 1))
     return (
         True,
         Decimal(result.value) if step.is_numeric and result.value is not None else result.value,
@@ -81,31 +79,21 @@ def _get_result_cells(step: Step, result: StepResult | None) -> Row:
 
 
 def _iterate_sample_rows(work_order: WorkOrder) -> Iterator[Row]:
+    start_time, end_time = _get_period(work_order)
     for tag in _get_tags(work_order).select_related("device").order_by("name", "id"):
         device_name = tag.device.name if tag.device else None
-        value_column = "text_value" if tag.data_type == DataType.STRING else "number_value"
-        samples = StoredSample.objects.filter(tag_id=tag.id, ts__range=_get_period(work_order))
-        for value, quality, ts in (
-            samples.order_by("ts").values_list(value_column, "quality", "ts").iterator()
-        ):
-            cell = bool(value) if tag.data_type == DataType.BOOL and value is not None else value
-            yield tag.name, device_name, cell, tag.unit, quality, ts, ts.isoformat()
+        for _, ts, value, quality in iterate_samples(tag, start_time, end_time + TIMESTAMP_RESOLUTION):
+            yield tag.name, device_name, value, tag.unit, quality, ts, ts.isoformat()
 
 
-def _iterate_alarm_rows(work_order: WorkOrder) -> Iterator[Row]:
-    """Yield every event that was active at some time during the work."""
+def _get_alarm_events(work_order: WorkOrder) -> QuerySet[AlarmEvent]:
+    """Return every event that was active at some time during the work."""
     start_time, end_time = _get_period(work_order)
-    events = AlarmEvent.objects.filter(
+    return AlarmEvent.objects.filter(
         Q(cleared_at=None) | Q(cleared_at__gte=start_time),
         tag__in=_get_tags(work_order),
         triggered_at__lte=end_time,
     )
-    for event in events.select_related("alarm", "tag", "ack_by").order_by("triggered_at").iterator():
-        yield (
-            *(event.alarm.name, event.tag.name, event.priority, event.condition, event.threshold),
-            *(event.value, event.tag.unit, event.state, event.triggered_at, event.triggered_at.isoformat()),
-            *(event.ack_by.display_name if event.ack_by else None, event.ack_at, event.cleared_at),
-        )
 
 
 def _get_tags(work_order: WorkOrder) -> QuerySet[Tag]:
