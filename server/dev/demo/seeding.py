@@ -1,6 +1,7 @@
 from django.db import transaction
 
 from dev.demo.alarms import seed_alarms
+from dev.demo.billing import seed_billing
 from dev.demo.messages import seed_messages
 from dev.demo.plant_data import seed_plant_data
 from dev.demo.sites import seed_sites
@@ -18,4 +19,5 @@ def seed_demo_plant() -> None:
     seed_sites(organization)
     seed_alarms(organization)
     seed_work_orders(organization)
+    seed_billing(organization)
     seed_messages(organization)
