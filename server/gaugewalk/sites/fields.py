@@ -6,7 +6,6 @@ import numpy as np
 from rest_framework import serializers
 
 from gaugewalk.common.serializers import FiniteFloatField
-from gaugewalk.sites.floor.scan import Points
 
 MAX_COORDINATE_M = 10_000
 
@@ -28,7 +27,8 @@ class PointListField(serializers.ListField):
         )
         super().__init__(child=point_field, max_length=max_length, **kwargs)
 
-    def run_child_validation(self, data: Any) -> Points:
+    def run_child_validation(self, data: Any) -> Any:
+        """Return an array of shape (point count, `dimension_count`)."""
         if len(data) == 0:
             return np.empty((0, self.dimension_count))
         message = f"Each point must be {self.dimension_count} numbers within ±{MAX_COORDINATE_M} m."

@@ -33,7 +33,7 @@ def estimate_floor_height(scan: Scan) -> float:
     so levels are compared by the area that they cover.
     """
     camera_height = float(np.median(scan.trajectory[:, 2]))
-    bin_edges = np.arange(camera_height - MAX_CAMERA_HEIGHT_M, camera_height, LEVEL_BIN_M)
+    bin_edges = np.arange(camera_height - MAX_CAMERA_HEIGHT_M, camera_height, LEVEL_BIN_M, dtype=float)
     areas = _measure_level_areas(scan, bin_edges)
     heights = bin_edges[:-1] + LEVEL_BIN_M / 2
     is_peak = areas == ndimage.maximum_filter1d(areas, size=7)

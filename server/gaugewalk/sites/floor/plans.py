@@ -1,7 +1,7 @@
 """Reads an uploaded floor plan: blank paper is floor, and anything drawn is an obstacle."""
 
 import numpy as np
-from PIL import Image, ImageOps
+from PIL import Image, ImageOps, ImageStat
 
 from gaugewalk.sites.floor.raster import Cells, Raster, Surface
 
@@ -19,7 +19,7 @@ def prepare_plan_images(plan: Image.Image) -> tuple[Image.Image, Image.Image]:
     drawing = plan.convert("RGBA")
     light_image.paste(drawing, mask=drawing)
     light_image.thumbnail((MAX_IMAGE_SIZE_PX, MAX_IMAGE_SIZE_PX))
-    if np.median(light_image.convert("L")) < 128:
+    if ImageStat.Stat(light_image.convert("L")).median[0] < 128:
         light_image = ImageOps.invert(light_image)
     return light_image, ImageOps.colorize(light_image.convert("L"), DARK_INK_COLOR, DARK_PAPER_COLOR)
 

@@ -106,7 +106,8 @@ def _save_floor(site: Site, floor: Floor, deadline: datetime) -> None:
     )
     grid_raster, grid_surfaces = resample_surfaces(raster, floor.surfaces)
     SurfaceGrid(site=site, raster=asdict(grid_raster), surfaces=zlib.compress(grid_surfaces.tobytes())).save()
-    Media.objects.filter(id__in=[site.floor_image_id, site.dark_floor_image_id]).delete()
+    for replaced_image in filter(None, (site.floor_image, site.dark_floor_image)):
+        replaced_image.delete()
 
 
 def _store_image(site: Site, image: Image.Image) -> Media:

@@ -44,6 +44,7 @@ def add_scan(
 ) -> None:
     """Store a scan and queue the build. Repeating an `id` changes nothing."""
     site.refresh_from_db(from_queryset=Site.objects.select_for_update())
+    id = id or uuid4()
     if site.scans.filter(id=id).exists():
         return
     if SiteScan.objects.filter(id=id).exists():
@@ -52,7 +53,7 @@ def add_scan(
         raise ConflictError("too_many_scans", f"A site holds at most {MAX_SCAN_COUNT} scans.")
     _check_extent(site, content)
     SiteScan.objects.create(
-        id=id or uuid4(),
+        id=id,
         organization_id=site.organization_id,
         site=site,
         content=content.encode(),
