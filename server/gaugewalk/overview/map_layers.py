@@ -12,7 +12,7 @@ from django.db.models.lookups import IsNull
 from rest_framework import serializers
 
 from gaugewalk.accounts.models import User
-from gaugewalk.alarms.models import AlarmEvent
+from gaugewalk.alarms.models import ACTIVE_EVENT_FILTER, AlarmEvent
 from gaugewalk.common.serializers import Serializer
 from gaugewalk.sites.models import Device, Site, UserPosition
 from gaugewalk.telemetry.models import DataType, Tag
@@ -59,9 +59,9 @@ class MapAlarmSerializer(MapItemSerializer):
 
 def get_alarms(user: User, site: Site) -> LayerRows:
     events = AlarmEvent.objects.visible_to(user).filter(
-        cleared_at=None, tag__device__site=site, tag__device__x__isnull=False
+        ACTIVE_EVENT_FILTER, tag__device__site=site, tag__device__x__isnull=False
     )
-    return events.order_by("priority", "-triggered_at").values(
+    rows: LayerRows = events.order_by("priority", "-triggered_at").values(
         *("id", "alarm_id", "priority", "triggered_at", "tag_id"),
         name=F("alarm__name"),
         is_acknowledged=IsNull(F("ack_at"), False),
@@ -70,6 +70,7 @@ def get_alarms(user: User, site: Site) -> LayerRows:
         x=F("tag__device__x"),
         y=F("tag__device__y"),
     )
+    return rows
 
 
 class MapWorkOrderSerializer(MapItemSerializer):
@@ -84,7 +85,7 @@ def get_work_orders(user: User, site: Site) -> LayerRows:
     work_orders = WorkOrder.objects.visible_to(user).filter(
         OPEN_WORK_ORDER_FILTER, device__site=site, device__x__isnull=False
     )
-    return work_orders.order_by("due_at", "id").values(
+    rows: LayerRows = work_orders.order_by("due_at", "id").values(
         *("id", "state", "due_at"),
         reference=Concat(Value(REFERENCE_PREFIX), "number", output_field=TextField()),
         name=F("procedure_version__title"),
@@ -92,6 +93,7 @@ def get_work_orders(user: User, site: Site) -> LayerRows:
         x=F("device__x"),
         y=F("device__y"),
     )
+    return rows
 
 
 class MapTagSerializer(Serializer):
