@@ -8074,7 +8074,7 @@ components:
           description: 'Always null: only the best matches are returned.'
         is_approximate:
           type: boolean
-          description: Nothing matched as typed; these differ by a typo.
+          description: A word matched nothing as typed and was corrected.
       required:
       - is_approximate
       - next

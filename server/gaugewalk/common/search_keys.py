@@ -3,9 +3,10 @@
 import re
 import unicodedata
 
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Func, Value
-from django.db.models.functions import Lower
+from django.db.models.functions import Length, Lower
 
 # Whitespace, punctuation, dashes, direction marks, and Latin and Arabic diacritics. Valid in both
 # Python and PostgreSQL.
@@ -32,3 +33,16 @@ def create_search_key_field(source_field_name: str) -> models.GeneratedField:
         output_field=models.TextField(),
         db_persist=True,
     )
+
+
+def create_search_indexes(name_prefix: str, *, included_fields: tuple[str, ...] = ()) -> list[models.Index]:
+    """Return an index that finds a rare word, and one in ranking order that ends a common word's scan."""
+    return [
+        GinIndex(fields=["search_key"], opclasses=["gin_trgm_ops"], name=f"{name_prefix}_search_trigrams"),
+        models.Index(
+            *("organization", Length("search_key"), "name", "id"),
+            include=("search_key", *included_fields),
+            condition=models.Q(archived_at=None),
+            name=f"{name_prefix}_search_ranking",
+        ),
+    ]

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from gaugewalk.accounts.models import ArchivableModel, ScopedModel, User
 from gaugewalk.accounts.roles import ADMIN_ROLES, ALL_ROLES, EMPLOYEE_ROLES
-from gaugewalk.common.search_keys import create_search_key_field
+from gaugewalk.common.search_keys import create_search_indexes, create_search_key_field
 from gaugewalk.media.models import Media
 
 POSITION_LIFETIME = timedelta(minutes=30)
@@ -90,7 +90,10 @@ class Device(ArchivableModel):
     pinned = models.BooleanField(default=False)
 
     class Meta:
-        indexes = [models.Index(fields=["organization", "name", "id"], name="device_by_name")]
+        indexes = [
+            models.Index(fields=["organization", "name", "id"], name="device_by_name"),
+            *create_search_indexes("device"),
+        ]
 
 
 class Marker(ArchivableModel):

@@ -6,7 +6,7 @@ from gaugewalk.accounts.models import ArchivableModel, Organization
 from gaugewalk.accounts.roles import EMPLOYEE_ROLES, MANAGEMENT_ROLES
 from gaugewalk.common.encryption import EncryptedTextField
 from gaugewalk.common.models import BaseModel
-from gaugewalk.common.search_keys import create_search_key_field
+from gaugewalk.common.search_keys import create_search_indexes, create_search_key_field
 from gaugewalk.sites.models import Device
 
 MAX_STALE_AFTER_SECONDS = 31 * 24 * 3600
@@ -99,7 +99,10 @@ class Tag(ArchivableModel):
                 fields=["source", "node_id"], name="one_tag_per_node", deferrable=models.Deferrable.DEFERRED
             )
         ]
-        indexes = [models.Index(fields=["organization", "name", "id"], name="tag_by_name")]
+        indexes = [
+            models.Index(fields=["organization", "name", "id"], name="tag_by_name"),
+            *create_search_indexes("tag", included_fields=("device",)),
+        ]
 
 
 class StoredSample(models.Model):
