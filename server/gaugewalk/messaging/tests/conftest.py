@@ -1,6 +1,8 @@
 from uuid import uuid4
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from gaugewalk.accounts.tests.factories import GroupFactory, UserFactory
 
@@ -46,3 +48,14 @@ def non_member(request, create_client, send, group_path, night_shift, organizati
         send(user, group_path, text="Last shift")
         create_client(manager).patch(f"/groups/{night_shift.id}", {"member_ids": [tech.id, manager.id]})
     return user
+
+
+@pytest.fixture
+def count_queries(create_client):
+    def count_queries(user, url):
+        client = create_client(user)
+        with CaptureQueriesContext(connection) as queries:
+            client.get(url)
+        return len(queries)
+
+    return count_queries
