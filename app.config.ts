@@ -1,0 +1,51 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#DBEE69';
+const APPLICATION_ID = 'app.gaugewalk';
+
+const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
+const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
+const hasCrashReporting = Boolean(androidFirebaseFile && iosFirebaseFile);
+
+// Firebase's plugins fail without its configuration files; react-native.config.js unlinks it likewise.
+const crashReportingPlugins: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+];
+
+const config: ExpoConfig = {
+  name: 'Gaugewalk',
+  slug: 'gaugewalk',
+  scheme: 'gaugewalk',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    googleServicesFile: iosFirebaseFile,
+    infoPlist: { NSLocalNetworkUsageDescription: 'Gaugewalk connects to your plant’s server on this network.' },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: androidFirebaseFile,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'ar'] }],
+    ...(hasCrashReporting ? crashReportingPlugins : []),
+  ],
+  experiments: { reactCompiler: true },
+  extra: { hasCrashReporting },
+};
+
+export default config;

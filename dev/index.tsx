@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { Root } from '@/root';
+
+import { standInServices } from './services';
+
+registerRootComponent(() => <Root services={standInServices} />);

@@ -1,0 +1,3 @@
+import { runManagementCommand } from './environment';
+
+runManagementCommand(process.argv.slice(2));

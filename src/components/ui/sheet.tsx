@@ -1,0 +1,79 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '@/hooks/use-back-button';
+import { useColors } from '@/hooks/use-colors';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+/** Inputs read it to use the sheet's own keyboard handling. */
+export const IsInSheetContext = createContext(false);
+
+type SheetProps = PropsWithChildren<{ isOpen: boolean; onClose: () => void; title: string }>;
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
+}
+
+/** A bottom sheet as tall as its content. Its children are mounted only while it is open. */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const modal = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+
+  useBackButton(onClose);
+  useEffect(() => {
+    const presentedModal = modal.current;
+    isMounted.current = true;
+    Keyboard.dismiss();
+    presentedModal?.present();
+    return () => {
+      isMounted.current = false;
+      presentedModal?.dismiss();
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      // The closing animation of an unmounted sheet must not close the one that replaced it.
+      onDismiss={() => isMounted.current && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={insets.top + 24}
+      keyboardBlurBehavior="restore"
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 28 }}
+      handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View role="dialog" aria-label={title} aria-modal className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+          <View className="flex-row items-center gap-3">
+            <Text role="heading" variant="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" variant="fill" label={t('common.close')} onPress={onClose} />
+          </View>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

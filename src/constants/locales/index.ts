@@ -1,0 +1,26 @@
+import { alarms } from './alarms';
+import { auth } from './auth';
+import { common } from './common';
+import { home } from './home';
+import { settings } from './settings';
+import { sources } from './sources';
+import { tags } from './tags';
+import { team } from './team';
+
+export const LANGUAGES = ['en', 'ar'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+/** One file an area, each with every language. An area's `errors` are keyed by the server's error codes. */
+export const STRINGS = {
+  alarms,
+  auth,
+  common,
+  home,
+  settings,
+  sources,
+  tags,
+  team,
+};
+
+export type Translations = { [Area in keyof typeof STRINGS]: (typeof STRINGS)[Area]['en'] };

@@ -1,0 +1,62 @@
+export const team = {
+  "en": {
+    "title": "People and groups",
+    "people": "People",
+    "groups": "Groups",
+    "invite": "Invite someone",
+    "roleDescriptions": {
+      "admin": "Everything, including sources, people and settings",
+      "manager": "Sets up alarms and procedures, assigns work",
+      "tech": "Does the work and acknowledges alarms",
+      "trainee": "Views plant data and follows training",
+      "contractor": "Sees only their own work and the map"
+    },
+    "createCode": "Create invite code",
+    "codeValidity": "Works once, until {{time}}.",
+    "copyInvitation": "Copy invitation",
+    "copied": "Invitation copied",
+    "inviteAnother": "Invite someone else",
+    "invitationText": "Join us on Gaugewalk.\nServer: {{serverUrl}}\nInvite code: {{code}}",
+    "newGroup": "New group",
+    "editGroup": "Edit group",
+    "groupPlaceholder": "Night shift",
+    "members": "Members",
+    "memberCount_one": "1 member",
+    "memberCount_other": "{{count}} members",
+    "noGroupsTitle": "No groups yet",
+    "noGroupsBody": "Make one for a shift or a crew, then send its alarms to the whole group.",
+    "deleteGroupBody": "Its members stop getting the alarms sent to this group."
+  },
+  "ar": {
+    "title": "الأشخاص والمجموعات",
+    "people": "الأشخاص",
+    "groups": "المجموعات",
+    "invite": "دعوة شخص",
+    "roleDescriptions": {
+      "admin": "كل شيء، بما فيه المصادر والأشخاص والإعدادات",
+      "manager": "يعدّ الإنذارات والإجراءات ويوزّع العمل",
+      "tech": "ينفّذ العمل ويقرّ بالإنذارات",
+      "trainee": "يطّلع على بيانات المنشأة ويتابع التدريب",
+      "contractor": "يرى عمله والخريطة فقط"
+    },
+    "createCode": "إنشاء رمز دعوة",
+    "codeValidity": "صالح لمرة واحدة حتى {{time}}.",
+    "copyInvitation": "نسخ الدعوة",
+    "copied": "نُسخت الدعوة",
+    "inviteAnother": "دعوة شخص آخر",
+    "invitationText": "انضم إلينا على Gaugewalk.\nالخادم: {{serverUrl}}\nرمز الدعوة: {{code}}",
+    "newGroup": "مجموعة جديدة",
+    "editGroup": "تعديل المجموعة",
+    "groupPlaceholder": "الوردية الليلية",
+    "members": "الأعضاء",
+    "memberCount_zero": "{{count}} عضوًا",
+    "memberCount_one": "عضو واحد",
+    "memberCount_two": "عضوان",
+    "memberCount_few": "{{count}} أعضاء",
+    "memberCount_many": "{{count}} عضوًا",
+    "memberCount_other": "{{count}} عضوًا",
+    "noGroupsTitle": "لا توجد مجموعات بعد",
+    "noGroupsBody": "أنشئ مجموعة لوردية أو طاقم، ثم أرسل الإنذارات إليها كلها.",
+    "deleteGroupBody": "لن تصل أعضاءها الإنذارات المرسلة إلى هذه المجموعة."
+  }
+} as const;

@@ -1,0 +1,35 @@
+import type { Schemas } from './api/types';
+
+export type Trend = Schemas['History'] & { startTime: number; endTime: number };
+
+export type TrendPoint = { time: number; min: number; max: number; mean: number };
+
+/** Returns the runs of adjacent buckets, each point at its bucket's centre. A chart leaves gaps between runs. */
+export function splitIntoRuns({ buckets, bucket_seconds }: Schemas['History']): TrendPoint[][] {
+  const bucketMs = bucket_seconds * 1000;
+  const runs: TrendPoint[][] = [];
+  for (const { ts, min, max, mean } of buckets) {
+    const point = { time: Date.parse(ts) + bucketMs / 2, min, max, mean };
+    const run = runs.at(-1);
+    const previousTime = run?.at(-1)?.time ?? -Infinity;
+    if (run && point.time - previousTime < 1.5 * bucketMs) run.push(point);
+    else runs.push([point]);
+  }
+  return runs;
+}
+
+/** Returns a value axis that holds every one of `values` and is never of zero height. */
+export function getValueDomain(values: number[]): [number, number] {
+  const minimum = Math.min(...values);
+  const maximum = Math.max(...values);
+  const margin = (maximum - minimum) * 0.05 || Math.abs(maximum) * 0.1 || 1;
+  return [minimum - margin, maximum + margin];
+}
+
+export function findNearestPoint(points: TrendPoint[], time: number): TrendPoint | undefined {
+  const getDistance = (point: TrendPoint) => Math.abs(point.time - time);
+  return points.reduce<TrendPoint | undefined>(
+    (nearest, point) => (nearest && getDistance(nearest) <= getDistance(point) ? nearest : point),
+    undefined,
+  );
+}

@@ -1,0 +1,5 @@
+import { SettingsScreen } from '@/screens/settings/settings-screen';
+
+export const settingsRoutes = {
+  Settings: { screen: SettingsScreen, linking: 'settings' },
+};

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { EMPLOYEE_ROLES } from '@/constants/roles';
+import { useHasRole } from '@/hooks/session/use-current-user';
+import { AlarmsScreen } from '@/screens/alarms/alarms-screen';
+import { HomeScreen } from '@/screens/home/home-screen';
+
+import { TabBar } from './tab-bar';
+
+function useIsEmployee(): boolean {
+  return useHasRole(EMPLOYEE_ROLES);
+}
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Home: { screen: HomeScreen, linking: '' },
+    Alarms: { screen: AlarmsScreen, linking: 'alarms', if: useIsEmployee },
+  },
+});

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AlarmEventCard } from '@/components/alarms/alarm-event-card';
+import { CountSummary } from '@/components/home/count-summary';
+import { Greeting } from '@/components/home/greeting';
+import { SetupChecklist } from '@/components/home/setup-checklist';
+import { Avatar } from '@/components/ui/avatar';
+import { BrandMark } from '@/components/ui/brand-mark';
+import { Button } from '@/components/ui/button';
+import { Card, CardHeader } from '@/components/ui/card';
+import { QueryFallback } from '@/components/ui/query-state';
+import { Screen, ScrollContent } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { IconTile } from '@/components/ui/status-pill';
+import { Touchable } from '@/components/ui/touchable';
+import { useHome } from '@/hooks/home/use-home';
+import { useCurrentUser } from '@/hooks/session/use-current-user';
+import type { Schemas } from '@/lib/api/types';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useHome();
+
+  return (
+    <Screen title={t('common.tabs.Home')} header={<AccountBar />}>
+      <ScrollContent>
+        <Greeting home={query.data} />
+        {query.data ? <HomeContent home={query.data} /> : <QueryFallback query={query} skeleton={<HomeSkeleton />} />}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function AccountBar() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+
+  return (
+    <View className="flex-row items-center justify-between">
+      <Touchable aria-label={t('settings.title')} onPress={() => navigation.navigate('Settings')}>
+        <Avatar name={user.display_name} size={48} />
+      </Touchable>
+      <BrandMark size={36} />
+      <View className="w-12" />
+    </View>
+  );
+}
+
+function HomeContent({ home }: { home: Schemas['Home'] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openAlarms = () => navigation.navigate('Tabs', { screen: 'Alarms' });
+  const hasAlarms = home.alarm_events.length > 0;
+
+  return (
+    <>
+      <CountSummary home={home} onOpenAlarms={openAlarms} />
+      <Section
+        title={t('home.needsYouNow')}
+        action={hasAlarms && <Button isCompact variant="plain" label={t('common.seeAll')} onPress={openAlarms} />}
+      >
+        {home.alarm_events.map((event) => (
+          <AlarmEventCard key={event.id} event={event} />
+        ))}
+        {!hasAlarms && (
+          <Card>
+            <CardHeader leading={<IconTile icon="checkCircle" />} title={t('home.quietTitle')} subtitle={t('home.quietBody')} />
+          </Card>
+        )}
+      </Section>
+      {home.setup && <SetupChecklist setup={home.setup} />}
+    </>
+  );
+}
+
+function HomeSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-[104px]" />
+      <SkeletonBlock className="mt-3 h-5 w-2/5" />
+      <SkeletonBlock className="h-32" />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,6 @@
+/** Small secrets. A key holds only letters, digits, `.`, `-` and `_`. */
+export type SecureStorage = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+};
