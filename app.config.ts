@@ -26,7 +26,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     googleServicesFile: iosFirebaseFile,
-    infoPlist: { NSLocalNetworkUsageDescription: 'Gaugewalk connects to your plant’s server on this network.' },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Gaugewalk connects to your plant’s server on this network.',
+    },
   },
   android: {
     package: APPLICATION_ID,

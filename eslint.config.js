@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 // A directory of src/ imports only from those on later lines.
 const LAYERS = [
@@ -17,7 +17,15 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['**/build', '**/.expo', 'android', 'ios', 'server/.venv', 'server/var', 'src/lib/api/schema.d.ts']),
+  globalIgnores([
+    '**/build',
+    '**/.expo',
+    'android',
+    'ios',
+    'server/.venv',
+    'server/var',
+    'src/lib/api/schema.d.ts',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
@@ -49,5 +57,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  // A jest.mock factory cannot use an import.
+  { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

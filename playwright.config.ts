@@ -7,7 +7,9 @@ import { E2E_PORTS } from './scripts/e2e-stack';
 
 function findChromium() {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = directories.flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)));
+  const candidates = directories.flatMap((directory) =>
+    ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
+  );
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
 

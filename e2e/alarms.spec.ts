@@ -11,13 +11,20 @@ async function triggerAlarm() {
   await setSignal(SIGNAL_NAME, 85);
   const tag = await importSignal(admin, SIGNAL_NAME, { unit: '°C' });
   const rule = { condition: 'gt', threshold: 80, deadband: 2, priority: 1 };
-  await admin.post('/alarms', { name: 'Bearing hot', tag_id: tag.id, recipient_ids: [tech.user.id], ...rule });
+  await admin.post('/alarms', {
+    name: 'Bearing hot',
+    tag_id: tag.id,
+    recipient_ids: [tech.user.id],
+    ...rule,
+  });
   await expect.poll(async () => (await tech.get('/home')).active_alarm_count).toBe(1);
   const [event] = (await tech.get('/alarm-events')).results;
   return { tech, eventPath: `/alarm-events/${event.id}` };
 }
 
-test('an admin connects a source and sets an alarm; a crossed limit pushes and shows it', async ({ page }) => {
+test('an admin connects a source and sets an alarm; a crossed limit pushes and shows it', async ({
+  page,
+}) => {
   const admin = await createAdmin();
   await setSignal(SIGNAL_NAME, 60);
   await openApp(page, admin);

@@ -1,7 +1,14 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { DATABASE_URL, exitWithMessage, getPorts, PORT_OFFSET, ROOT_DIRECTORY, runManagementCommand } from './environment';
+import {
+  DATABASE_URL,
+  exitWithMessage,
+  getPorts,
+  PORT_OFFSET,
+  ROOT_DIRECTORY,
+  runManagementCommand,
+} from './environment';
 import { getServerCommands, runTogether } from './server-processes';
 
 const { values: options } = parseArgs({
@@ -30,7 +37,9 @@ Gaugewalk
   Alarm    npm run manage set_signal P101.BearingTemperature 85
 `);
 if (options.lan) {
-  console.log(`Anyone on this network can reach the server and the app's source over plain HTTP, and use the test logins.\n`);
+  console.log(
+    `Anyone on this network can reach the server and the app's source over plain HTTP, and use the test logins.\n`,
+  );
 }
 
 runTogether([

@@ -26,17 +26,29 @@ export function exitWithMessage(message: string): never {
 /** Returns the interpreter of the server's Poetry environment. */
 export function findPython(): string {
   try {
-    return execFileSync('poetry', ['env', 'info', '--executable'], { cwd: SERVER_DIRECTORY, encoding: 'utf8' }).trim();
+    return execFileSync('poetry', ['env', 'info', '--executable'], {
+      cwd: SERVER_DIRECTORY,
+      encoding: 'utf8',
+    }).trim();
   } catch {
-    return exitWithMessage('The server has no environment: install Poetry and run `poetry -C server install`.');
+    return exitWithMessage(
+      'The server has no environment: install Poetry and run `poetry -C server install`.',
+    );
   }
 }
 
 /** Runs a Django command under the development settings, and exits if it fails. */
-export function runManagementCommand(commandArguments: string[], environment: Record<string, string> = {}): void {
-  const { status } = spawnSync(findPython(), [path.join(SERVER_DIRECTORY, 'manage.py'), ...commandArguments], {
-    stdio: 'inherit',
-    env: { ...process.env, DJANGO_SETTINGS_MODULE: 'dev.settings', ...environment },
-  });
+export function runManagementCommand(
+  commandArguments: string[],
+  environment: Record<string, string> = {},
+): void {
+  const { status } = spawnSync(
+    findPython(),
+    [path.join(SERVER_DIRECTORY, 'manage.py'), ...commandArguments],
+    {
+      stdio: 'inherit',
+      env: { ...process.env, DJANGO_SETTINGS_MODULE: 'dev.settings', ...environment },
+    },
+  );
   if (status !== 0) process.exit(status ?? 1);
 }

@@ -12,11 +12,12 @@ function createMetroConfig(projectDirectory) {
   config.watchFolders = [ROOT_DIRECTORY];
   config.resolver.blockList = [
     ...config.resolver.blockList,
-    ...IGNORED_DIRECTORIES.map((name) => new RegExp(`^${escapeRegExp(path.join(ROOT_DIRECTORY, name, path.sep))}`)),
+    ...IGNORED_DIRECTORIES.map(
+      (name) => new RegExp(`^${escapeRegExp(path.join(ROOT_DIRECTORY, name, path.sep))}`),
+    ),
   ];
   return withNativeWind(config, {
     input: path.join(ROOT_DIRECTORY, 'src/global.css'),
-    configPath: path.join(ROOT_DIRECTORY, 'tailwind.config.ts'),
     // NativeWind's default is 14 on phones and 16 in browsers.
     inlineRem: 16,
     disableTypeScriptGeneration: true,

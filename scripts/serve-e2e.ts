@@ -13,7 +13,15 @@ runManagementCommand(['prepare_database', '--reset'], {
   PORT_OFFSET: String(E2E_PORT_OFFSET),
 });
 
-const options = { public: path.join(ROOT_DIRECTORY, 'dev/build'), rewrites: [{ source: '**', destination: '/index.html' }] };
-createServer((request, response) => serveFiles(request, response, options)).listen(E2E_PORTS.app, '127.0.0.1');
+const options = {
+  public: path.join(ROOT_DIRECTORY, 'dev/build'),
+  rewrites: [{ source: '**', destination: '/index.html' }],
+};
+createServer((request, response) => serveFiles(request, response, options)).listen(
+  E2E_PORTS.app,
+  '127.0.0.1',
+);
 
-runTogether(getServerCommands({ databaseUrl: E2E_DATABASE_URL, portOffset: E2E_PORT_OFFSET, host: '127.0.0.1' }));
+runTogether(
+  getServerCommands({ databaseUrl: E2E_DATABASE_URL, portOffset: E2E_PORT_OFFSET, host: '127.0.0.1' }),
+);

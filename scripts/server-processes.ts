@@ -5,17 +5,26 @@ import { findPython, getPorts, SERVER_DIRECTORY } from './environment';
 type ServerOptions = { databaseUrl: string; portOffset: number; host: string };
 
 /** Returns every process of the server and the demo plant, under the development settings. */
-export function getServerCommands({ databaseUrl, portOffset, host }: ServerOptions): ConcurrentlyCommandInput[] {
+export function getServerCommands({
+  databaseUrl,
+  portOffset,
+  host,
+}: ServerOptions): ConcurrentlyCommandInput[] {
   const python = findPython();
   const pythonArguments = {
     web: `-m uvicorn config.asgi:application --host ${host} --port ${getPorts(portOffset).api} --log-level warning`,
-    collector: 'manage.py run_collector',
-    worker: '-m celery --quiet -A config worker --pool threads --concurrency 4 --without-mingle --without-gossip',
+    collector: 'manage.py run_demo_collector',
+    worker:
+      '-m celery --quiet -A config worker --pool threads --concurrency 4 --without-mingle --without-gossip',
     beat: `-m celery --quiet -A config beat --scheduler celery.beat:Scheduler`,
     plant: 'manage.py run_simulator',
     mail: 'manage.py run_smtp_sink',
   };
-  const env = { DJANGO_SETTINGS_MODULE: 'dev.settings', DATABASE_URL: databaseUrl, PORT_OFFSET: String(portOffset) };
+  const env = {
+    DJANGO_SETTINGS_MODULE: 'dev.settings',
+    DATABASE_URL: databaseUrl,
+    PORT_OFFSET: String(portOffset),
+  };
   return Object.entries(pythonArguments).map(([name, text]) => ({
     name,
     command: `"${python}" ${text}`,

@@ -8,7 +8,10 @@ export const PASSWORD = 'gaugewalk-demo';
 export async function sendRequest(method, path, body, accessToken) {
   const response = await fetch(SERVER_URL + path, {
     method,
-    headers: { 'Content-Type': 'application/json', ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
+    headers: {
+      'Content-Type': 'application/json',
+      ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+    },
     body: body && JSON.stringify(body),
   });
   const text = await response.text();
@@ -18,7 +21,14 @@ export async function sendRequest(method, path, body, accessToken) {
 
 function createAccount(tokens) {
   const sendAs = (method) => (path, body?) => sendRequest(method, path, body, tokens.access);
-  return { tokens, user: tokens.user, get: sendAs('GET'), post: sendAs('POST'), patch: sendAs('PATCH'), delete: sendAs('DELETE') };
+  return {
+    tokens,
+    user: tokens.user,
+    get: sendAs('GET'),
+    post: sendAs('POST'),
+    patch: sendAs('PATCH'),
+    delete: sendAs('DELETE'),
+  };
 }
 
 export function createEmail() {
@@ -27,7 +37,12 @@ export function createEmail() {
 
 /** Returns the admin of a new, empty organization. */
 export async function createAdmin(displayName = 'Rana Khalil') {
-  const body = { organization_name: 'Test plant', display_name: displayName, email: createEmail(), password: PASSWORD };
+  const body = {
+    organization_name: 'Test plant',
+    display_name: displayName,
+    email: createEmail(),
+    password: PASSWORD,
+  };
   return createAccount(await sendRequest('POST', '/auth/register', body));
 }
 
@@ -39,5 +54,7 @@ export async function createTeammate(admin, role, displayName) {
 
 /** Returns a user of the seeded demo plant. */
 export async function getDemoAccount(role) {
-  return createAccount(await sendRequest('POST', '/auth/login', { email: `${role}@plant.example`, password: PASSWORD }));
+  return createAccount(
+    await sendRequest('POST', '/auth/login', { email: `${role}@plant.example`, password: PASSWORD }),
+  );
 }

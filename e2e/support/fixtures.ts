@@ -12,7 +12,11 @@ export async function openApp(page, account?, path = '/', preferences = {}) {
     ([preferencesState, sessionState]) => {
       if (localStorage.getItem('preferences')) return;
       localStorage.setItem('preferences', JSON.stringify({ state: preferencesState, version: 0 }));
-      if (sessionState) localStorage.setItem('stand-in-secure.session', JSON.stringify({ state: { session: sessionState }, version: 0 }));
+      if (sessionState)
+        localStorage.setItem(
+          'stand-in-secure.session',
+          JSON.stringify({ state: { session: sessionState }, version: 0 }),
+        );
     },
     [{ serverUrl: SERVER_URL, ...preferences }, session],
   );
@@ -38,7 +42,8 @@ export const test = baseTest.extend({
     const errors: string[] = [];
     context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
     context.on('console', (message) => {
-      if (message.type() === 'error' && !EXPECTED_CONSOLE_ERROR.test(message.text())) errors.push(message.text());
+      if (message.type() === 'error' && !EXPECTED_CONSOLE_ERROR.test(message.text()))
+        errors.push(message.text());
     });
     await runTest(context);
     expect(errors).toEqual([]);

@@ -16,7 +16,12 @@ export async function setSignal(name, value, quality = 'good') {
 
 /** Connects the simulator to the organization of `admin`, and imports one signal. */
 export async function importSignal(admin, signalName, tag = {}) {
-  const source = await admin.post('/datasources', { name: 'PLC', kind: 'opcua', endpoint: OPCUA_ENDPOINT, security_mode: 'none' });
+  const source = await admin.post('/datasources', {
+    name: 'PLC',
+    kind: 'opcua',
+    endpoint: OPCUA_ENDPOINT,
+    security_mode: 'none',
+  });
   const definition = { node_id: `ns=2;s=${signalName}`, name: signalName, data_type: 'number', ...tag };
   return (await admin.post(`/datasources/${source.id}/tags`, { tags: [definition] })).tags[0];
 }
@@ -31,5 +36,7 @@ export function getPushes(user) {
 export function getEmails(address) {
   const directory = path.join(OUTPUT_DIRECTORY, 'mail');
   const names = existsSync(directory) ? readdirSync(directory).sort() : [];
-  return names.map((name) => readFileSync(path.join(directory, name), 'utf8')).filter((text) => text.includes(address));
+  return names
+    .map((name) => readFileSync(path.join(directory, name), 'utf8'))
+    .filter((text) => text.includes(address));
 }

@@ -16,5 +16,10 @@ export function useContentPadding(): ViewStyle {
   const insets = useSafeAreaInsets();
   const isTabScreen = useIsTabScreen();
   const coveredHeight = use(HasFooterContext) ? 0 : insets.bottom + (isTabScreen ? TAB_BAR_CLEARANCE : 0);
-  return { paddingHorizontal: SCREEN_GUTTER, paddingTop: 4, paddingBottom: coveredHeight + 16 };
+  return {
+    paddingLeft: SCREEN_GUTTER,
+    paddingRight: SCREEN_GUTTER,
+    paddingTop: 4,
+    paddingBottom: coveredHeight + 16,
+  };
 }

@@ -38,7 +38,9 @@ void i18next.use(initReactI18next).init({
   lng: getSystemLanguage(),
   fallbackLng: 'en',
   initAsync: false,
-  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: collectTranslations(language) }])),
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { translation: collectTranslations(language) }]),
+  ),
   // React Native renders text, never markup.
   interpolation: { escapeValue: false },
 });

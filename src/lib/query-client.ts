@@ -31,7 +31,8 @@ export function createQueryClient(): QueryClient {
       hydrate: { queries: { gcTime: Infinity } },
     },
     mutationCache: new MutationCache({
-      onSuccess: (_data, _variables, _context, { meta }) => invalidateResources(queryClient, meta?.invalidates ?? []),
+      onSuccess: (_data, _variables, _context, { meta }) =>
+        invalidateResources(queryClient, meta?.invalidates ?? []),
       onError: (error, _variables, _context, { meta }) => {
         if (!meta?.isErrorInline) showToast({ title: getErrorMessage(error), isError: true });
       },

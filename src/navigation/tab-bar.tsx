@@ -60,7 +60,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 <Icon name={TAB_ICONS[name]} size={21} color={isSelected ? 'ink' : 'muted'} />
                 <CountBadge count={badgeCounts[name] ?? 0} isAlert={name === 'Alarms'} />
               </View>
-              <Text variant="micro" color={isSelected ? 'foreground' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              <Text
+                variant="micro"
+                color={isSelected ? 'foreground' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+              >
                 {t(`common.tabs.${name}`)}
               </Text>
             </Touchable>

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { PersistQueryClientProvider, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import {
+  PersistQueryClientProvider,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { createQueryClient } from '@/lib/query-client';
@@ -27,7 +30,10 @@ function createPersistOptions(accountId: string | null): Omit<PersistQueryClient
 }
 
 /** One query cache for one account. It is deleted when the account signs out. */
-export function QueryProvider({ accountId, children }: PropsWithChildren<{ accountId: string | null }>): ReactNode {
+export function QueryProvider({
+  accountId,
+  children,
+}: PropsWithChildren<{ accountId: string | null }>): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(accountId));
 

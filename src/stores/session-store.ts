@@ -2,8 +2,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Schemas } from '@/lib/api/types';
-import type { SecureStorage } from '@/services/secure-storage';
 import { getServices } from '@/services/registry';
+import type { SecureStorage } from '@/services/secure-storage';
 
 export type Session = Schemas['SessionTokens'] & { receivedAt: number };
 
@@ -37,7 +37,9 @@ export function startSession(tokens: Schemas['SessionTokens']): void {
 }
 
 export function updateSessionUser(user: Schemas['CurrentUser']): void {
-  useSessionStore.setState(({ session }) => (session?.user.id === user.id ? { session: { ...session, user } } : {}));
+  useSessionStore.setState(({ session }) =>
+    session?.user.id === user.id ? { session: { ...session, user } } : {},
+  );
 }
 
 export function endSession({ isExpired }: { isExpired: boolean }): void {

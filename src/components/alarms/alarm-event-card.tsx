@@ -26,9 +26,12 @@ export function AlarmEventCard({ event }: { event: Schemas['AlarmEvent'] }): Rea
   const describeState = () => {
     if (event.cleared_at) {
       const time = formatTimestamp(event.cleared_at);
-      return event.ack_at ? t('alarms.clearedAcknowledged', { time, name: event.ack_by_name }) : t('alarms.clearedUnacknowledged', { time });
+      return event.ack_at
+        ? t('alarms.clearedAcknowledged', { time, name: event.ack_by_name })
+        : t('alarms.clearedUnacknowledged', { time });
     }
-    if (event.ack_at) return t('alarms.acknowledgedBy', { name: event.ack_by_name, time: formatTimestamp(event.ack_at) });
+    if (event.ack_at)
+      return t('alarms.acknowledgedBy', { name: event.ack_by_name, time: formatTimestamp(event.ack_at) });
     return t('alarms.activeFor', { duration: formatDuration(currentTime - Date.parse(event.triggered_at)) });
   };
 
@@ -38,7 +41,9 @@ export function AlarmEventCard({ event }: { event: Schemas['AlarmEvent'] }): Rea
         leading={<PriorityBadge priority={event.priority} />}
         title={event.alarm_name}
         subtitle={event.tag.device_name ?? event.tag.name}
-        trailing={event.cleared_at ? <StatusPill label={t('alarms.cleared')} /> : <LiveValue tag={event.tag} />}
+        trailing={
+          event.cleared_at ? <StatusPill label={t('alarms.cleared')} /> : <LiveValue tag={event.tag} />
+        }
         onPress={() => navigation.navigate('AlarmEvent', { eventId: event.id })}
       />
       <View className="flex-row flex-wrap items-center justify-end gap-3">

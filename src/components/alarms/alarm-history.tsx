@@ -29,7 +29,13 @@ export function AlarmHistory({ alarmId }: { alarmId: string }): ReactNode {
         <EventEntries key={event.id} event={event} />
       ))}
       {query.hasNextPage && (
-        <Button isCompact variant="secondary" label={t('common.showMore')} isLoading={query.isFetching} onPress={() => query.fetchNextPage()} />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('common.showMore')}
+          isLoading={query.isFetching}
+          onPress={() => query.fetchNextPage()}
+        />
       )}
     </Card>
   );
@@ -41,14 +47,21 @@ function EventEntries({ event }: { event: Schemas['AlarmEvent'] }) {
   const getElapsed = (time: string) => formatDuration(Date.parse(time) - Date.parse(event.triggered_at));
 
   const triggerText =
-    event.value === null ? t('alarms.triggeredByBadSignal') : t('alarms.triggeredAt', { value: formatValue(event.value, event.tag) });
+    event.value === null
+      ? t('alarms.triggeredByBadSignal')
+      : t('alarms.triggeredAt', { value: formatValue(event.value, event.tag) });
   const entries = [{ time: event.triggered_at, text: triggerText }];
   if (event.ack_at) {
-    const text = t('alarms.acknowledgedAfter', { name: event.ack_by_name, duration: getElapsed(event.ack_at) });
+    const text = t('alarms.acknowledgedAfter', {
+      name: event.ack_by_name,
+      duration: getElapsed(event.ack_at),
+    });
     entries.push({ time: event.ack_at, text });
   }
   if (event.cleared_at) {
-    const text = t(`alarms.clearReasons.${event.clear_reason ?? 'recovered'}`, { duration: getElapsed(event.cleared_at) });
+    const text = t(`alarms.clearReasons.${event.clear_reason ?? 'recovered'}`, {
+      duration: getElapsed(event.cleared_at),
+    });
     entries.push({ time: event.cleared_at, text });
   }
   entries.sort((first, second) => Date.parse(second.time) - Date.parse(first.time));

@@ -32,7 +32,10 @@ export function AlarmRuleFields({ tagId, condition, threshold, deadband }: Alarm
   const { t } = useTranslation();
   const { data: tag } = useTag(tagId);
   const dataType = tag?.data_type ?? 'number';
-  const conditionOptions = CONDITIONS_BY_DATA_TYPE[dataType].map((value) => ({ value, label: t(`alarms.conditions.${value}`) }));
+  const conditionOptions = CONDITIONS_BY_DATA_TYPE[dataType].map((value) => ({
+    value,
+    label: t(`alarms.conditions.${value}`),
+  }));
   const hasThreshold = condition.value !== 'bad_quality';
 
   const selectCondition = (value: Condition) => {
@@ -46,11 +49,20 @@ export function AlarmRuleFields({ tagId, condition, threshold, deadband }: Alarm
   const limit =
     thresholdValue === null
       ? undefined
-      : getAlarmLimit({ condition: condition.value, threshold: thresholdValue, deadband: parseDecimal(deadband.value) ?? 0 });
+      : getAlarmLimit({
+          condition: condition.value,
+          threshold: thresholdValue,
+          deadband: parseDecimal(deadband.value) ?? 0,
+        });
 
   return (
     <>
-      <SelectField label={t('alarms.condition')} options={conditionOptions} {...condition} onChange={selectCondition} />
+      <SelectField
+        label={t('alarms.condition')}
+        options={conditionOptions}
+        {...condition}
+        onChange={selectCondition}
+      />
       {hasThreshold && dataType === 'bool' && (
         <SelectField
           label={t('alarms.state')}
@@ -72,7 +84,9 @@ export function AlarmRuleFields({ tagId, condition, threshold, deadband }: Alarm
             </View>
           </View>
           <Text variant="caption" color="muted">
-            {tag && limit ? t('alarms.clearsAt', { value: formatValue(limit.clearValue, tag) }) : t('alarms.deadbandHint')}
+            {tag && limit
+              ? t('alarms.clearsAt', { value: formatValue(limit.clearValue, tag) })
+              : t('alarms.deadbandHint')}
           </Text>
         </View>
       )}

@@ -14,7 +14,13 @@ export function AccountFields({ getFieldProps }: AccountFieldsProps): ReactNode 
   const { t } = useTranslation();
   return (
     <>
-      <TextField icon="person" label={t('auth.yourName')} autoComplete="name" autoCapitalize="words" {...getFieldProps('display_name')} />
+      <TextField
+        icon="person"
+        label={t('auth.yourName')}
+        autoComplete="name"
+        autoCapitalize="words"
+        {...getFieldProps('display_name')}
+      />
       <TextField kind="email" icon="mail" label={t('auth.email')} {...getFieldProps('email')} />
       <NewPasswordField label={t('auth.password')} {...getFieldProps('password')} />
     </>
@@ -23,5 +29,13 @@ export function AccountFields({ getFieldProps }: AccountFieldsProps): ReactNode 
 
 export function NewPasswordField(props: FieldProps<string> & { label: string }): ReactNode {
   const { t } = useTranslation();
-  return <TextField kind="password" icon="lock" autoComplete="new-password" hint={t('auth.passwordHint')} {...props} />;
+  return (
+    <TextField
+      kind="password"
+      icon="lock"
+      autoComplete="new-password"
+      hint={t('auth.passwordHint')}
+      {...props}
+    />
+  );
 }

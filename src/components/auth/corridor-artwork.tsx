@@ -6,20 +6,23 @@ import { LIGHT_COLORS } from '@/constants/colors';
 
 /** A plant corridor with pipe runs, drawn as light over the dark background behind it. */
 export function CorridorArtwork(): ReactNode {
-  const { paper, primary } = LIGHT_COLORS;
+  const { paper } = LIGHT_COLORS;
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 390 380" preserveAspectRatio="xMidYMax slice" style={StyleSheet.absoluteFill} aria-hidden>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="0 0 390 380"
+      preserveAspectRatio="xMidYMax slice"
+      style={StyleSheet.absoluteFill}
+      aria-hidden
+    >
       <Path d="M0 20 250 170V270L0 400ZM390 70 320 170V270L390 360Z" fill={paper} opacity={0.03} />
       <Path d="M250 270H320L390 360V400H0Z" fill={paper} opacity={0.05} />
-      <Path d="M-10 130 250 200M-10 175 250 214M400 150 320 204" stroke={paper} strokeWidth={9} opacity={0.06} />
       <Path
-        d="M272 292 284 285 296 292M262 318 281 307 300 318"
-        stroke={primary}
-        strokeWidth={5}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        fill="none"
-        opacity={0.3}
+        d="M-10 130 250 200M-10 175 250 214M400 150 320 204"
+        stroke={paper}
+        strokeWidth={9}
+        opacity={0.06}
       />
     </Svg>
   );

@@ -13,7 +13,12 @@ import type { TagFormat } from '@/lib/tag-values';
 import { CHART_HEIGHT, TrendChart, type ChartLimit } from './trend-chart';
 
 const HOUR_MS = 3_600_000;
-const RANGE_DURATIONS = { hour: HOUR_MS, day: 24 * HOUR_MS, week: 7 * 24 * HOUR_MS, month: 30 * 24 * HOUR_MS };
+const RANGE_DURATIONS = {
+  hour: HOUR_MS,
+  day: 24 * HOUR_MS,
+  week: 7 * 24 * HOUR_MS,
+  month: 30 * 24 * HOUR_MS,
+};
 
 type RangeName = keyof typeof RANGE_DURATIONS;
 
@@ -43,7 +48,9 @@ export function TagTrend({ tag, limit, hasRangeSelector = true }: TagTrendProps)
         <Text color="muted" isCentered>
           {trend ? t('tags.noHistory') : getErrorMessage(error)}
         </Text>
-        {!trend && <Button isCompact variant="secondary" label={t('common.retry')} onPress={() => refetch()} />}
+        {!trend && (
+          <Button isCompact variant="secondary" label={t('common.retry')} onPress={() => refetch()} />
+        )}
       </View>
     );
   };

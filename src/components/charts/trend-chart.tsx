@@ -36,8 +36,15 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
   const getX = scaleTime([trend.startTime, trend.endTime], [MARGIN.left, plotRight]);
   const valueDomain = getValueDomain([...points.flatMap(({ min, max }) => [min, max]), ...limitValues]);
   const getY = scaleLinear(valueDomain, [CHART_HEIGHT - MARGIN.bottom, MARGIN.top]).nice(4);
-  const drawMean = line<TrendPoint>((point) => getX(point.time), (point) => getY(point.mean));
-  const drawBand = area<TrendPoint>((point) => getX(point.time), (point) => getY(point.min), (point) => getY(point.max));
+  const drawMean = line<TrendPoint>(
+    (point) => getX(point.time),
+    (point) => getY(point.mean),
+  );
+  const drawBand = area<TrendPoint>(
+    (point) => getX(point.time),
+    (point) => getY(point.min),
+    (point) => getY(point.max),
+  );
   const valueTicks = getY.ticks(4);
   const timePattern = trend.endTime - trend.startTime > TWO_DAYS_MS ? 'd MMM' : 'HH:mm';
   const markedPoint = touchedPoint ?? points.at(-1);
@@ -65,7 +72,14 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
         <>
           <Svg width={width} height={CHART_HEIGHT}>
             {valueTicks.map((tick) => (
-              <Line key={tick} x1={MARGIN.left} x2={plotRight} y1={getY(tick)} y2={getY(tick)} stroke={colors.fill} />
+              <Line
+                key={tick}
+                x1={MARGIN.left}
+                x2={plotRight}
+                y1={getY(tick)}
+                y2={getY(tick)}
+                stroke={colors.fill}
+              />
             ))}
             {limit && (
               <G>
@@ -100,14 +114,26 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
                 />
               </G>
             ))}
-            {markedPoint && <Circle cx={getX(markedPoint.time)} cy={getY(markedPoint.mean)} r={4} fill={colors.foreground} />}
+            {markedPoint && (
+              <Circle
+                cx={getX(markedPoint.time)}
+                cy={getY(markedPoint.mean)}
+                r={4}
+                fill={colors.foreground}
+              />
+            )}
           </Svg>
           <ChartLabel x={0} y={0} text={tag.unit} />
           {valueTicks.map((tick) => (
             <ChartLabel key={tick} x={0} y={getY(tick) - 8} text={formatNumber(tick)} />
           ))}
           {getX.ticks(4).map((tick) => (
-            <ChartLabel key={+tick} x={Math.min(getX(tick) - 16, width - 36)} y={CHART_HEIGHT - 16} text={formatDate(tick, timePattern)} />
+            <ChartLabel
+              key={+tick}
+              x={Math.min(getX(tick) - 16, width - 36)}
+              y={CHART_HEIGHT - 16}
+              text={formatDate(tick, timePattern)}
+            />
           ))}
           {limit && (
             <ChartLabel
@@ -128,7 +154,17 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
   );
 }
 
-function ChartLabel({ x, y, text, isAlert = false }: { x: number; y: number; text: string; isAlert?: boolean }) {
+function ChartLabel({
+  x,
+  y,
+  text,
+  isAlert = false,
+}: {
+  x: number;
+  y: number;
+  text: string;
+  isAlert?: boolean;
+}) {
   return (
     <Text
       variant="micro"

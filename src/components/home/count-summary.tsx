@@ -18,7 +18,12 @@ export function CountSummary({ home, onOpenAlarms }: CountSummaryProps): ReactNo
   return (
     <View className="flex-row flex-wrap justify-between gap-3 rounded-[22px] bg-primary p-5">
       {canSeeAlarms && (
-        <Count label={t('home.activeAlarms')} count={home.active_alarm_count} priority={home.highest_alarm_priority} onPress={onOpenAlarms} />
+        <Count
+          label={t('home.activeAlarms')}
+          count={home.active_alarm_count}
+          priority={home.highest_alarm_priority}
+          onPress={onOpenAlarms}
+        />
       )}
       <Count label={t('home.myWorkOrders')} count={home.open_work_order_count} />
       <Count label={t('home.unread')} count={home.unread_message_count} />

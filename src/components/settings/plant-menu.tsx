@@ -17,9 +17,19 @@ export function PlantMenu(): ReactNode {
   return (
     <Section title={t('settings.plant')}>
       <Menu>
-        <MenuItem icon="device" label={t('tags.equipmentTitle')} onPress={() => navigation.navigate('Equipment')} />
-        <MenuItem icon="alarm" label={t('alarms.rulesTitle')} onPress={() => navigation.navigate('AlarmRules')} />
-        {isManagement && <MenuItem icon="source" label={t('sources.title')} onPress={() => navigation.navigate('Sources')} />}
+        <MenuItem
+          icon="device"
+          label={t('tags.equipmentTitle')}
+          onPress={() => navigation.navigate('Equipment')}
+        />
+        <MenuItem
+          icon="alarm"
+          label={t('alarms.rulesTitle')}
+          onPress={() => navigation.navigate('AlarmRules')}
+        />
+        {isManagement && (
+          <MenuItem icon="source" label={t('sources.title')} onPress={() => navigation.navigate('Sources')} />
+        )}
       </Menu>
     </Section>
   );

@@ -26,7 +26,9 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
         icon="warning"
         title={t('common.crash.title')}
         body={t('common.crash.body')}
-        action={<Button label={t('common.crash.restart')} onPress={() => this.setState({ hasError: false })} />}
+        action={
+          <Button label={t('common.crash.restart')} onPress={() => this.setState({ hasError: false })} />
+        }
       />
     );
   }

@@ -13,7 +13,11 @@ function renderToast({ type, text1, text2, onPress, isVisible }: ToastConfigPara
   const infoIcon = text2 ? 'bell' : 'checkCircle';
   return (
     <View role="alert" className="w-full max-w-[520px] px-4">
-      <Touchable onPress={onPress} className="min-h-14 flex-row items-center gap-3 rounded-card bg-foreground px-4 py-3" style={FLOATING_SHADOW}>
+      <Touchable
+        onPress={onPress}
+        className="min-h-14 flex-row items-center gap-3 rounded-card bg-foreground px-4 py-3"
+        style={FLOATING_SHADOW}
+      >
         <Icon name={type === 'error' ? 'error' : infoIcon} color="background" />
         <View className="flex-1">
           <Text variant="strong" color="background">

@@ -26,7 +26,10 @@ export function SourceCard({ source }: { source: Schemas['DataSource'] }): React
   const runTest = () =>
     testConnection.mutate(sourceId, {
       onSuccess: ({ status, name }) =>
-        showToast({ title: t(status === 'ok' ? 'sources.testPassed' : 'sources.testFailed', { name }), isError: status !== 'ok' }),
+        showToast({
+          title: t(status === 'ok' ? 'sources.testPassed' : 'sources.testFailed', { name }),
+          isError: status !== 'ok',
+        }),
     });
 
   return (
@@ -35,10 +38,14 @@ export function SourceCard({ source }: { source: Schemas['DataSource'] }): React
         leading={<IconTile icon="source" tone={source.status === 'error' ? 'error' : 'neutral'} />}
         title={source.name}
         subtitle={`OPC UA · ${t('sources.tagCount', { count: source.tag_count })}`}
-        trailing={<StatusPill tone={STATUS_TONES[source.status]} label={t(`sources.statuses.${source.status}`)} />}
+        trailing={
+          <StatusPill tone={STATUS_TONES[source.status]} label={t(`sources.statuses.${source.status}`)} />
+        }
         onPress={isAdmin ? () => navigation.navigate('SourceEditor', { sourceId }) : undefined}
       />
-      {source.last_error_code && <Text>{translateErrorCode(source.last_error_code) ?? source.last_error}</Text>}
+      {source.last_error_code && (
+        <Text>{translateErrorCode(source.last_error_code) ?? source.last_error}</Text>
+      )}
       <View className="flex-row flex-wrap gap-2">
         {isAdmin && (
           <Button
@@ -51,7 +58,12 @@ export function SourceCard({ source }: { source: Schemas['DataSource'] }): React
           />
         )}
         {source.status === 'ok' && (
-          <Button isCompact className="grow" label={t('sources.importTags')} onPress={() => navigation.navigate('BrowseSource', { sourceId })} />
+          <Button
+            isCompact
+            className="grow"
+            label={t('sources.importTags')}
+            onPress={() => navigation.navigate('BrowseSource', { sourceId })}
+          />
         )}
       </View>
     </Card>

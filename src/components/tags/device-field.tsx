@@ -9,7 +9,11 @@ import { useDevice, useDevices } from '@/hooks/tags/use-devices';
 import type { FieldProps } from '@/hooks/use-validated-form';
 
 /** An optional device. */
-export function DeviceField({ value, onChange, ...labels }: FieldLabels & FieldProps<string | null>): ReactNode {
+export function DeviceField({
+  value,
+  onChange,
+  ...labels
+}: FieldLabels & FieldProps<string | null>): ReactNode {
   'use no memo'; // React Compiler does not compile a component that passes a hook.
   const { t } = useTranslation();
   const { data: selectedDevice } = useDevice(value);
@@ -30,7 +34,9 @@ export function DeviceField({ value, onChange, ...labels }: FieldLabels & FieldP
               emptyText={t('tags.emptyDevicesBody')}
               onSelect={(device) => selectDevice(device.id)}
             />
-            {value && <Button variant="secondary" label={t('tags.noDevice')} onPress={() => selectDevice(null)} />}
+            {value && (
+              <Button variant="secondary" label={t('tags.noDevice')} onPress={() => selectDevice(null)} />
+            )}
           </>
         );
       }}

@@ -21,7 +21,10 @@ export function LiveValue({ tag, isLarge = false }: LiveValueProps): ReactNode {
   const value = sample?.value ?? null;
 
   const getCaveat = () => {
-    if (isOffline) return sample && lastSeenAt ? t('tags.offlineSince', { time: formatTimestamp(lastSeenAt) }) : t('common.offline');
+    if (isOffline)
+      return sample && lastSeenAt
+        ? t('tags.offlineSince', { time: formatTimestamp(lastSeenAt) })
+        : t('common.offline');
     return sample && sample.quality !== 'good' ? t(`tags.qualities.${sample.quality}`) : null;
   };
   const caveat = getCaveat();

@@ -7,7 +7,13 @@ import type { Schemas } from '@/lib/api/types';
 
 import { LiveValue } from './live-value';
 
-export function TagCard({ tag, hasDeviceName = true }: { tag: Schemas['Tag']; hasDeviceName?: boolean }): ReactNode {
+export function TagCard({
+  tag,
+  hasDeviceName = true,
+}: {
+  tag: Schemas['Tag'];
+  hasDeviceName?: boolean;
+}): ReactNode {
   const navigation = useNavigation();
   return (
     <Card>

@@ -13,7 +13,10 @@ import { getErrorMessage } from '@/lib/api/errors';
 type IdsFieldProps = FieldLabels & FieldProps<string[]>;
 
 /** Offers the active users of `roles`, and whoever is selected already. */
-export function PeopleField({ roles = ROLES, ...props }: IdsFieldProps & { roles?: readonly Role[] }): ReactNode {
+export function PeopleField({
+  roles = ROLES,
+  ...props
+}: IdsFieldProps & { roles?: readonly Role[] }): ReactNode {
   const { t } = useTranslation();
   const { data: users = [], error } = useUsers();
   const options = users
@@ -25,7 +28,13 @@ export function PeopleField({ roles = ROLES, ...props }: IdsFieldProps & { roles
       leading: <Avatar name={user.display_name} size={40} />,
     }));
 
-  return <MultiSelectField {...props} options={options} error={props.error ?? (error ? getErrorMessage(error) : undefined)} />;
+  return (
+    <MultiSelectField
+      {...props}
+      options={options}
+      error={props.error ?? (error ? getErrorMessage(error) : undefined)}
+    />
+  );
 }
 
 export function GroupsField(props: IdsFieldProps): ReactNode {
@@ -37,5 +46,11 @@ export function GroupsField(props: IdsFieldProps): ReactNode {
     description: t('team.memberCount', { count: group.member_ids.length }),
   }));
 
-  return <MultiSelectField {...props} options={options} error={props.error ?? (error ? getErrorMessage(error) : undefined)} />;
+  return (
+    <MultiSelectField
+      {...props}
+      options={options}
+      error={props.error ?? (error ? getErrorMessage(error) : undefined)}
+    />
+  );
 }

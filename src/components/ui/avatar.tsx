@@ -19,7 +19,12 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
       className={`items-center justify-center rounded-full ${tone.className}`}
       style={{ width: size, height: size }}
     >
-      <Text variant="strong" color={tone.color} allowFontScaling={false} style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}>
+      <Text
+        variant="strong"
+        color={tone.color}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+      >
         {getInitials(name)}
       </Text>
     </View>

@@ -7,7 +7,9 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 export function Card({ className = '', style, ...props }: ViewProps): ReactNode {
-  return <View className={`gap-3 rounded-card bg-card p-4 ${className}`} style={[CARD_SHADOW, style]} {...props} />;
+  return (
+    <View className={`gap-3 rounded-card bg-card p-4 ${className}`} style={[CARD_SHADOW, style]} {...props} />
+  );
 }
 
 type CardHeaderProps = {

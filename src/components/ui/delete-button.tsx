@@ -32,5 +32,12 @@ export function DeleteButton({ id, name, consequence, mutation, onDeleted }: Del
     if (isConfirmed) mutation.mutate(id, { onSuccess: onDeleted ?? (() => navigation.goBack()) });
   };
 
-  return <IconButton icon="delete" label={t('common.delete')} onPress={confirmDeletion} isDisabled={mutation.isPending} />;
+  return (
+    <IconButton
+      icon="delete"
+      label={t('common.delete')}
+      onPress={confirmDeletion}
+      isDisabled={mutation.isPending}
+    />
+  );
 }

@@ -23,7 +23,13 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldL
   );
 }
 
-export function getFieldBoxClass({ hasError, isFocused = false }: { hasError: boolean; isFocused?: boolean }): string {
+export function getFieldBoxClass({
+  hasError,
+  isFocused = false,
+}: {
+  hasError: boolean;
+  isFocused?: boolean;
+}): string {
   const restingBorder = isFocused ? 'border-foreground' : 'border-input-border';
   return `min-h-14 flex-row items-center gap-3 rounded-2xl border bg-card ps-4 ${hasError ? 'border-error' : restingBorder}`;
 }

@@ -35,7 +35,13 @@ type FormScreenProps = Omit<ScreenProps, 'footer'> & {
 };
 
 /** A screen of fields. It asks before unsaved input is discarded. */
-export function FormScreen({ form, submitLabel, isDeleting = false, children, ...screenProps }: FormScreenProps): ReactNode {
+export function FormScreen({
+  form,
+  submitLabel,
+  isDeleting = false,
+  children,
+  ...screenProps
+}: FormScreenProps): ReactNode {
   useDiscardConfirmation(form.hasUnsavedChanges && !form.isSubmitting && !isDeleting);
   return (
     <Screen {...screenProps} footer={<SubmitButton form={form} label={submitLabel} />}>

@@ -6,7 +6,12 @@ import { CountBadge } from './count-badge';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
 
-const BACKGROUND_CLASSES = { card: 'bg-card', fill: 'bg-fill', primary: 'bg-primary', plain: 'bg-transparent' };
+const BACKGROUND_CLASSES = {
+  card: 'bg-card',
+  fill: 'bg-fill',
+  primary: 'bg-primary',
+  plain: 'bg-transparent',
+};
 
 type IconButtonProps = {
   icon: IconName;

@@ -17,7 +17,11 @@ export function Icon({ name, size = 22, color = 'foreground' }: IconProps): Reac
 
   return (
     <View aria-hidden style={isMirrored && { transform: [{ scaleX: -1 }] }}>
-      <SymbolView name={{ ios: iosName, android: materialName, web: materialName }} size={size} tintColor={colors[color]} />
+      <SymbolView
+        name={{ ios: iosName, android: materialName, web: materialName }}
+        size={size}
+        tintColor={colors[color]}
+      />
     </View>
   );
 }

@@ -21,7 +21,13 @@ export function Menu({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-type MenuItemProps = { icon: IconName; label: string; value?: string; onPress: () => void; isDestructive?: boolean };
+type MenuItemProps = {
+  icon: IconName;
+  label: string;
+  value?: string;
+  onPress: () => void;
+  isDestructive?: boolean;
+};
 
 export function MenuItem({ icon, label, value, onPress, isDestructive = false }: MenuItemProps): ReactNode {
   const color = isDestructive ? 'error' : 'foreground';

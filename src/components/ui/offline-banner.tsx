@@ -20,7 +20,9 @@ export function OfflineBanner(): ReactNode {
     <View role="status" className="min-h-11 flex-row items-center gap-3 rounded-2xl bg-foreground px-4 py-2">
       <Icon name="offline" size={18} color="background" />
       <Text variant="label" color="background" className="flex-1">
-        {lastSeenAt ? t('common.offlineSince', { time: formatTimestamp(lastSeenAt) }) : t('common.offlineNoConnection')}
+        {lastSeenAt
+          ? t('common.offlineSince', { time: formatTimestamp(lastSeenAt) })
+          : t('common.offlineNoConnection')}
       </Text>
     </View>
   );

@@ -7,9 +7,20 @@ import { Touchable } from './touchable';
 
 export type Option<Value> = { value: Value; label: string; description?: string | null; leading?: ReactNode };
 
-type OptionRowProps = Omit<Option<unknown>, 'value'> & { isSelected: boolean; isMultiple?: boolean; onPress: () => void };
+type OptionRowProps = Omit<Option<unknown>, 'value'> & {
+  isSelected: boolean;
+  isMultiple?: boolean;
+  onPress: () => void;
+};
 
-export function OptionRow({ label, description, leading, isSelected, isMultiple = false, onPress }: OptionRowProps): ReactNode {
+export function OptionRow({
+  label,
+  description,
+  leading,
+  isSelected,
+  isMultiple = false,
+  onPress,
+}: OptionRowProps): ReactNode {
   const shapeClass = isMultiple ? 'rounded-lg' : 'rounded-full';
   return (
     <Touchable

@@ -16,7 +16,13 @@ type PickerFieldProps = FieldLabels & {
 };
 
 /** A field whose value is chosen in a bottom sheet. */
-export function PickerField({ summary, placeholder, leading, children, ...labels }: PickerFieldProps): ReactNode {
+export function PickerField({
+  summary,
+  placeholder,
+  leading,
+  children,
+  ...labels
+}: PickerFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);

@@ -26,7 +26,14 @@ export function QueryFallback({ query, skeleton }: Omit<QueryStateProps<unknown>
       icon={isUnreachable ? 'offline' : 'error'}
       title={t(isUnreachable ? 'common.unreachableTitle' : 'common.failedTitle')}
       body={getErrorMessage(query.error)}
-      action={<Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={() => query.refetch()} />}
+      action={
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => query.refetch()}
+        />
+      }
     />
   );
 }

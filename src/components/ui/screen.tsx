@@ -31,7 +31,16 @@ export type ScreenProps = PropsWithChildren<{
 }>;
 
 /** The frame of a screen. Its child is a `ScrollContent`, a list, or a `QueryState` around one. */
-export function Screen({ title, subtitle, actions, header, toolbar, footer, banner, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  header,
+  toolbar,
+  footer,
+  banner,
+  children,
+}: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
@@ -48,7 +57,10 @@ export function Screen({ title, subtitle, actions, header, toolbar, footer, bann
         </HasFooterContext>
         {footer ? (
           <KeyboardStickyView offset={{ opened: insets.bottom }}>
-            <View className="flex-row gap-3 bg-background px-5 pt-3" style={{ paddingBottom: insets.bottom + 16 }}>
+            <View
+              className="flex-row gap-3 bg-background px-5 pt-3"
+              style={{ paddingBottom: insets.bottom + 16 }}
+            >
               {footer}
             </View>
           </KeyboardStickyView>
@@ -65,9 +77,16 @@ function TitleBar({ title, subtitle, actions }: Pick<ScreenProps, 'title' | 'sub
 
   return (
     <View className="min-h-12 flex-row items-center gap-2">
-      {!isTabScreen && <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+      {!isTabScreen && (
+        <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
       <View className="flex-1">
-        <Text role="heading" variant={isTabScreen ? 'title' : 'heading'} isCentered={!isTabScreen} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isTabScreen ? 'title' : 'heading'}
+          isCentered={!isTabScreen}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle ? (

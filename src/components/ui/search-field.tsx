@@ -7,7 +7,12 @@ import { IconButton } from './icon-button';
 import { IsInSheetContext } from './sheet';
 import { TextInput } from './text-input';
 
-type SearchFieldProps = { label: string; value: string; onChange: (value: string) => void; autoFocus?: boolean };
+type SearchFieldProps = {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  autoFocus?: boolean;
+};
 
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +31,9 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         autoCorrect={false}
         enterKeyHint="search"
       />
-      {value ? <IconButton variant="plain" icon="close" label={t('common.clear')} onPress={() => onChange('')} /> : null}
+      {value ? (
+        <IconButton variant="plain" icon="close" label={t('common.clear')} onPress={() => onChange('')} />
+      ) : null}
     </View>
   );
 }

@@ -40,7 +40,12 @@ export function SearchOptions<Item extends { id: string }>({
       {!query.data && <QueryFallback query={query} skeleton={<CardsSkeleton count={3} />} />}
       <View>
         {query.data?.map((item) => (
-          <OptionRow key={item.id} {...describeItem(item)} isSelected={item.id === selectedId} onPress={() => onSelect(item)} />
+          <OptionRow
+            key={item.id}
+            {...describeItem(item)}
+            isSelected={item.id === selectedId}
+            onPress={() => onSelect(item)}
+          />
         ))}
       </View>
       {query.data?.length === 0 && (
@@ -49,7 +54,12 @@ export function SearchOptions<Item extends { id: string }>({
         </Text>
       )}
       {query.hasNextPage && (
-        <Button variant="secondary" label={t('common.showMore')} isLoading={query.isFetching} onPress={() => query.fetchNextPage()} />
+        <Button
+          variant="secondary"
+          label={t('common.showMore')}
+          isLoading={query.isFetching}
+          onPress={() => query.fetchNextPage()}
+        />
       )}
     </View>
   );

@@ -27,7 +27,9 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             className="min-h-12 flex-1 py-1"
           >
-            <View className={`grow justify-center rounded-xl px-1 ${isSelected ? 'bg-card' : 'bg-transparent'}`}>
+            <View
+              className={`grow justify-center rounded-xl px-1 ${isSelected ? 'bg-card' : 'bg-transparent'}`}
+            >
               <Text variant="label" color={isSelected ? 'foreground' : 'muted'} isCentered>
                 {option.label}
               </Text>

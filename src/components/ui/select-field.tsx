@@ -21,10 +21,17 @@ type OptionListProps<Value> = {
   isMultiple?: boolean;
 };
 
-export function OptionList<Value>({ options, selectedValues, onSelect, isMultiple }: OptionListProps<Value>): ReactNode {
+export function OptionList<Value>({
+  options,
+  selectedValues,
+  onSelect,
+  isMultiple,
+}: OptionListProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(searchText.trim().toLowerCase()));
+  const matches = options.filter(({ label }) =>
+    label.toLowerCase().includes(searchText.trim().toLowerCase()),
+  );
 
   return (
     <View>
@@ -51,7 +58,12 @@ export function OptionList<Value>({ options, selectedValues, onSelect, isMultipl
 
 type SelectProps<Value> = FieldLabels & { options: readonly Option<Value>[]; placeholder?: string };
 
-export function SelectField<Value>({ options, value, onChange, ...props }: SelectProps<Value> & FieldProps<Value>): ReactNode {
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  ...props
+}: SelectProps<Value> & FieldProps<Value>): ReactNode {
   const selectedOption = options.find((option) => option.value === value);
   return (
     <PickerField {...props} summary={selectedOption?.label} leading={selectedOption?.leading}>
@@ -76,7 +88,9 @@ export function MultiSelectField<Value>({
   ...props
 }: SelectProps<Value> & FieldProps<Value[]>): ReactNode {
   const { t } = useTranslation();
-  const selectedLabels = options.filter((option) => values.includes(option.value)).map((option) => option.label);
+  const selectedLabels = options
+    .filter((option) => values.includes(option.value))
+    .map((option) => option.label);
   const toggleValue = (value: Value) =>
     onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
 

@@ -64,7 +64,13 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
       handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-label={title} aria-modal className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          className="gap-3 px-5"
+          style={{ paddingBottom: insets.bottom + 20 }}
+        >
           <View className="flex-row items-center gap-3">
             <Text role="heading" variant="heading" className="flex-1">
               {title}

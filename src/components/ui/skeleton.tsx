@@ -15,7 +15,11 @@ export function Skeleton({ children }: PropsWithChildren): ReactNode {
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
 
   return (
-    <Animated.View role="progressbar" aria-label={t('common.loading')} style={[{ gap: CARD_GAP }, animatedStyle]}>
+    <Animated.View
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[{ gap: CARD_GAP }, animatedStyle]}
+    >
       {children}
     </Animated.View>
   );

@@ -7,7 +7,13 @@ import type { FieldProps } from '@/hooks/use-validated-form';
 import type { FieldLabels } from './field';
 import { Text } from './text';
 
-export function SwitchField({ label, hint, error, value, onChange }: FieldLabels & FieldProps<boolean>): ReactNode {
+export function SwitchField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+}: FieldLabels & FieldProps<boolean>): ReactNode {
   const colors = useColors();
   const note = error ?? hint;
 

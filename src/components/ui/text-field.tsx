@@ -27,7 +27,11 @@ const KIND_PROPS = {
 
 type TextFieldProps = FieldLabels &
   FieldProps<string> &
-  Omit<TextInputProps, 'value' | 'onChange'> & { kind?: keyof typeof KIND_PROPS; icon?: IconName; suffix?: string };
+  Omit<TextInputProps, 'value' | 'onChange'> & {
+    kind?: keyof typeof KIND_PROPS;
+    icon?: IconName;
+    suffix?: string;
+  };
 
 export function TextField({
   label,
@@ -46,7 +50,9 @@ export function TextField({
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <View className={`${getFieldBoxClass({ hasError: Boolean(error), isFocused })} ${isPassword ? 'pe-1' : 'pe-4'}`}>
+      <View
+        className={`${getFieldBoxClass({ hasError: Boolean(error), isFocused })} ${isPassword ? 'pe-1' : 'pe-4'}`}
+      >
         {icon && <Icon name={icon} size={20} color="muted" />}
         <TextInput
           {...KIND_PROPS[kind]}

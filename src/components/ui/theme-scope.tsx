@@ -8,8 +8,11 @@ import { useDirection } from '@/hooks/use-direction';
 
 // Tailwind's opacity modifier (`bg-primary/10`) needs each variable as RGB channels.
 function createVariables(colors: Colors) {
-  const getChannels = (hex: string) => [1, 3, 5].map((index) => parseInt(hex.slice(index, index + 2), 16)).join(' ');
-  return vars(Object.fromEntries(Object.entries(colors).map(([name, hex]) => [`--${name}`, getChannels(hex)])));
+  const getChannels = (hex: string) =>
+    [1, 3, 5].map((index) => parseInt(hex.slice(index, index + 2), 16)).join(' ');
+  return vars(
+    Object.fromEntries(Object.entries(colors).map(([name, hex]) => [`--${name}`, getChannels(hex)])),
+  );
 }
 
 const VARIABLES = { light: createVariables(COLORS.light), dark: createVariables(COLORS.dark) };

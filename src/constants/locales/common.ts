@@ -33,10 +33,29 @@ export const common = {
     urgentChannel: 'Priority 1 and 2 alarms',
     updatesChannel: 'Work, messages and other alarms',
     tabs: { Home: 'Home', Work: 'Work', Alarms: 'Alarms', Map: 'Map', Hmi: 'HMI', Messages: 'Messages' },
-    roles: { admin: 'Admin', manager: 'Manager', tech: 'Technician', trainee: 'New hire', contractor: 'Contractor' },
-    duration: { seconds: '{{seconds}} s', minutes: '{{minutes}} min', hours: '{{hours}} h {{minutes}} min', days: '{{days}} d' },
-    discard: { title: 'Discard your changes?', body: 'What you entered here isn’t saved yet.', confirm: 'Discard' },
-    crash: { title: 'Something went wrong', body: 'Your saved work is safe. Restart to carry on.', restart: 'Restart' },
+    roles: {
+      admin: 'Admin',
+      manager: 'Manager',
+      tech: 'Technician',
+      trainee: 'New hire',
+      contractor: 'Contractor',
+    },
+    duration: {
+      seconds: '{{seconds}} s',
+      minutes: '{{minutes}} min',
+      hours: '{{hours}} h {{minutes}} min',
+      days: '{{days}} d',
+    },
+    discard: {
+      title: 'Discard your changes?',
+      body: 'What you entered here isn’t saved yet.',
+      confirm: 'Discard',
+    },
+    crash: {
+      title: 'Something went wrong',
+      body: 'Your saved work is safe. Restart to carry on.',
+      restart: 'Restart',
+    },
     errors: {
       network_unreachable: 'Can’t reach the server. Check your connection and try again.',
       request_timeout: 'The server took too long to answer. Try again.',
@@ -89,9 +108,21 @@ export const common = {
     failedTitle: 'تعذّر التحميل',
     urgentChannel: 'إنذارات الأولوية 1 و2',
     updatesChannel: 'العمل والرسائل وبقية الإنذارات',
-    tabs: { Home: 'الرئيسية', Work: 'العمل', Alarms: 'الإنذارات', Map: 'الخريطة', Hmi: 'اللوحات', Messages: 'الرسائل' },
+    tabs: {
+      Home: 'الرئيسية',
+      Work: 'العمل',
+      Alarms: 'الإنذارات',
+      Map: 'الخريطة',
+      Hmi: 'اللوحات',
+      Messages: 'الرسائل',
+    },
     roles: { admin: 'مسؤول', manager: 'مدير', tech: 'فني', trainee: 'موظف جديد', contractor: 'مقاول' },
-    duration: { seconds: '{{seconds}} ث', minutes: '{{minutes}} د', hours: '{{hours}} س {{minutes}} د', days: '{{days}} ي' },
+    duration: {
+      seconds: '{{seconds}} ث',
+      minutes: '{{minutes}} د',
+      hours: '{{hours}} س {{minutes}} د',
+      days: '{{days}} ي',
+    },
     discard: { title: 'تجاهل التغييرات؟', body: 'ما أدخلته هنا لم يُحفظ بعد.', confirm: 'تجاهل' },
     crash: { title: 'حدث خطأ', body: 'عملك المحفوظ سليم. أعد التشغيل للمتابعة.', restart: 'إعادة التشغيل' },
     errors: {
@@ -113,4 +144,4 @@ export const common = {
       email_invalid: 'أدخل عنوانًا مثل name@company.com.',
     },
   },
-} as const;
+};

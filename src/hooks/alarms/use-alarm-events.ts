@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
@@ -10,7 +16,8 @@ type AlarmEvent = Schemas['AlarmEvent'];
 export function useAlarmEvents(query: QueryOf<'/alarm-events'>): PagedQuery<AlarmEvent> {
   return usePagedQuery({
     queryKey: ['alarm-events', query],
-    fetchPage: (cursor) => callApi((api) => api.GET('/alarm-events', { params: { query: { ...query, cursor } } })),
+    fetchPage: (cursor) =>
+      callApi((api) => api.GET('/alarm-events', { params: { query: { ...query, cursor } } })),
     meta: { isPersisted: query.state === 'open' },
   });
 }
@@ -26,7 +33,8 @@ export function useAlarmEvent(id: string): UseQueryResult<AlarmEvent> {
 export function useAcknowledgeEvent(): UseMutationResult<AlarmEvent, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (id) => callApi((api) => api.POST('/alarm-events/{id}/acknowledge', { params: { path: { id } } })),
+    mutationFn: (id) =>
+      callApi((api) => api.POST('/alarm-events/{id}/acknowledge', { params: { path: { id } } })),
     onSuccess: (event) => {
       queryClient.setQueryData(['alarm-events', event.id], event);
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);

@@ -23,10 +23,14 @@ export function useAlarm(id: string | undefined): UseQueryResult<Alarm | null> {
   });
 }
 
-export function useSaveAlarm(id: string | undefined): UseMutationResult<Alarm, Error, Schemas['AlarmRequest']> {
+export function useSaveAlarm(
+  id: string | undefined,
+): UseMutationResult<Alarm, Error, Schemas['AlarmRequest']> {
   return useMutation({
     mutationFn: (body) =>
-      callApi((api) => (id ? api.PATCH('/alarms/{id}', { params: { path: { id } }, body }) : api.POST('/alarms', { body }))),
+      callApi((api) =>
+        id ? api.PATCH('/alarms/{id}', { params: { path: { id } }, body }) : api.POST('/alarms', { body }),
+      ),
     meta: { invalidates, isErrorInline: true },
   });
 }

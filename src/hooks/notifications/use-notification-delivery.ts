@@ -32,7 +32,13 @@ export function useNotificationDelivery(): void {
     if (handledIds.current.has(id)) return;
     handledIds.current.add(id);
     const link = getNotificationLink(notification);
-    const isShown = await getServices().notifications.show({ id, title, body, link, isUrgent: notification.is_urgent });
+    const isShown = await getServices().notifications.show({
+      id,
+      title,
+      body,
+      link,
+      isUrgent: notification.is_urgent,
+    });
     if (!isShown) return showToast({ title, body, onPress: () => linkTo(link) });
     // Without the receipt the server sends the e-mail as well, which is the safe failure.
     await sendReceipt(id).catch(() => undefined);

@@ -56,7 +56,8 @@ export function useSaveServerAddress(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: async (address) => {
       const serverUrl = parseServerUrl(address, getServices().configuration);
-      if (!(await isGaugewalkServer(serverUrl))) throw new ApiError({ code: 'server_not_found', field: 'address' });
+      if (!(await isGaugewalkServer(serverUrl)))
+        throw new ApiError({ code: 'server_not_found', field: 'address' });
       updatePreferences({ serverUrl });
     },
     meta: { isErrorInline: true },
@@ -65,7 +66,9 @@ export function useSaveServerAddress(): UseMutationResult<void, Error, string> {
 
 async function isGaugewalkServer(serverUrl: string): Promise<boolean> {
   try {
-    return (JSON.parse(await sendRequest(`${serverUrl}/health`)) as Schemas['Health']).product === 'gaugewalk';
+    return (
+      (JSON.parse(await sendRequest(`${serverUrl}/health`)) as Schemas['Health']).product === 'gaugewalk'
+    );
   } catch (error) {
     if (isNetworkError(error)) throw error;
     return false;

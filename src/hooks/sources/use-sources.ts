@@ -20,11 +20,15 @@ export function useSource(id: string | undefined): UseQueryResult<DataSource | n
   });
 }
 
-export function useSaveSource(id: string | undefined): UseMutationResult<DataSource, Error, Schemas['DataSourceRequest']> {
+export function useSaveSource(
+  id: string | undefined,
+): UseMutationResult<DataSource, Error, Schemas['DataSourceRequest']> {
   return useMutation({
     mutationFn: (body) =>
       callApi((api) =>
-        id ? api.PATCH('/datasources/{id}', { params: { path: { id } }, body }) : api.POST('/datasources', { body }),
+        id
+          ? api.PATCH('/datasources/{id}', { params: { path: { id } }, body })
+          : api.POST('/datasources', { body }),
       ),
     meta: { invalidates: ['sources', 'home'], isErrorInline: true },
   });
@@ -44,7 +48,10 @@ export function useTestConnection(): UseMutationResult<DataSource, Error, string
   });
 }
 
-export function useBrowsedNodes(id: string, parentNodeId: string | undefined): UseQueryResult<Schemas['BrowsedNode'][]> {
+export function useBrowsedNodes(
+  id: string,
+  parentNodeId: string | undefined,
+): UseQueryResult<Schemas['BrowsedNode'][]> {
   return useQuery({
     queryKey: ['source-nodes', id, parentNodeId],
     queryFn: async () => {
@@ -54,9 +61,12 @@ export function useBrowsedNodes(id: string, parentNodeId: string | undefined): U
   });
 }
 
-export function useImportTags(id: string): UseMutationResult<Schemas['ImportedTags'], Error, Schemas['TagImportRequest']> {
+export function useImportTags(
+  id: string,
+): UseMutationResult<Schemas['ImportedTags'], Error, Schemas['TagImportRequest']> {
   return useMutation({
-    mutationFn: (body) => callApi((api) => api.POST('/datasources/{id}/tags', { params: { path: { id } }, body })),
+    mutationFn: (body) =>
+      callApi((api) => api.POST('/datasources/{id}/tags', { params: { path: { id } }, body })),
     meta: { invalidates: ['sources', 'tags', 'home'] },
   });
 }

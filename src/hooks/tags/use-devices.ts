@@ -22,10 +22,14 @@ export function useDevice(id: string | null | undefined): UseQueryResult<Device 
   });
 }
 
-export function useSaveDevice(id: string | undefined): UseMutationResult<Device, Error, Schemas['DeviceRequest']> {
+export function useSaveDevice(
+  id: string | undefined,
+): UseMutationResult<Device, Error, Schemas['DeviceRequest']> {
   return useMutation({
     mutationFn: (body) =>
-      callApi((api) => (id ? api.PATCH('/devices/{id}', { params: { path: { id } }, body }) : api.POST('/devices', { body }))),
+      callApi((api) =>
+        id ? api.PATCH('/devices/{id}', { params: { path: { id } }, body }) : api.POST('/devices', { body }),
+      ),
     meta: { invalidates, isErrorInline: true },
   });
 }

@@ -18,7 +18,9 @@ export function useTagHistory(id: string, durationMs: number): UseQueryResult<Tr
         end_time: new Date(endTime).toISOString(),
         bucket_count: BUCKET_COUNT,
       };
-      const history = await callApi((api) => api.GET('/tags/{id}/history', { params: { path: { id }, query } }));
+      const history = await callApi((api) =>
+        api.GET('/tags/{id}/history', { params: { path: { id }, query } }),
+      );
       return { ...history, startTime, endTime };
     },
     refetchInterval: REFETCH_INTERVAL_MS,

@@ -20,10 +20,14 @@ export function useGroup(id: string | undefined): UseQueryResult<Group | null> {
   });
 }
 
-export function useSaveGroup(id: string | undefined): UseMutationResult<Group, Error, Schemas['GroupRequest']> {
+export function useSaveGroup(
+  id: string | undefined,
+): UseMutationResult<Group, Error, Schemas['GroupRequest']> {
   return useMutation({
     mutationFn: (body) =>
-      callApi((api) => (id ? api.PATCH('/groups/{id}', { params: { path: { id } }, body }) : api.POST('/groups', { body }))),
+      callApi((api) =>
+        id ? api.PATCH('/groups/{id}', { params: { path: { id } }, body }) : api.POST('/groups', { body }),
+      ),
     meta: { invalidates: ['groups'], isErrorInline: true },
   });
 }

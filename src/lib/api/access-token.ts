@@ -27,7 +27,9 @@ export async function refreshAccessToken(): Promise<string> {
 }
 
 /** Runs `send` with an access token, and once more with a new token if the server answers 401. */
-export async function sendWithAccessToken<Result>(send: (accessToken: string) => Promise<Result>): Promise<Result> {
+export async function sendWithAccessToken<Result>(
+  send: (accessToken: string) => Promise<Result>,
+): Promise<Result> {
   const userId = requireSession().user.id;
   try {
     return await send(await getAccessToken());

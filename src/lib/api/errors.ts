@@ -20,7 +20,9 @@ export class ApiError extends Error {
 }
 
 export function isNetworkError(error: unknown): boolean {
-  return error instanceof ApiError && (error.code === 'network_unreachable' || error.code === 'request_timeout');
+  return (
+    error instanceof ApiError && (error.code === 'network_unreachable' || error.code === 'request_timeout')
+  );
 }
 
 /** Whether the same request can succeed later, unchanged. */
@@ -32,5 +34,7 @@ export function isRetryableError(error: unknown): boolean {
 /** Returns what to tell the user about `error`, in their language. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return t('common.errors.server_error');
-  return translateErrorCode(error.code) ?? t(error.field ? 'common.errors.invalid' : 'common.errors.server_error');
+  return (
+    translateErrorCode(error.code) ?? t(error.field ? 'common.errors.invalid' : 'common.errors.server_error')
+  );
 }

@@ -29,7 +29,12 @@ async function fetchWithTimeout(url: string, { method = 'GET', body, accessToken
   if (body) headers['Content-Type'] = 'application/json';
   if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
   try {
-    const response = await fetch(url, { method, headers, body: body || undefined, signal: controller.signal });
+    const response = await fetch(url, {
+      method,
+      headers,
+      body: body || undefined,
+      signal: controller.signal,
+    });
     return { status: response.status, text: await response.text() };
   } catch (error) {
     const code = controller.signal.aborted ? 'request_timeout' : 'network_unreachable';

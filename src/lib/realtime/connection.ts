@@ -74,7 +74,10 @@ export function maintainConnection(socket: RealtimeSocket): () => void {
     clearTimeout(retryTimer);
     appStateSubscription.remove();
     removeNetworkListener();
-    socket.off('connect', recordConnection).off('disconnect', handleFailure).off('connect_error', handleFailure);
+    socket
+      .off('connect', recordConnection)
+      .off('disconnect', handleFailure)
+      .off('connect_error', handleFailure);
     socket.disconnect();
   };
 }

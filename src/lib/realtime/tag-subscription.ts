@@ -1,4 +1,9 @@
-import { applyTagUpdates, clearLiveValues, getWatchedTagIds, useLiveValueStore } from '@/stores/live-value-store';
+import {
+  applyTagUpdates,
+  clearLiveValues,
+  getWatchedTagIds,
+  useLiveValueStore,
+} from '@/stores/live-value-store';
 
 import type { RealtimeSocket } from './connection';
 

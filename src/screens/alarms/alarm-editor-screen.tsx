@@ -35,7 +35,9 @@ const alarmSchema = z.object({
   enabled: z.boolean(),
 });
 
-export function AlarmEditorScreen({ route }: StaticScreenProps<{ alarmId?: string; tagId?: string }>): ReactNode {
+export function AlarmEditorScreen({
+  route,
+}: StaticScreenProps<{ alarmId?: string; tagId?: string }>): ReactNode {
   const { t } = useTranslation();
   const title = t(route.params?.alarmId ? 'alarms.editAlarm' : 'alarms.newAlarm');
   return (
@@ -45,7 +47,15 @@ export function AlarmEditorScreen({ route }: StaticScreenProps<{ alarmId?: strin
   );
 }
 
-function AlarmForm({ title, alarm, tagId }: { title: string; alarm: Schemas['Alarm'] | null; tagId?: string }) {
+function AlarmForm({
+  title,
+  alarm,
+  tagId,
+}: {
+  title: string;
+  alarm: Schemas['Alarm'] | null;
+  tagId?: string;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -84,9 +94,22 @@ function AlarmForm({ title, alarm, tagId }: { title: string; alarm: Schemas['Ala
       form={form}
       submitLabel={t('alarms.saveAlarm')}
       isDeleting={deleteAlarm.isPending}
-      actions={alarm && <DeleteButton id={alarm.id} name={alarm.name} consequence={t('alarms.deleteBody')} mutation={deleteAlarm} />}
+      actions={
+        alarm && (
+          <DeleteButton
+            id={alarm.id}
+            name={alarm.name}
+            consequence={t('alarms.deleteBody')}
+            mutation={deleteAlarm}
+          />
+        )
+      }
     >
-      <TextField label={t('common.name')} placeholder={t('alarms.namePlaceholder')} {...form.getFieldProps('name')} />
+      <TextField
+        label={t('common.name')}
+        placeholder={t('alarms.namePlaceholder')}
+        {...form.getFieldProps('name')}
+      />
       <TagField label={t('tags.tag')} {...form.getFieldProps('tag_id')} />
       <AlarmRuleFields
         tagId={form.values.tag_id}
@@ -94,11 +117,23 @@ function AlarmForm({ title, alarm, tagId }: { title: string; alarm: Schemas['Ala
         threshold={form.getFieldProps('threshold')}
         deadband={form.getFieldProps('deadband')}
       />
-      <SelectField label={t('alarms.priority')} options={priorityOptions} {...form.getFieldProps('priority')} />
-      <PeopleField label={t('alarms.notifyPeople')} roles={RESPONDER_ROLES} {...form.getFieldProps('recipient_ids')} />
+      <SelectField
+        label={t('alarms.priority')}
+        options={priorityOptions}
+        {...form.getFieldProps('priority')}
+      />
+      <PeopleField
+        label={t('alarms.notifyPeople')}
+        roles={RESPONDER_ROLES}
+        {...form.getFieldProps('recipient_ids')}
+      />
       <GroupsField label={t('alarms.notifyGroups')} {...form.getFieldProps('group_ids')} />
       {!hasRecipients && <Notice tone="warning" icon="bellOff" text={t('alarms.noRecipients')} />}
-      <SwitchField label={t('alarms.enabled')} hint={t('alarms.enabledHint')} {...form.getFieldProps('enabled')} />
+      <SwitchField
+        label={t('alarms.enabled')}
+        hint={t('alarms.enabledHint')}
+        {...form.getFieldProps('enabled')}
+      />
     </FormScreen>
   );
 }

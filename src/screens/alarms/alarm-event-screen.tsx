@@ -26,7 +26,11 @@ import { describeTag } from '@/lib/tag-values';
 export function AlarmEventScreen({ route }: StaticScreenProps<{ eventId: string }>): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('alarms.alarm')} query={useAlarmEvent(route.params.eventId)} skeleton={<DetailSkeleton />}>
+    <QueryScreen
+      title={t('alarms.alarm')}
+      query={useAlarmEvent(route.params.eventId)}
+      skeleton={<DetailSkeleton />}
+    >
       {(event) => <EventDetail event={event} />}
     </QueryScreen>
   );
@@ -48,7 +52,11 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
         <ActionSheetButton
           title={event.alarm_name}
           actions={[
-            { icon: 'sensor', label: t('alarms.openTag'), onPress: () => navigation.navigate('Tag', { tagId: tag.id }) },
+            {
+              icon: 'sensor',
+              label: t('alarms.openTag'),
+              onPress: () => navigation.navigate('Tag', { tagId: tag.id }),
+            },
             canEdit && {
               icon: 'edit',
               label: t('alarms.editAlarm'),
@@ -60,7 +68,11 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
       footer={canAcknowledge && <AcknowledgeButton eventId={event.id} className="flex-1" />}
     >
       <ScrollContent>
-        <CardHeader leading={<PriorityBadge priority={event.priority} size={42} />} title={event.alarm_name} subtitle={describeTag(tag)} />
+        <CardHeader
+          leading={<PriorityBadge priority={event.priority} size={42} />}
+          title={event.alarm_name}
+          subtitle={describeTag(tag)}
+        />
         <Card>
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <LiveValue tag={tag} isLarge />

@@ -35,7 +35,9 @@ export function AlarmRulesScreen(): ReactNode {
               title={alarm.name}
               subtitle={`${describeTag(alarm.tag)}\n${describeRule(alarm)}`}
               trailing={!alarm.enabled && <StatusPill label={t('tags.off')} />}
-              onPress={() => (canEdit ? openEditor(alarm.id) : navigation.navigate('Tag', { tagId: alarm.tag_id }))}
+              onPress={() =>
+                canEdit ? openEditor(alarm.id) : navigation.navigate('Tag', { tagId: alarm.tag_id })
+              }
             />
           </Card>
         )}
@@ -44,7 +46,9 @@ export function AlarmRulesScreen(): ReactNode {
             icon="alarm"
             title={t('alarms.noRulesTitle')}
             body={t(canEdit ? 'alarms.noRulesBody' : 'alarms.noRulesReaderBody')}
-            action={canEdit && <Button icon="add" label={t('alarms.newAlarm')} onPress={() => openEditor()} />}
+            action={
+              canEdit && <Button icon="add" label={t('alarms.newAlarm')} onPress={() => openEditor()} />
+            }
           />
         }
       />

@@ -34,8 +34,18 @@ export function AlarmsScreen(): ReactNode {
       title={t('common.tabs.Alarms')}
       actions={
         <>
-          <IconButton icon="filter" label={t('alarms.rulesTitle')} onPress={() => navigation.navigate('AlarmRules')} />
-          {canEdit && <IconButton icon="add" label={t('alarms.newAlarm')} onPress={() => navigation.navigate('AlarmEditor', {})} />}
+          <IconButton
+            icon="filter"
+            label={t('alarms.rulesTitle')}
+            onPress={() => navigation.navigate('AlarmRules')}
+          />
+          {canEdit && (
+            <IconButton
+              icon="add"
+              label={t('alarms.newAlarm')}
+              onPress={() => navigation.navigate('AlarmEditor', {})}
+            />
+          )}
         </>
       }
       toolbar={<SegmentedControl options={stateOptions} value={state} onChange={setState} />}

@@ -21,7 +21,11 @@ const registrationSchema = z.object({ organization_name: requiredText, ...ACCOUN
 export function RegisterScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('auth.createOrganization')} query={useRegistrationStatus()} skeleton={<FormSkeleton />}>
+    <QueryScreen
+      title={t('auth.createOrganization')}
+      query={useRegistrationStatus()}
+      skeleton={<FormSkeleton />}
+    >
       {(status) => (status.is_open ? <RegistrationForm /> : <RegistrationClosed />)}
     </QueryScreen>
   );
@@ -38,7 +42,12 @@ function RegistrationForm() {
   return (
     <FormScreen title={t('auth.createOrganization')} form={form} submitLabel={t('auth.create')}>
       <Text color="muted">{t('auth.registerBody')}</Text>
-      <TextField icon="organization" label={t('auth.organizationName')} autoCapitalize="words" {...form.getFieldProps('organization_name')} />
+      <TextField
+        icon="organization"
+        label={t('auth.organizationName')}
+        autoCapitalize="words"
+        {...form.getFieldProps('organization_name')}
+      />
       <AccountFields getFieldProps={form.getFieldProps} />
     </FormScreen>
   );

@@ -53,7 +53,13 @@ function NewPasswordStep({ email, onRestart }: { email: string; onRestart: () =>
     <Screen title={t('auth.resetTitle')} footer={<SubmitButton form={form} label={t('auth.setPassword')} />}>
       <ScrollContent gap={16}>
         <Notice icon="mail" text={t('auth.codeSent', { email })} />
-        <TextField kind="code" icon="key" autoComplete="one-time-code" label={t('auth.resetCode')} {...form.getFieldProps('code')} />
+        <TextField
+          kind="code"
+          icon="key"
+          autoComplete="one-time-code"
+          label={t('auth.resetCode')}
+          {...form.getFieldProps('code')}
+        />
         <NewPasswordField label={t('auth.newPassword')} {...form.getFieldProps('password')} />
         <Button variant="plain" label={t('auth.sendAgain')} onPress={onRestart} />
       </ScrollContent>

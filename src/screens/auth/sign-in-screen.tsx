@@ -31,11 +31,23 @@ export function SignInScreen({ route }: StaticScreenProps<{ method?: Method } | 
   return (
     <View className="flex-1 bg-card">
       {useIsFocused() && <StatusBar style="light" />}
-      <KeyboardAwareScrollView bottomOffset={100} bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+      <KeyboardAwareScrollView
+        bottomOffset={100}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         <Hero />
-        <View className="-mt-7 items-center rounded-t-[28px] bg-card px-5 pt-6" style={{ paddingBottom: insets.bottom + 12 }}>
+        <View
+          className="-mt-7 items-center rounded-t-[28px] bg-card px-5 pt-6"
+          style={{ paddingBottom: insets.bottom + 12 }}
+        >
           <View className="w-full max-w-[480px] gap-4">
-            {serverUrl ? <AccountAccess method={route.params?.method ?? 'password'} serverUrl={serverUrl} /> : <ServerAddressForm />}
+            {serverUrl ? (
+              <AccountAccess method={route.params?.method ?? 'password'} serverUrl={serverUrl} />
+            ) : (
+              <ServerAddressForm />
+            )}
           </View>
         </View>
       </KeyboardAwareScrollView>
@@ -51,7 +63,10 @@ function Hero() {
   return (
     <ThemeScope scheme="dark" className="grow bg-background">
       <CorridorArtwork />
-      <View className="w-full max-w-[520px] grow justify-between self-center px-6 pb-16" style={{ paddingTop: insets.top + 8 }}>
+      <View
+        className="w-full max-w-[520px] grow justify-between self-center px-6 pb-16"
+        style={{ paddingTop: insets.top + 8 }}
+      >
         <Button
           isCompact
           variant="plain"
@@ -93,10 +108,23 @@ function AccountAccess({ method, serverUrl }: { method: Method; serverUrl: strin
       {method === 'invite' ? <JoinForm /> : <SignInForm />}
       <View className="-mt-2">
         <View className="flex-row flex-wrap justify-between">
-          <Button isCompact variant="plain" label={t('auth.forgotPassword')} onPress={() => navigation.navigate('ResetPassword')} />
-          <Button isCompact variant="plain" label={t('auth.createOrganization')} onPress={() => navigation.navigate('Register')} />
+          <Button
+            isCompact
+            variant="plain"
+            label={t('auth.forgotPassword')}
+            onPress={() => navigation.navigate('ResetPassword')}
+          />
+          <Button
+            isCompact
+            variant="plain"
+            label={t('auth.createOrganization')}
+            onPress={() => navigation.navigate('Register')}
+          />
         </View>
-        <Touchable onPress={() => navigation.navigate('ServerAddress')} className="min-h-12 flex-row items-center justify-center gap-1.5">
+        <Touchable
+          onPress={() => navigation.navigate('ServerAddress')}
+          className="min-h-12 flex-row items-center justify-center gap-1.5"
+        >
           <Icon name="server" size={16} color="muted" />
           <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
             {new URL(serverUrl).host}

@@ -29,7 +29,11 @@ export function HomeScreen(): ReactNode {
     <Screen title={t('common.tabs.Home')} header={<AccountBar />}>
       <ScrollContent>
         <Greeting home={query.data} />
-        {query.data ? <HomeContent home={query.data} /> : <QueryFallback query={query} skeleton={<HomeSkeleton />} />}
+        {query.data ? (
+          <HomeContent home={query.data} />
+        ) : (
+          <QueryFallback query={query} skeleton={<HomeSkeleton />} />
+        )}
       </ScrollContent>
     </Screen>
   );
@@ -62,14 +66,20 @@ function HomeContent({ home }: { home: Schemas['Home'] }) {
       <CountSummary home={home} onOpenAlarms={openAlarms} />
       <Section
         title={t('home.needsYouNow')}
-        action={hasAlarms && <Button isCompact variant="plain" label={t('common.seeAll')} onPress={openAlarms} />}
+        action={
+          hasAlarms && <Button isCompact variant="plain" label={t('common.seeAll')} onPress={openAlarms} />
+        }
       >
         {home.alarm_events.map((event) => (
           <AlarmEventCard key={event.id} event={event} />
         ))}
         {!hasAlarms && (
           <Card>
-            <CardHeader leading={<IconTile icon="checkCircle" />} title={t('home.quietTitle')} subtitle={t('home.quietBody')} />
+            <CardHeader
+              leading={<IconTile icon="checkCircle" />}
+              title={t('home.quietTitle')}
+              subtitle={t('home.quietBody')}
+            />
           </Card>
         )}
       </Section>

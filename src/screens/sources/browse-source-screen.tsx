@@ -59,7 +59,9 @@ export function BrowseSourceScreen({ route }: StaticScreenProps<{ sourceId: stri
         label={name}
         description={[t(`tags.dataTypes.${data_type}`), unit].filter(Boolean).join(' · ')}
         isSelected={isSelected}
-        onPress={() => setSelectedTags(isSelected ? otherTags : [...otherTags, { node_id, name, unit, data_type }])}
+        onPress={() =>
+          setSelectedTags(isSelected ? otherTags : [...otherTags, { node_id, name, unit, data_type }])
+        }
       />
     );
   };
@@ -71,13 +73,25 @@ export function BrowseSourceScreen({ route }: StaticScreenProps<{ sourceId: stri
       toolbar={
         <>
           <DeviceField label={t('sources.addToDevice')} value={deviceId} onChange={setDeviceId} />
-          {path.length > 0 && <Button isCompact variant="secondary" icon="up" label={t('sources.upOneLevel')} onPress={() => setPath(path.slice(0, -1))} />}
+          {path.length > 0 && (
+            <Button
+              isCompact
+              variant="secondary"
+              icon="up"
+              label={t('sources.upOneLevel')}
+              onPress={() => setPath(path.slice(0, -1))}
+            />
+          )}
         </>
       }
       footer={
         <Button
           className="flex-1"
-          label={selectedTags.length ? t('sources.importCount', { count: selectedTags.length }) : t('sources.selectTags')}
+          label={
+            selectedTags.length
+              ? t('sources.importCount', { count: selectedTags.length })
+              : t('sources.selectTags')
+          }
           isDisabled={selectedTags.length === 0}
           isLoading={importTags.isPending}
           onPress={importSelection}
@@ -85,9 +99,15 @@ export function BrowseSourceScreen({ route }: StaticScreenProps<{ sourceId: stri
       }
     >
       <ItemList
-        query={{ data: query.data?.map((node) => ({ ...node, id: node.node_id })), error: query.error, refetch: query.refetch }}
+        query={{
+          data: query.data?.map((node) => ({ ...node, id: node.node_id })),
+          error: query.error,
+          refetch: query.refetch,
+        }}
         renderItem={(node) => <Card className="!py-2">{renderNode(node)}</Card>}
-        emptyState={<EmptyState icon="node" title={t('sources.emptyNodeTitle')} body={t('sources.emptyNodeBody')} />}
+        emptyState={
+          <EmptyState icon="node" title={t('sources.emptyNodeTitle')} body={t('sources.emptyNodeBody')} />
+        }
       />
     </Screen>
   );

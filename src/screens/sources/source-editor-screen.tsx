@@ -14,7 +14,11 @@ import { useValidatedForm } from '@/hooks/use-validated-form';
 import type { Schemas } from '@/lib/api/types';
 import { decimalText, requiredText } from '@/lib/form-schemas';
 
-const sourceSchema = z.object({ name: requiredText, endpoint: requiredText, sampling_interval_ms: decimalText });
+const sourceSchema = z.object({
+  name: requiredText,
+  endpoint: requiredText,
+  sampling_interval_ms: decimalText,
+});
 
 export function SourceEditorScreen({ route }: StaticScreenProps<{ sourceId?: string }>): ReactNode {
   const { t } = useTranslation();
@@ -51,10 +55,28 @@ function SourceForm({ title, source }: { title: string; source: Schemas['DataSou
       form={form}
       submitLabel={t('common.save')}
       isDeleting={deleteSource.isPending}
-      actions={source && <DeleteButton id={source.id} name={source.name} consequence={t('sources.deleteBody')} mutation={deleteSource} />}
+      actions={
+        source && (
+          <DeleteButton
+            id={source.id}
+            name={source.name}
+            consequence={t('sources.deleteBody')}
+            mutation={deleteSource}
+          />
+        )
+      }
     >
-      <TextField label={t('common.name')} placeholder={t('sources.namePlaceholder')} {...form.getFieldProps('name')} />
-      <TextField kind="url" label={t('sources.endpoint')} placeholder="opc.tcp://192.168.0.10:4840" {...form.getFieldProps('endpoint')} />
+      <TextField
+        label={t('common.name')}
+        placeholder={t('sources.namePlaceholder')}
+        {...form.getFieldProps('name')}
+      />
+      <TextField
+        kind="url"
+        label={t('sources.endpoint')}
+        placeholder="opc.tcp://192.168.0.10:4840"
+        {...form.getFieldProps('endpoint')}
+      />
       <TextField
         kind="integer"
         label={t('sources.samplingInterval')}

@@ -19,7 +19,10 @@ export function SourcesScreen(): ReactNode {
   const addSource = () => navigation.navigate('SourceEditor', {});
 
   return (
-    <Screen title={t('sources.title')} actions={isAdmin && <IconButton icon="add" label={t('sources.newSource')} onPress={addSource} />}>
+    <Screen
+      title={t('sources.title')}
+      actions={isAdmin && <IconButton icon="add" label={t('sources.newSource')} onPress={addSource} />}
+    >
       <ItemList
         query={useSources()}
         renderItem={(source) => <SourceCard source={source} />}

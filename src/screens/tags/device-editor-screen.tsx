@@ -59,7 +59,11 @@ function DeviceForm({ title, device }: { title: string; device: Schemas['Device'
         )
       }
     >
-      <TextField label={t('common.name')} placeholder={t('tags.devicePlaceholder')} {...form.getFieldProps('name')} />
+      <TextField
+        label={t('common.name')}
+        placeholder={t('tags.devicePlaceholder')}
+        {...form.getFieldProps('name')}
+      />
       <TextField kind="multiline" label={t('tags.description')} {...form.getFieldProps('description')} />
     </FormScreen>
   );

@@ -26,12 +26,26 @@ export function DeviceScreen({ route }: StaticScreenProps<{ deviceId: string }>)
         <Screen
           title={device?.name ?? t('tags.device')}
           subtitle={device?.description}
-          actions={canEdit && <IconButton icon="edit" label={t('tags.editDevice')} onPress={() => navigation.navigate('DeviceEditor', { deviceId })} />}
+          actions={
+            canEdit && (
+              <IconButton
+                icon="edit"
+                label={t('tags.editDevice')}
+                onPress={() => navigation.navigate('DeviceEditor', { deviceId })}
+              />
+            )
+          }
         >
           <ItemList
             query={tagsQuery}
             renderItem={(tag) => <TagCard tag={tag} hasDeviceName={false} />}
-            emptyState={<EmptyState icon="sensor" title={t('tags.emptyTagsTitle')} body={t('tags.emptyDeviceTagsBody')} />}
+            emptyState={
+              <EmptyState
+                icon="sensor"
+                title={t('tags.emptyTagsTitle')}
+                body={t('tags.emptyDeviceTagsBody')}
+              />
+            }
           />
         </Screen>
       )}

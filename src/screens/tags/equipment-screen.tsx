@@ -31,15 +31,31 @@ export function EquipmentScreen(): ReactNode {
   return (
     <Screen
       title={t('tags.equipmentTitle')}
-      actions={canEdit && <IconButton icon="add" label={t('tags.newDevice')} onPress={() => navigation.navigate('DeviceEditor', {})} />}
+      actions={
+        canEdit && (
+          <IconButton
+            icon="add"
+            label={t('tags.newDevice')}
+            onPress={() => navigation.navigate('DeviceEditor', {})}
+          />
+        )
+      }
       toolbar={
         <>
-          <SegmentedControl options={LIST_NAMES.map((value) => ({ value, label: t(`tags.${value}`) }))} value={listName} onChange={setListName} />
+          <SegmentedControl
+            options={LIST_NAMES.map((value) => ({ value, label: t(`tags.${value}`) }))}
+            value={listName}
+            onChange={setListName}
+          />
           <SearchField label={t('common.search')} value={searchText} onChange={setSearchText} />
         </>
       }
     >
-      {listName === 'devices' ? <DeviceList searchText={debouncedText} /> : <TagList searchText={debouncedText} />}
+      {listName === 'devices' ? (
+        <DeviceList searchText={debouncedText} />
+      ) : (
+        <TagList searchText={debouncedText} />
+      )}
     </Screen>
   );
 }
@@ -61,7 +77,13 @@ function DeviceList({ searchText }: { searchText: string }) {
           />
         </Card>
       )}
-      emptyState={searchText ? <NoMatches /> : <EmptyState icon="device" title={t('tags.emptyDevicesTitle')} body={t('tags.emptyDevicesBody')} />}
+      emptyState={
+        searchText ? (
+          <NoMatches />
+        ) : (
+          <EmptyState icon="device" title={t('tags.emptyDevicesTitle')} body={t('tags.emptyDevicesBody')} />
+        )
+      }
     />
   );
 }
@@ -72,7 +94,13 @@ function TagList({ searchText }: { searchText: string }) {
     <ItemList
       query={useTags({ q: searchText })}
       renderItem={(tag) => <TagCard tag={tag} />}
-      emptyState={searchText ? <NoMatches /> : <EmptyState icon="sensor" title={t('tags.emptyTagsTitle')} body={t('tags.emptyTagsBody')} />}
+      emptyState={
+        searchText ? (
+          <NoMatches />
+        ) : (
+          <EmptyState icon="sensor" title={t('tags.emptyTagsTitle')} body={t('tags.emptyTagsBody')} />
+        )
+      }
     />
   );
 }

@@ -27,8 +27,25 @@ export function TagScreen({ route }: StaticScreenProps<{ tagId: string }>): Reac
           <Screen
             title={tag.name}
             subtitle={tag.device_name ?? undefined}
-            actions={canEdit && <IconButton icon="edit" label={t('tags.editTag')} onPress={() => navigation.navigate('TagEditor', { tagId })} />}
-            footer={canEdit && <Button className="flex-1" icon="alarm" label={t('alarms.newAlarm')} onPress={() => navigation.navigate('AlarmEditor', { tagId })} />}
+            actions={
+              canEdit && (
+                <IconButton
+                  icon="edit"
+                  label={t('tags.editTag')}
+                  onPress={() => navigation.navigate('TagEditor', { tagId })}
+                />
+              )
+            }
+            footer={
+              canEdit && (
+                <Button
+                  className="flex-1"
+                  icon="alarm"
+                  label={t('alarms.newAlarm')}
+                  onPress={() => navigation.navigate('AlarmEditor', { tagId })}
+                />
+              )
+            }
           >
             <ScrollContent>
               <Card>

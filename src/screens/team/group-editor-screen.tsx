@@ -48,9 +48,22 @@ function GroupForm({ title, group }: { title: string; group: Schemas['Group'] | 
       form={form}
       submitLabel={t('common.save')}
       isDeleting={deleteGroup.isPending}
-      actions={group && <DeleteButton id={group.id} name={group.name} consequence={t('team.deleteGroupBody')} mutation={deleteGroup} />}
+      actions={
+        group && (
+          <DeleteButton
+            id={group.id}
+            name={group.name}
+            consequence={t('team.deleteGroupBody')}
+            mutation={deleteGroup}
+          />
+        )
+      }
     >
-      <TextField label={t('common.name')} placeholder={t('team.groupPlaceholder')} {...form.getFieldProps('name')} />
+      <TextField
+        label={t('common.name')}
+        placeholder={t('team.groupPlaceholder')}
+        {...form.getFieldProps('name')}
+      />
       <PeopleField label={t('team.members')} {...form.getFieldProps('member_ids')} />
     </FormScreen>
   );

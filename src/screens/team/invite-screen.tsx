@@ -30,7 +30,14 @@ export function InviteScreen(): ReactNode {
   return (
     <Screen
       title={t('team.invite')}
-      footer={<Button className="flex-1" label={t('team.createCode')} isLoading={isPending} onPress={() => createInvite({ role })} />}
+      footer={
+        <Button
+          className="flex-1"
+          label={t('team.createCode')}
+          isLoading={isPending}
+          onPress={() => createInvite({ role })}
+        />
+      }
     >
       <ScrollContent>
         <Card>
@@ -52,7 +59,12 @@ function CreatedInvite({ invite, onRestart }: { invite: Schemas['Invite']; onRes
   };
 
   return (
-    <Screen title={t('team.invite')} footer={<Button className="flex-1" icon="copy" label={t('team.copyInvitation')} onPress={copyInvitation} />}>
+    <Screen
+      title={t('team.invite')}
+      footer={
+        <Button className="flex-1" icon="copy" label={t('team.copyInvitation')} onPress={copyInvitation} />
+      }
+    >
       <ScrollContent>
         <Card className="!py-8">
           <Text variant="label" color="muted" isCentered>

@@ -24,12 +24,28 @@ export function TeamScreen(): ReactNode {
   return (
     <Screen
       title={t('team.title')}
-      toolbar={<SegmentedControl options={LIST_NAMES.map((value) => ({ value, label: t(`team.${value}`) }))} value={listName} onChange={setListName} />}
+      toolbar={
+        <SegmentedControl
+          options={LIST_NAMES.map((value) => ({ value, label: t(`team.${value}`) }))}
+          value={listName}
+          onChange={setListName}
+        />
+      }
       footer={
         listName === 'people' ? (
-          <Button className="flex-1" icon="invite" label={t('team.invite')} onPress={() => navigation.navigate('Invite')} />
+          <Button
+            className="flex-1"
+            icon="invite"
+            label={t('team.invite')}
+            onPress={() => navigation.navigate('Invite')}
+          />
         ) : (
-          <Button className="flex-1" icon="add" label={t('team.newGroup')} onPress={() => navigation.navigate('GroupEditor', {})} />
+          <Button
+            className="flex-1"
+            icon="add"
+            label={t('team.newGroup')}
+            onPress={() => navigation.navigate('GroupEditor', {})}
+          />
         )
       }
     >

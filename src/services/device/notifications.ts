@@ -50,7 +50,13 @@ export const deviceNotifications: NotificationService = {
     const channelId = isUrgent ? URGENT_CHANNEL_ID : DEFAULT_CHANNEL_ID;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { link }, sound: true, interruptionLevel: isUrgent ? 'timeSensitive' : 'active' },
+      content: {
+        title,
+        body,
+        data: { link },
+        sound: true,
+        interruptionLevel: isUrgent ? 'timeSensitive' : 'active',
+      },
       trigger: Platform.OS === 'android' ? { channelId } : null,
     });
     return true;

@@ -16,7 +16,11 @@
 }
 
 html {
-  font: 10pt/1.45 Inter, 'Noto Sans', 'Noto Sans Arabic', sans-serif;
+  font:
+    10pt/1.45 Inter,
+    'Noto Sans',
+    'Noto Sans Arabic',
+    sans-serif;
   color: #27272a;
   overflow-wrap: anywhere;
   --start: left;
