@@ -90,7 +90,12 @@ class AlarmViewSet(AuditedViewSet[Alarm]):
 
 
 class AlarmEventViewSet(ReadMixin[AlarmEvent]):
-    queryset = get_events()
+    # Decoding the unused columns of the four joined tables would take longer than the query.
+    queryset = get_events().only(
+        *(field.name for field in AlarmEvent._meta.concrete_fields),
+        *("alarm__name", "alarm__corrective_action", "ack_by__display_name"),
+        *("tag__name", "tag__unit", "tag__data_type", "tag__device__name"),
+    )
     serializer_class = serializers.AlarmEventSerializer
     filterset_class = AlarmEventFilter
     writer_roles = RESPONDER_ROLES

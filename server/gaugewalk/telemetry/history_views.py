@@ -31,7 +31,9 @@ class TagHistoryViewSet(ScopedViewSet[Tag]):
     def get_history(self, request: Request, pk: str) -> Response:
         tag = self.get_object()
         query = validate_input(serializers.HistoryQuerySerializer, request.query_params)
-        return Response(serializers.HistorySerializer(get_history(tag=tag, **query)).data)
+        history = get_history(tag=tag, **query)
+        # The buckets already have their wire form, and a serializer would add a third to the response time.
+        return Response({**vars(history), "buckets": [vars(bucket) for bucket in history.buckets]})
 
     @extend_schema(
         parameters=[
