@@ -1,11 +1,11 @@
-from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django_filters import rest_framework as filters
 
 from gaugewalk.alarms.models import ACTIVE_EVENT_FILTER, OPEN_EVENT_FILTER, Alarm, AlarmEvent
 from gaugewalk.telemetry.models import Tag
+from gaugewalk.telemetry.selectors import build_tag_search
 
 STATE_FILTERS = {
     "open": OPEN_EVENT_FILTER,
@@ -18,8 +18,9 @@ STATE_FILTERS = {
 MIN_NOTE_QUERY_LENGTH = 3
 
 
-def build_alarm_search(text: str) -> Q:
-    return Q(name__icontains=text) | Q(tag__name__icontains=text) | Q(tag__device__name__icontains=text)
+def build_alarm_search(text: str, organization_id: UUID) -> Q:
+    tags = Tag.objects.filter(build_tag_search(text, organization_id))
+    return Q(organization_id=organization_id) & (Q(name__icontains=text) | Q(tag__in=tags))
 
 
 class AlarmFilter(filters.FilterSet):
@@ -29,13 +30,11 @@ class AlarmFilter(filters.FilterSet):
     q = filters.CharFilter(method="filter_by_text")
 
     def filter_by_text(self, queryset: QuerySet[Alarm], name: str, text: str) -> QuerySet[Alarm]:
-        return queryset.filter(build_alarm_search(text))
+        return queryset.filter(build_alarm_search(text, self.request.user.organization_id))
 
 
 class AlarmEventFilter(filters.FilterSet):
     """Related ids are resolved first: PostgreSQL chooses the right index only for constants."""
-
-    request: Any
 
     alarm_id = filters.UUIDFilter()
     tag_id = filters.UUIDFilter()
@@ -59,14 +58,12 @@ class AlarmEventFilter(filters.FilterSet):
     def filter_by_device(
         self, queryset: QuerySet[AlarmEvent], name: str, device_id: UUID
     ) -> QuerySet[AlarmEvent]:
-        return queryset.filter(
-            tag_id__in=list(Tag.objects.filter(device_id=device_id).values_list("id", flat=True))
-        )
+        has_events = Exists(AlarmEvent.objects.filter(tag=OuterRef("id")))
+        tags = Tag.objects.filter(has_events, device_id=device_id)
+        return queryset.filter(tag_id__in=list(tags.values_list("id", flat=True)))
 
     def filter_by_text(self, queryset: QuerySet[AlarmEvent], name: str, text: str) -> QuerySet[AlarmEvent]:
-        alarms = Alarm.objects.filter(
-            build_alarm_search(text), organization_id=self.request.user.organization_id
-        )
+        alarms = Alarm.objects.filter(build_alarm_search(text, self.request.user.organization_id))
         condition = Q(alarm_id__in=list(alarms.values_list("id", flat=True)))
         if len(text) >= MIN_NOTE_QUERY_LENGTH:
             condition |= Q(ack_note__icontains=text)

@@ -1,7 +1,6 @@
 from typing import Any
 
 from django.db import transaction
-from django.db.models import Q
 from django_filters import rest_framework as filters
 from rest_framework import mixins
 from rest_framework.serializers import BaseSerializer
@@ -12,6 +11,7 @@ from gaugewalk.accounts.roles import MANAGEMENT_ROLES
 from gaugewalk.accounts.scoping import ReadMixin
 from gaugewalk.telemetry import serializers
 from gaugewalk.telemetry.models import Tag
+from gaugewalk.telemetry.selectors import build_tag_search
 from gaugewalk.telemetry.services import sources
 
 
@@ -21,7 +21,7 @@ class TagFilter(filters.FilterSet):
     q = filters.CharFilter(method="filter_by_text")
 
     def filter_by_text(self, queryset: Any, name: str, text: str) -> Any:
-        return queryset.filter(Q(name__icontains=text) | Q(device__name__icontains=text))
+        return queryset.filter(build_tag_search(text, self.request.user.organization_id))
 
 
 class TagViewSet(mixins.UpdateModelMixin, mixins.DestroyModelMixin, ReadMixin[Tag]):
