@@ -32,6 +32,9 @@ class ModbusPlantServer:
         self._server = ModbusTcpServer(device, address=("127.0.0.1", self._port))
         await self._server.serve_forever(background=True)
 
+    async def stop(self) -> None:
+        await self._server.shutdown()
+
     async def write_value(self, signal_name: str, value: SignalValue, quality: str = "good") -> None:
         """Modbus has no quality. A bad number is served as NaN."""
         index = self._indexes[signal_name]

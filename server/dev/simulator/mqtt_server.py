@@ -34,6 +34,11 @@ class MqttPlantServer:
         await asyncio.to_thread(self._client.connect, "127.0.0.1", self._port)
         self._client.loop_start()
 
+    async def stop(self) -> None:
+        self._client.disconnect()
+        await asyncio.to_thread(self._client.loop_stop)
+        await self._broker.stop()
+
     async def write_value(self, signal_name: str, value: SignalValue, quality: str = "good") -> None:
         """MQTT has no quality. A bad value is published as null."""
         payload = None if quality == "bad" else value

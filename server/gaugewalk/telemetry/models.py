@@ -46,7 +46,7 @@ class DataSource(ArchivableModel):
     security_mode = models.CharField(max_length=20, choices=SecurityMode, default=SecurityMode.NONE)
     sampling_interval_ms = models.PositiveIntegerField(default=250, validators=[MaxValueValidator(3_600_000)])
     username = models.CharField(max_length=200, blank=True)
-    password = EncryptedTextField(blank=True, null=True)
+    password = EncryptedTextField(blank=True, default="")
     # SHA-256 of the server certificate that an admin has confirmed, in lowercase hex.
     server_fingerprint = models.CharField(max_length=64, blank=True)
     # The certificate that the server presented instead, while it awaits confirmation.

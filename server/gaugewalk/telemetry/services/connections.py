@@ -56,7 +56,7 @@ def load_connection_settings(source: DataSource) -> ConnectionSettings:
         security_mode=source.security_mode,
         sampling_interval_ms=source.sampling_interval_ms,
         username=source.username,
-        password=source.password or "",
+        password=source.password,
         server_fingerprint=source.server_fingerprint,
         client_key_pair=get_client_key_pair(source.organization_id) if needs_key_pair else None,
         topic_filters=tuple(source.topic_filters),

@@ -44,7 +44,7 @@ async def _list_addresses(
 ) -> BrowsePage:
     deadline = time.monotonic() + PAGE_TIME_LIMIT_SECONDS
     end_address = min(start_address + page_size, ADDRESS_COUNT)
-    nodes = []
+    nodes: list[BrowsedNode] = []
     address, count = start_address, MAX_REGISTER_COUNT
     while address < end_address and (not nodes or time.monotonic() < deadline):
         count = min(count, end_address - address, MAX_REGISTER_COUNT)

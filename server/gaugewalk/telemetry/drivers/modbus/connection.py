@@ -3,6 +3,7 @@ import asyncio
 from pymodbus.client import AsyncModbusTcpClient
 from pymodbus.constants import ExcCodes
 from pymodbus.exceptions import ModbusException
+from pymodbus.pdu import PDUexception
 
 from gaugewalk.telemetry.drivers.base import SourceError
 from gaugewalk.telemetry.drivers.endpoints import ResolvedEndpoint, translate_network_error
@@ -74,7 +75,7 @@ class ModbusConnection:
             if not self._client.connected:
                 raise SourceError("connection_lost", "The connection was lost.") from error
             raise UnitSilentError(unit_id) from error
-        if response.isError():  # pymodbus returns a device's exception instead of raising it.
+        if isinstance(response, PDUexception):  # pymodbus returns a device's exception instead of raising it.
             if response.exception_code in GATEWAY_CODES:
                 raise UnitSilentError(unit_id)
             if response.exception_code in BUSY_CODES:
@@ -85,4 +86,4 @@ class ModbusConnection:
         values = [int(bit) for bit in response.bits[:count]] if table in BIT_TABLES else response.registers
         if len(values) != count:
             raise ReadRefusedError("read_refused")
-        return values
+        return list(values)

@@ -191,13 +191,13 @@ class MqttConnection:
 
     def _queue_message(self, client: Client, userdata: None, message: MQTTMessage) -> None:
         with suppress(UnicodeDecodeError):  # No tag can name a topic that is not UTF-8.
-            self._messages.append(Message(message.topic, message.payload, bool(message.retain)))
+            self._messages.append(Message(message.topic, bytes(message.payload), bool(message.retain)))
         if not self._is_delivery_scheduled:
             self._is_delivery_scheduled = True
             self._call_on_loop(self._deliver_messages)
 
     def _resolve_future(self, future: asyncio.Future[Any], result: object) -> None:
-        self._call_on_loop(lambda: future.done() or future.set_result(result))
+        self._call_on_loop(lambda: None if future.done() else future.set_result(result))
 
     def _call_on_loop(self, callback: Callable[[], object]) -> None:
         with suppress(RuntimeError):  # The loop of a finished request is closed.
