@@ -14,6 +14,7 @@ import { settingsRoutes } from './routes/settings';
 import { sourceRoutes } from './routes/sources';
 import { tagRoutes } from './routes/tags';
 import { teamRoutes } from './routes/team';
+import { workRoutes } from './routes/work';
 import { Tabs } from './tabs';
 
 function useIsSignedIn(): boolean {
@@ -37,6 +38,7 @@ const RootStack = createNativeStackNavigator({
         ...sourceRoutes,
         ...tagRoutes,
         ...teamRoutes,
+        ...workRoutes,
       },
     },
     SignedOut: { if: useIsSignedOut, screens: authRoutes },

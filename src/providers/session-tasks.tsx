@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { useNotificationDelivery } from '@/hooks/notifications/use-notification-delivery';
+import { useQueueDelivery } from '@/hooks/queue/use-queue-delivery';
 import { useEventInvalidation } from '@/hooks/realtime/use-event-invalidation';
 import { useProfileSync } from '@/hooks/session/use-profile-sync';
 
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
 export function SessionTasks(): ReactNode {
   useProfileSync();
+  useQueueDelivery();
   useNotificationDelivery();
   useEventInvalidation('alarm:event', ['alarm-events', 'home']);
   useEventInvalidation('source:status', ['sources', 'home']);

@@ -4,6 +4,7 @@ import { common } from './common';
 import { home } from './home';
 import { settings } from './settings';
 import { sources } from './sources';
+import { sync } from './sync';
 import { tags } from './tags';
 import { team } from './team';
 
@@ -19,6 +20,7 @@ export const STRINGS = {
   home,
   settings,
   sources,
+  sync,
   tags,
   team,
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { revokeSession } from '@/lib/api/access-token';
 import { getServices } from '@/services/registry';
 import { confirmAction } from '@/stores/confirmation-store';
+import { countUnsentItems, useQueueStore } from '@/stores/queue-store';
 import { endSession, useSessionStore } from '@/stores/session-store';
 
 /** Returns a function that asks, then signs out at once, with or without a connection. */
@@ -10,9 +11,10 @@ export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
 
   return async () => {
+    const count = countUnsentItems(useQueueStore.getState());
     const isConfirmed = await confirmAction({
       title: t('settings.signOut.title'),
-      body: t('settings.signOut.body'),
+      body: count > 0 ? t('sync.signOutWarning', { count }) : t('settings.signOut.body'),
       confirmLabel: t('settings.signOut.confirm'),
       isDestructive: true,
     });
