@@ -66,7 +66,7 @@ test('a socket that reconnects after the token expired refreshes the token first
   expect(sockets.getTokens()[1]).not.toBe(admin.tokens.access);
 });
 
-test('a deactivated session returns to sign-in with the reason', async ({ page }) => {
+test('an ended session returns to sign-in with the reason', async ({ page }) => {
   const admin = await createAdmin();
   const sockets = await interceptSockets(page);
   await openApp(page, admin);
