@@ -43,6 +43,14 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
     ['expo-notifications', { icon: './assets/notification-icon.png' }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Gaugewalk uses the camera for photos of your work, markers and AR guidance.',
+        microphonePermission: 'Gaugewalk records sound with the videos that you take.',
+        photosPermission: 'Gaugewalk attaches the photos and videos that you choose.',
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ...(hasCrashReporting ? crashReportingPlugins : []),
   ],

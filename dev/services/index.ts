@@ -1,12 +1,22 @@
+import { Platform } from 'react-native';
+
+import { deviceFiles } from '@/services/device/files';
+import { deviceMediaPicker } from '@/services/device/media-picker';
 import type { Services } from '@/services/registry';
 
 import { standInCrashReporter } from './crash-reporter';
+import { standInFiles } from './files';
 import { standInNotifications } from './notifications';
+import { StandInPdfView } from './pdf-view';
 import { standInSecureStorage } from './secure-storage';
 
 export const standInServices: Services = {
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: true },
   crashReporter: standInCrashReporter,
+  files: Platform.OS === 'web' ? standInFiles : deviceFiles,
+  // In a browser, Expo's pickers open the file chooser.
+  mediaPicker: deviceMediaPicker,
+  PdfView: StandInPdfView,
   notifications: standInNotifications,
   secureStorage: standInSecureStorage,
 };

@@ -30,6 +30,7 @@ export const ICONS = {
   drag: ['line.3.horizontal', 'drag_indicator'],
   edit: ['pencil', 'edit'],
   error: ['exclamationmark.circle', 'error'],
+  expand: ['arrow.up.left.and.arrow.down.right', 'open_in_full'],
   filter: ['slider.horizontal.3', 'tune'],
   forward: ['chevron.right', 'chevron_right'],
   gauge: ['gauge.with.needle', 'speed'],
@@ -83,6 +84,7 @@ export const ICONS = {
   warning: ['exclamationmark.triangle', 'warning'],
   work: ['list.clipboard', 'assignment'],
   wrench: ['wrench.adjustable', 'build'],
+  zoom: ['plus.magnifyingglass', 'zoom_in'],
 } as const satisfies Record<string, readonly [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof ICONS;

@@ -1,4 +1,6 @@
 import type { CrashReporter } from './crash-reporter';
+import type { FileService, PdfView } from './files';
+import type { MediaPicker } from './media-picker';
 import type { NotificationService } from './notifications';
 import type { SecureStorage } from './secure-storage';
 
@@ -6,6 +8,9 @@ import type { SecureStorage } from './secure-storage';
 export type Services = {
   configuration: { defaultServerUrl: string | null; isHttpAllowed: boolean };
   crashReporter: CrashReporter;
+  files: FileService;
+  mediaPicker: MediaPicker;
+  PdfView: PdfView;
   notifications: NotificationService;
   secureStorage: SecureStorage;
 };

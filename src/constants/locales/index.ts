@@ -2,6 +2,7 @@ import { alarms } from './alarms';
 import { auth } from './auth';
 import { common } from './common';
 import { home } from './home';
+import { media } from './media';
 import { settings } from './settings';
 import { sources } from './sources';
 import { sync } from './sync';
@@ -18,6 +19,7 @@ export const STRINGS = {
   auth,
   common,
   home,
+  media,
   settings,
   sources,
   sync,

@@ -1,12 +1,18 @@
 import type { Services } from '@/services/registry';
 
 import { deviceCrashReporter } from './crash-reporter';
+import { deviceFiles } from './files';
+import { deviceMediaPicker } from './media-picker';
 import { deviceNotifications } from './notifications';
+import { DevicePdfView } from './pdf-view';
 import { deviceSecureStorage } from './secure-storage';
 
 export const deviceServices: Services = {
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: __DEV__ },
   crashReporter: deviceCrashReporter,
+  files: deviceFiles,
+  mediaPicker: deviceMediaPicker,
+  PdfView: DevicePdfView,
   notifications: deviceNotifications,
   secureStorage: deviceSecureStorage,
 };
