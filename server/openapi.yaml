@@ -1909,6 +1909,178 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /hubs:
+    get:
+      operationId: hubs_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - hubs
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHubSummaryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: hubs_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - hubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewHubRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hub'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /hubs/{id}:
+    get:
+      operationId: hubs_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hubs
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hub'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: hubs_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedHubChangeRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hub'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: hubs_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hubs
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /hubs/order:
+    post:
+      operationId: hubs_order_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - hubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HubOrderRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /invites:
     get:
       operationId: invites_list
@@ -3322,6 +3494,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /tags/{id}/default-scale:
+    get:
+      operationId: tags_default_scale_retrieve
+      description: Suggest a widget's scale from the tag's last seven days and its
+        alarms.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scale'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /tags/{id}/export:
     get:
       operationId: tags_export_retrieve
@@ -3638,6 +3839,165 @@ paths:
               schema:
                 $ref: '#/components/schemas/User'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /widgets:
+    get:
+      operationId: widgets_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+        description: The anchored widgets that show this device or stand beside it.
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: site_id
+        schema:
+          type: string
+          format: uuid
+        description: The widgets anchored on this site.
+      tags:
+      - widgets
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWidgetList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: widgets_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - widgets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WidgetRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Widget'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /widgets/{id}:
+    get:
+      operationId: widgets_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - widgets
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Widget'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: widgets_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - widgets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWidgetRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Widget'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: widgets_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - widgets
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -4620,6 +4980,87 @@ components:
       - name
       - priority
       - tag_id
+    Anchor:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        z:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          default: 1.5
+        yaw:
+          type: number
+          format: double
+          default: 0.0
+          description: 'The direction in which the front faces: radians counterclockwise
+            from +x.'
+        scale:
+          type: number
+          format: double
+          maximum: 4
+          minimum: 0.25
+          default: 1.0
+      required:
+      - scale
+      - site_id
+      - x
+      - y
+      - yaw
+      - z
+    AnchorRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        site_id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        y:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+        z:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: -10000
+          default: 1.5
+        yaw:
+          type: number
+          format: double
+          default: 0.0
+          description: 'The direction in which the front faces: radians counterclockwise
+            from +x.'
+        scale:
+          type: number
+          format: double
+          maximum: 4
+          minimum: 0.25
+          default: 1.0
+      required:
+      - site_id
+      - x
+      - y
     Attachment:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -5500,6 +5941,94 @@ components:
       - code
       - field
       - message
+    GaugeWidget:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - gauge
+          type: string
+          x-spec-enum-id: 2557986cba7120f2
+        config:
+          $ref: '#/components/schemas/ScaleConfig'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag:
+          allOf:
+          - $ref: '#/components/schemas/TagSummary'
+          readOnly: true
+          nullable: true
+        media:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          readOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/Anchor'
+          nullable: true
+        alarm_priority:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: The most urgent priority among the tag's active alarms.
+        can_edit:
+          type: boolean
+          readOnly: true
+      required:
+      - alarm_priority
+      - anchor
+      - can_edit
+      - config
+      - hub_id
+      - id
+      - kind
+      - media
+      - tag
+      - tag_id
+    GaugeWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - gauge
+          type: string
+          x-spec-enum-id: 2557986cba7120f2
+        config:
+          $ref: '#/components/schemas/ScaleConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
+      required:
+      - kind
     Group:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -5604,6 +6133,168 @@ components:
       - source_count
       - unread_message_count
       - unread_notification_count
+    Hub:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        owner_id:
+          type: string
+          format: uuid
+          readOnly: true
+        owner_name:
+          type: string
+          readOnly: true
+        shared_user_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        shared_group_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        widgets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Widget'
+          readOnly: true
+      required:
+      - id
+      - name
+      - owner_id
+      - owner_name
+      - shared_group_ids
+      - shared_user_ids
+      - widgets
+    HubOrderRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        hub_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - hub_ids
+    HubSummary:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        owner_id:
+          type: string
+          format: uuid
+          readOnly: true
+        owner_name:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
+      - owner_id
+      - owner_name
+    ImageWidget:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - image
+          type: string
+          x-spec-enum-id: 470209e2133be399
+        config:
+          $ref: '#/components/schemas/TitleConfig'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag:
+          allOf:
+          - $ref: '#/components/schemas/TagSummary'
+          readOnly: true
+          nullable: true
+        media:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          readOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/Anchor'
+          nullable: true
+        alarm_priority:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: The most urgent priority among the tag's active alarms.
+        can_edit:
+          type: boolean
+          readOnly: true
+      required:
+      - alarm_priority
+      - anchor
+      - can_edit
+      - config
+      - hub_id
+      - id
+      - kind
+      - media
+      - tag
+      - tag_id
+    ImageWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - image
+          type: string
+          x-spec-enum-id: 470209e2133be399
+        config:
+          $ref: '#/components/schemas/TitleConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
+      required:
+      - kind
     ImportedTags:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -5977,6 +6668,127 @@ components:
       - display_name
       - email
       - password
+    LinkConfig:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        url:
+          description: Blank when the widget's `media` is a PDF.
+          oneOf:
+          - type: string
+            pattern: (?i)^https?://[^\s/]+\S*$
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+      required:
+      - title
+      - url
+    LinkConfigRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        url:
+          description: Blank when the widget's `media` is a PDF.
+          oneOf:
+          - type: string
+            pattern: (?i)^https?://[^\s/]+\S*$
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+    LinkWidget:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - link
+          type: string
+          x-spec-enum-id: c63d96495ca2546a
+        config:
+          $ref: '#/components/schemas/LinkConfig'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag:
+          allOf:
+          - $ref: '#/components/schemas/TagSummary'
+          readOnly: true
+          nullable: true
+        media:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          readOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/Anchor'
+          nullable: true
+        alarm_priority:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: The most urgent priority among the tag's active alarms.
+        can_edit:
+          type: boolean
+          readOnly: true
+      required:
+      - alarm_priority
+      - anchor
+      - can_edit
+      - config
+      - hub_id
+      - id
+      - kind
+      - media
+      - tag
+      - tag_id
+    LinkWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - link
+          type: string
+          x-spec-enum-id: c63d96495ca2546a
+        config:
+          $ref: '#/components/schemas/LinkConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
+      required:
+      - kind
     LoginRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -6097,6 +6909,37 @@ components:
       - sequence
       - x
       - y
+    MapStep:
+      type: object
+      description: An anchored step of an open work order. `id` is the work order's,
+        so several items can share it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        step_id:
+          type: string
+          format: uuid
+        step_index:
+          type: integer
+        text:
+          type: string
+        reference:
+          type: string
+      required:
+      - id
+      - reference
+      - step_id
+      - step_index
+      - text
+      - x
+      - y
     MapTag:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -6139,6 +6982,37 @@ components:
       - id
       - name
       - recorded_at
+      - x
+      - y
+    MapWidget:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        kind:
+          enum:
+          - gauge
+          - meter
+          - trend
+          - model3d
+          - image
+          - link
+          type: string
+          x-spec-enum-id: 858bdd80f2f5100f
+        name:
+          type: string
+      required:
+      - id
+      - kind
+      - name
       - x
       - y
     MapWorkOrder:
@@ -6603,6 +7477,302 @@ components:
       - sender
       - sent_at
       - text
+    MeterWidget:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - meter
+          type: string
+          x-spec-enum-id: 9a5f90b2630ebbed
+        config:
+          $ref: '#/components/schemas/ScaleConfig'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag:
+          allOf:
+          - $ref: '#/components/schemas/TagSummary'
+          readOnly: true
+          nullable: true
+        media:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          readOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/Anchor'
+          nullable: true
+        alarm_priority:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: The most urgent priority among the tag's active alarms.
+        can_edit:
+          type: boolean
+          readOnly: true
+      required:
+      - alarm_priority
+      - anchor
+      - can_edit
+      - config
+      - hub_id
+      - id
+      - kind
+      - media
+      - tag
+      - tag_id
+    MeterWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - meter
+          type: string
+          x-spec-enum-id: 9a5f90b2630ebbed
+        config:
+          $ref: '#/components/schemas/ScaleConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
+      required:
+      - kind
+    ModelConfig:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        normal_min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        normal_max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+        precision:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: Digits after the decimal point.
+        asset:
+          enum:
+          - tank
+          - fan
+          - valve
+          - lamp
+          - upload
+          type: string
+          x-spec-enum-id: 1bf4c573a2589b83
+          description: '`upload` shows the widget''s `media`.'
+        binding:
+          enum:
+          - fill
+          - rotation
+          - color
+          type: string
+          x-spec-enum-id: e82cdba741a503f8
+          description: What the tag's value drives.
+      required:
+      - asset
+      - binding
+      - max
+      - min
+      - normal_max
+      - normal_min
+      - precision
+      - title
+      - unit
+    ModelConfigRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        normal_min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        normal_max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+        precision:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: Digits after the decimal point.
+        asset:
+          enum:
+          - tank
+          - fan
+          - valve
+          - lamp
+          - upload
+          type: string
+          x-spec-enum-id: 1bf4c573a2589b83
+          description: '`upload` shows the widget''s `media`.'
+        binding:
+          enum:
+          - fill
+          - rotation
+          - color
+          type: string
+          x-spec-enum-id: e82cdba741a503f8
+          description: What the tag's value drives.
+    ModelWidget:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - model3d
+          type: string
+          x-spec-enum-id: b8bde5a7dd70958b
+        config:
+          $ref: '#/components/schemas/ModelConfig'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag:
+          allOf:
+          - $ref: '#/components/schemas/TagSummary'
+          readOnly: true
+          nullable: true
+        media:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          readOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/Anchor'
+          nullable: true
+        alarm_priority:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: The most urgent priority among the tag's active alarms.
+        can_edit:
+          type: boolean
+          readOnly: true
+      required:
+      - alarm_priority
+      - anchor
+      - can_edit
+      - config
+      - hub_id
+      - id
+      - kind
+      - media
+      - tag
+      - tag_id
+    ModelWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - model3d
+          type: string
+          x-spec-enum-id: b8bde5a7dd70958b
+        config:
+          $ref: '#/components/schemas/ModelConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
+      required:
+      - kind
     MuteRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -6649,6 +7819,34 @@ components:
           nullable: true
         is_organization_wide:
           type: boolean
+    NewHubRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        shared_user_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        shared_group_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        device_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          description: Fills the hub with a widget for each of the device's tags.
+      required:
+      - name
     NewLocationRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -6922,6 +8120,20 @@ components:
       required:
       - next
       - results
+    PaginatedHubSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HubSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedInviteList:
       type: object
       properties:
@@ -7083,6 +8295,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/User'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedWidgetList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Widget'
         next:
           type: string
           format: uri
@@ -7340,6 +8566,37 @@ components:
           nullable: true
         pinned:
           type: boolean
+    PatchedGaugeWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - gauge
+          type: string
+          x-spec-enum-id: 2557986cba7120f2
+        config:
+          $ref: '#/components/schemas/ScaleConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
     PatchedGroupRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -7356,6 +8613,97 @@ components:
           items:
             type: string
             format: uuid
+    PatchedHubChangeRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        shared_user_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        shared_group_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        widget_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          writeOnly: true
+          description: The widgets' new order.
+          maxItems: 100
+    PatchedImageWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - image
+          type: string
+          x-spec-enum-id: 470209e2133be399
+        config:
+          $ref: '#/components/schemas/TitleConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
+    PatchedLinkWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - link
+          type: string
+          x-spec-enum-id: c63d96495ca2546a
+        config:
+          $ref: '#/components/schemas/LinkConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
     PatchedMarkerRequest:
       type: object
       description: x, y and z are the centre of the printed picture.
@@ -7395,6 +8743,68 @@ components:
           nullable: true
           description: 'The direction in which the printed side faces: radians counterclockwise
             from +x.'
+    PatchedMeterWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - meter
+          type: string
+          x-spec-enum-id: 9a5f90b2630ebbed
+        config:
+          $ref: '#/components/schemas/ScaleConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
+    PatchedModelWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - model3d
+          type: string
+          x-spec-enum-id: b8bde5a7dd70958b
+        config:
+          $ref: '#/components/schemas/ModelConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
     PatchedOrganizationSettingsRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -7499,6 +8909,37 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedTrendWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - trend
+          type: string
+          x-spec-enum-id: ae8fe8fcc367cea5
+        config:
+          $ref: '#/components/schemas/TrendConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
     PatchedUserRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -7517,6 +8958,23 @@ components:
           x-spec-enum-id: c03516f9465c4e1f
         active:
           type: boolean
+    PatchedWidgetRequest:
+      oneOf:
+      - $ref: '#/components/schemas/PatchedGaugeWidgetRequest'
+      - $ref: '#/components/schemas/PatchedMeterWidgetRequest'
+      - $ref: '#/components/schemas/PatchedTrendWidgetRequest'
+      - $ref: '#/components/schemas/PatchedModelWidgetRequest'
+      - $ref: '#/components/schemas/PatchedImageWidgetRequest'
+      - $ref: '#/components/schemas/PatchedLinkWidgetRequest'
+      discriminator:
+        propertyName: kind
+        mapping:
+          gauge: '#/components/schemas/PatchedGaugeWidgetRequest'
+          meter: '#/components/schemas/PatchedMeterWidgetRequest'
+          trend: '#/components/schemas/PatchedTrendWidgetRequest'
+          model3d: '#/components/schemas/PatchedModelWidgetRequest'
+          image: '#/components/schemas/PatchedImageWidgetRequest'
+          link: '#/components/schemas/PatchedLinkWidgetRequest'
     PatchedWorkOrderRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -7862,6 +9320,129 @@ components:
       required:
       - next
       - results
+    Scale:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        normal_min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        normal_max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+        precision:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: Digits after the decimal point.
+      required:
+      - max
+      - min
+      - normal_max
+      - normal_min
+      - precision
+      - unit
+    ScaleConfig:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        normal_min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        normal_max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+        precision:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: Digits after the decimal point.
+      required:
+      - max
+      - min
+      - normal_max
+      - normal_min
+      - precision
+      - title
+      - unit
+    ScaleConfigRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        normal_min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        normal_max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+        precision:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: Digits after the decimal point.
     Scan:
       type: object
       description: Metres, right-handed, z up. The floor may be at any z.
@@ -8254,6 +9835,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MapWorkOrder'
+        work_steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapStep'
+        widgets:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapWidget'
         devices:
           type: array
           items:
@@ -8273,7 +9862,9 @@ components:
       - messages
       - truncated_layers
       - user_positions
+      - widgets
       - work_orders
+      - work_steps
     SiteRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -8368,7 +9959,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Attachment'
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/Anchor'
+          nullable: true
       required:
+      - anchor
       - attachments
       - id
       - is_numeric
@@ -8416,6 +10012,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AttachmentRequest'
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
       required:
       - text
       - type
@@ -8758,6 +10358,22 @@ components:
       required:
       - completed_at
       - started_at
+    TitleConfig:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+      required:
+      - title
+    TitleConfigRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
     TrainingRun:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -8792,6 +10408,185 @@ components:
       - id
       - procedure_version_id
       - started_at
+    TrendConfig:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        normal_min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        normal_max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+        precision:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: Digits after the decimal point.
+        duration_hours:
+          type: integer
+          maximum: 720
+          minimum: 1
+      required:
+      - duration_hours
+      - max
+      - min
+      - normal_max
+      - normal_min
+      - precision
+      - title
+      - unit
+    TrendConfigRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        normal_min:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        normal_max:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+        precision:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: Digits after the decimal point.
+        duration_hours:
+          type: integer
+          maximum: 720
+          minimum: 1
+    TrendWidget:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - trend
+          type: string
+          x-spec-enum-id: ae8fe8fcc367cea5
+        config:
+          $ref: '#/components/schemas/TrendConfig'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag:
+          allOf:
+          - $ref: '#/components/schemas/TagSummary'
+          readOnly: true
+          nullable: true
+        media:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          readOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/Anchor'
+          nullable: true
+        alarm_priority:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: The most urgent priority among the tag's active alarms.
+        can_edit:
+          type: boolean
+          readOnly: true
+      required:
+      - alarm_priority
+      - anchor
+      - can_edit
+      - config
+      - hub_id
+      - id
+      - kind
+      - media
+      - tag
+      - tag_id
+    TrendWidgetRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - trend
+          type: string
+          x-spec-enum-id: ae8fe8fcc367cea5
+        config:
+          $ref: '#/components/schemas/TrendConfigRequest'
+        hub_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        media_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/AnchorRequest'
+          nullable: true
+      required:
+      - kind
     UnstaffedAlarm:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -8955,6 +10750,40 @@ components:
       - row_count
       - run_lengths
       - run_values
+    Widget:
+      oneOf:
+      - $ref: '#/components/schemas/GaugeWidget'
+      - $ref: '#/components/schemas/MeterWidget'
+      - $ref: '#/components/schemas/TrendWidget'
+      - $ref: '#/components/schemas/ModelWidget'
+      - $ref: '#/components/schemas/ImageWidget'
+      - $ref: '#/components/schemas/LinkWidget'
+      discriminator:
+        propertyName: kind
+        mapping:
+          gauge: '#/components/schemas/GaugeWidget'
+          meter: '#/components/schemas/MeterWidget'
+          trend: '#/components/schemas/TrendWidget'
+          model3d: '#/components/schemas/ModelWidget'
+          image: '#/components/schemas/ImageWidget'
+          link: '#/components/schemas/LinkWidget'
+    WidgetRequest:
+      oneOf:
+      - $ref: '#/components/schemas/GaugeWidgetRequest'
+      - $ref: '#/components/schemas/MeterWidgetRequest'
+      - $ref: '#/components/schemas/TrendWidgetRequest'
+      - $ref: '#/components/schemas/ModelWidgetRequest'
+      - $ref: '#/components/schemas/ImageWidgetRequest'
+      - $ref: '#/components/schemas/LinkWidgetRequest'
+      discriminator:
+        propertyName: kind
+        mapping:
+          gauge: '#/components/schemas/GaugeWidgetRequest'
+          meter: '#/components/schemas/MeterWidgetRequest'
+          trend: '#/components/schemas/TrendWidgetRequest'
+          model3d: '#/components/schemas/ModelWidgetRequest'
+          image: '#/components/schemas/ImageWidgetRequest'
+          link: '#/components/schemas/LinkWidgetRequest'
     WorkOrder:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.

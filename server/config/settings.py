@@ -40,6 +40,7 @@ PRODUCT_APPS = [
     "gaugewalk.alarms",
     "gaugewalk.procedures",
     "gaugewalk.work_orders",
+    "gaugewalk.hmi",
     "gaugewalk.collector",
     "gaugewalk.messaging",
     "gaugewalk.exports",

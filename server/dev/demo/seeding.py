@@ -2,6 +2,7 @@ from django.db import transaction
 
 from dev.demo.alarms import seed_alarms
 from dev.demo.billing import seed_billing
+from dev.demo.hmi import seed_hmi
 from dev.demo.messages import seed_messages
 from dev.demo.plant_data import seed_plant_data
 from dev.demo.sites import seed_sites
@@ -21,3 +22,4 @@ def seed_demo_plant() -> None:
     seed_work_orders(organization)
     seed_billing(organization)
     seed_messages(organization)
+    seed_hmi(organization)

@@ -7,6 +7,7 @@ fields, as `values()` where the layer can be large.
 from typing import Any
 
 from django.db.models import F, OuterRef, QuerySet, Subquery, TextField, Value
+from django.db.models.fields.json import KT
 from django.db.models.functions import Concat, JSONObject
 from django.db.models.lookups import IsNull
 from rest_framework import serializers
@@ -14,6 +15,7 @@ from rest_framework import serializers
 from gaugewalk.accounts.models import User
 from gaugewalk.alarms.models import ACTIVE_EVENT_FILTER, AlarmEvent
 from gaugewalk.common.serializers import Serializer
+from gaugewalk.hmi.models import Widget, WidgetKind
 from gaugewalk.sites.models import Device, Site, UserPosition
 from gaugewalk.telemetry.models import DataType, Tag
 from gaugewalk.work_orders.models import OPEN_WORK_ORDER_FILTER, REFERENCE_PREFIX, WorkOrder, WorkOrderState
@@ -94,6 +96,41 @@ def get_work_orders(user: User, site: Site) -> LayerRows:
         y=F("device__y"),
     )
     return rows
+
+
+class MapStepSerializer(MapItemSerializer):
+    """An anchored step of an open work order. `id` is the work order's, so several items can share it."""
+
+    step_id = serializers.UUIDField()
+    step_index = serializers.IntegerField()
+    text = serializers.CharField()
+    reference = serializers.CharField()
+
+
+def get_work_steps(user: User, site: Site) -> LayerRows:
+    work_orders = WorkOrder.objects.visible_to(user).filter(
+        OPEN_WORK_ORDER_FILTER, procedure_version__steps__site=site
+    )
+    rows: LayerRows = work_orders.values(
+        "id",
+        reference=Concat(Value(REFERENCE_PREFIX), "number", output_field=TextField()),
+        step_id=F("procedure_version__steps__id"),
+        step_index=F("procedure_version__steps__index"),
+        text=F("procedure_version__steps__text"),
+        x=F("procedure_version__steps__x"),
+        y=F("procedure_version__steps__y"),
+    )
+    return rows.order_by("due_at", "id", "step_index")
+
+
+class MapWidgetSerializer(MapItemSerializer):
+    kind = serializers.ChoiceField(WidgetKind.choices)
+    name = serializers.CharField()
+
+
+def get_anchored_widgets(user: User, site: Site) -> LayerRows:
+    widgets = Widget.objects.visible_to(user).filter(site=site)
+    return widgets.order_by("-created_at").values("id", "x", "y", "kind", name=KT("config__title"))
 
 
 class MapTagSerializer(Serializer):

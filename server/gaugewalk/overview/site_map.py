@@ -19,6 +19,8 @@ LAYER_QUERIES: dict[str, Callable[[User, Site], map_layers.LayerRows]] = {
     "user_positions": map_layers.get_user_positions,
     "alarms": map_layers.get_alarms,
     "work_orders": map_layers.get_work_orders,
+    "work_steps": map_layers.get_work_steps,
+    "widgets": map_layers.get_anchored_widgets,
     "devices": map_layers.get_pinned_devices,
     "messages": get_map_messages,
 }
@@ -28,6 +30,8 @@ class SiteMapSerializer(Serializer):
     user_positions = map_layers.MapUserSerializer(many=True)
     alarms = map_layers.MapAlarmSerializer(many=True)
     work_orders = map_layers.MapWorkOrderSerializer(many=True)
+    work_steps = map_layers.MapStepSerializer(many=True)
+    widgets = map_layers.MapWidgetSerializer(many=True)
     devices = map_layers.MapDeviceSerializer(many=True)
     messages = MapMessageSerializer(many=True)
     truncated_layers = serializers.ListField(

@@ -4,6 +4,7 @@ from gaugewalk.accounts.models import ArchivableModel, User
 from gaugewalk.accounts.roles import EMPLOYEE_ROLES, Role
 from gaugewalk.common.models import BaseModel
 from gaugewalk.media.models import Media
+from gaugewalk.sites.anchors import AnchoredModel
 from gaugewalk.telemetry.models import Tag
 
 
@@ -43,7 +44,7 @@ class Procedure(ArchivableModel):
 
 
 class ProcedureVersion(BaseModel):
-    """One save of a procedure. Neither it nor its steps ever change."""
+    """One save of a procedure. It never changes, except that anchors follow their site."""
 
     procedure = models.ForeignKey(Procedure, on_delete=models.CASCADE, related_name="versions")
     number = models.PositiveIntegerField()
@@ -56,7 +57,7 @@ class ProcedureVersion(BaseModel):
         constraints = [models.UniqueConstraint(fields=["procedure", "number"], name="one_version_per_number")]
 
 
-class Step(BaseModel):
+class Step(BaseModel, AnchoredModel):
     version = models.ForeignKey(ProcedureVersion, on_delete=models.CASCADE, related_name="steps")
     index = models.PositiveSmallIntegerField()
     type = models.CharField(max_length=20, choices=StepType)

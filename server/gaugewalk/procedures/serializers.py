@@ -9,6 +9,7 @@ from gaugewalk.accounts.scoping import VisibleIdField
 from gaugewalk.common.serializers import ModelSerializer
 from gaugewalk.media.serializers import MediaIdField, MediaSerializer
 from gaugewalk.procedures.models import Attachment, AttachmentKind, Procedure, Step, StepType
+from gaugewalk.sites.anchors import AnchorSerializer
 from gaugewalk.telemetry.models import Tag
 
 MAX_STEP_COUNT = 200
@@ -56,6 +57,7 @@ class AttachmentSerializer(ModelSerializer[Attachment]):
 class StepSerializer(ModelSerializer[Step]):
     id = serializers.UUIDField(read_only=True)
     tag_id = VisibleIdField(source="tag", queryset=Tag.objects.all(), required=False, allow_null=True)
+    anchor = AnchorSerializer(required=False, allow_null=True)
     is_numeric = serializers.BooleanField(read_only=True)
     attachments = serializers.ListSerializer[Any](
         child=AttachmentSerializer(), required=False, max_length=MAX_ATTACHMENT_COUNT
@@ -74,6 +76,7 @@ class StepSerializer(ModelSerializer[Step]):
             "tag_id",
             "is_numeric",
             "attachments",
+            "anchor",
         )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

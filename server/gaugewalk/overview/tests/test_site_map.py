@@ -5,6 +5,8 @@ from django.utils import timezone
 
 from gaugewalk.alarms.tests.factories import AlarmEventFactory
 from gaugewalk.overview import site_map
+from gaugewalk.procedures.tests.factories import StepFactory
+from gaugewalk.sites.anchors import Anchor
 from gaugewalk.sites.tests.factories import DeviceFactory, SiteFactory, UserPositionFactory
 from gaugewalk.work_orders.tests.factories import WorkOrderFactory
 
@@ -93,3 +95,13 @@ def test_full_layer_keeps_its_worst_alarms_and_says_so(get_map, organization, te
         [1],
         ["alarms"],
     )
+
+
+def test_anchored_steps_of_visible_work_appear_at_their_anchors(get_map, organization, site, contractor):
+    own_work_order = WorkOrderFactory(organization=organization, assignees=[contractor])
+    for work_order in (own_work_order, WorkOrderFactory(organization=organization)):
+        for anchor in (Anchor(site.id, x=1, y=2), None, Anchor(site.id, x=5, y=6)):
+            StepFactory(version=work_order.procedure_version, anchor=anchor)
+
+    work_order_id = str(own_work_order.id)
+    assert list_positions(get_map(contractor)["work_steps"]) == [(work_order_id, 1, 2), (work_order_id, 5, 6)]

@@ -12,7 +12,7 @@ from gaugewalk.sites.events import emit_site_change
 from gaugewalk.sites.floor.raster import MAX_SITE_EXTENT_M
 from gaugewalk.sites.floor.scan import Scan
 from gaugewalk.sites.models import FloorStatus, Site, SiteScan, UserPosition
-from gaugewalk.sites.signals import site_rescaled
+from gaugewalk.sites.signals import site_archived, site_rescaled
 from gaugewalk.sites.tasks import build_floors_now
 
 MAX_SCAN_COUNT = 50
@@ -91,6 +91,7 @@ def archive_site(*, site: Site) -> None:
     site.markers.update(site=None, x=None, y=None, z=None, yaw=None)
     site.zones.all().delete()
     UserPosition.objects.filter(site=site).delete()
+    site_archived.send(sender=Site, site=site)
     emit_site_change(site.organization_id)
 
 
