@@ -1,77 +1,100 @@
-import * as Clipboard from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Field } from '@/components/ui/field';
+import { FormScreen } from '@/components/ui/form-screen';
+import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import { OptionList } from '@/components/ui/select-field';
 import { Text } from '@/components/ui/text';
-import { ADMIN_ROLES, MANAGEMENT_ROLES, ROLES, type Role } from '@/constants/roles';
-import { useHasRole } from '@/hooks/session/use-current-user';
-import { useCreateInvite } from '@/hooks/team/use-users';
+import { TextField } from '@/components/ui/text-field';
+import { ROLES, type Role } from '@/constants/roles';
+import { useCreateInvite } from '@/hooks/team/use-invites';
+import { useRoleOptions } from '@/hooks/team/use-role-options';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useNewId } from '@/hooks/use-new-id';
+import { useValidatedForm } from '@/hooks/use-validated-form';
 import type { Schemas } from '@/lib/api/types';
-import { showToast } from '@/lib/toast';
-import { getServerUrl } from '@/stores/preferences-store';
+import { emailText } from '@/lib/form-schemas';
+import { copyInvitation, formatInviteCode } from '@/lib/invitations';
+
+const inviteSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .refine((email) => email === '' || emailText.safeParse(email).success, 'email_invalid'),
+  role: z.enum(ROLES),
+});
 
 export function InviteScreen(): ReactNode {
-  const { t } = useTranslation();
-  const isAdmin = useHasRole(ADMIN_ROLES);
-  const [role, setRole] = useState<Role>('tech');
-  const { mutate: createInvite, data: invite, isPending, reset } = useCreateInvite();
-  const roleOptions = ROLES.filter((value) => isAdmin || !MANAGEMENT_ROLES.includes(value)).map((value) => ({
-    value,
-    label: t(`common.roles.${value}`),
-    description: t(`team.roleDescriptions.${value}`),
-  }));
+  const [invite, setInvite] = useState<Schemas['Invite'] | null>(null);
+  if (invite) return <CreatedInvite invite={invite} onRestart={() => setInvite(null)} />;
+  return <InviteForm onCreated={setInvite} />;
+}
 
-  if (invite) return <CreatedInvite invite={invite} onRestart={reset} />;
+function InviteForm({ onCreated }: { onCreated: (invite: Schemas['Invite']) => void }) {
+  const { t } = useTranslation();
+  const id = useNewId();
+  const roleOptions = useRoleOptions();
+  const createInvite = useCreateInvite();
+  const form = useValidatedForm({
+    schema: inviteSchema,
+    defaultValues: { email: '', role: 'tech' as Role },
+    onSubmit: async (values) => onCreated(await createInvite.mutateAsync({ id, ...values })),
+  });
+  const role = form.getFieldProps('role');
+
   return (
-    <Screen
+    <FormScreen
       title={t('team.invite')}
-      footer={
-        <Button
-          className="flex-1"
-          label={t('team.createCode')}
-          isLoading={isPending}
-          onPress={() => createInvite({ role })}
-        />
-      }
+      form={form}
+      submitLabel={t(form.values.email.trim() ? 'team.sendInvite' : 'team.createCode')}
     >
-      <ScrollContent>
-        <Card>
-          <OptionList options={roleOptions} selectedValues={[role]} onSelect={setRole} />
+      <TextField
+        kind="email"
+        autoComplete="off"
+        label={t('team.inviteEmail')}
+        hint={t('team.inviteEmailHint')}
+        {...form.getFieldProps('email')}
+      />
+      <Field label={t('team.role')} error={role.error}>
+        <Card className="!py-2">
+          <OptionList options={roleOptions} selectedValues={[role.value]} onSelect={role.onChange} />
         </Card>
-      </ScrollContent>
-    </Screen>
+      </Field>
+    </FormScreen>
   );
 }
 
 function CreatedInvite({ invite, onRestart }: { invite: Schemas['Invite']; onRestart: () => void }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormat();
-  const code = invite.code.replace(/(.{4})(?=.)/g, '$1-');
-
-  const copyInvitation = async () => {
-    await Clipboard.setStringAsync(t('team.invitationText', { serverUrl: getServerUrl(), code }));
-    showToast({ title: t('team.copied') });
-  };
 
   return (
     <Screen
       title={t('team.invite')}
       footer={
-        <Button className="flex-1" icon="copy" label={t('team.copyInvitation')} onPress={copyInvitation} />
+        <Button
+          className="flex-1"
+          icon="copy"
+          label={t('team.copyInvitation')}
+          onPress={() => copyInvitation(invite.code)}
+        />
       }
     >
       <ScrollContent>
+        {invite.email ? (
+          <Notice tone="success" icon="mail" text={t('team.inviteSent', { email: invite.email })} />
+        ) : null}
         <Card className="!py-8">
           <Text variant="label" color="muted" isCentered>
             {t(`common.roles.${invite.role}`)}
           </Text>
           <Text variant="title" isCentered isNumeric selectable>
-            {code}
+            {formatInviteCode(invite.code)}
           </Text>
           <Text color="muted" isCentered>
             {t('team.codeValidity', { time: formatTimestamp(invite.expires_at) })}

@@ -39,7 +39,7 @@ def create_invite(
     if role in MANAGEMENT_ROLES:
         require_role(actor, ADMIN_ROLES)
     if email and User.objects.visible_to(actor).filter(email=email).exists():
-        raise ConflictError("email_taken", "email belongs to a user of this organization.", field="email")
+        raise ConflictError("already_member", "email belongs to a user of this organization.", field="email")
     code = generate_code(INVITE_CODE_LENGTH)
     invite = Invite.objects.create(
         id=id or uuid4(),
