@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useNotificationDelivery } from '@/hooks/notifications/use-notification-delivery';
 import { useQueueDelivery } from '@/hooks/queue/use-queue-delivery';
+import { useSystemNotificationTaps } from '@/hooks/notifications/use-notification-opening';
 import { useEventInvalidation } from '@/hooks/realtime/use-event-invalidation';
 import { useProfileSync } from '@/hooks/session/use-profile-sync';
 
@@ -10,6 +11,9 @@ export function SessionTasks(): ReactNode {
   useProfileSync();
   useQueueDelivery();
   useNotificationDelivery();
+  useSystemNotificationTaps();
+  useEventInvalidation('notification:new', ['notifications', 'home']);
+  useEventInvalidation('notification:read', ['notifications', 'home']);
   useEventInvalidation('alarm:event', ['alarm-events', 'home']);
   useEventInvalidation('source:status', ['sources', 'home']);
   return null;

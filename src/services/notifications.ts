@@ -7,6 +7,8 @@ export type LocalNotification = {
   isUrgent: boolean;
 };
 
+export type OpenedNotification = Pick<LocalNotification, 'id' | 'link'>;
+
 export type NotificationService = {
   /** Asks for permission, and returns the device's APNs or FCM token if the build has one. */
   register(): Promise<string | null>;
@@ -14,6 +16,6 @@ export type NotificationService = {
   /** Returns whether the system displayed the notification. */
   show(notification: LocalNotification): Promise<boolean>;
   /** Also reports the notification that started the app. Returns the function that removes `listener`. */
-  addOpenListener(listener: (link: string) => void): () => void;
+  addOpenListener(listener: (notification: OpenedNotification) => void): () => void;
   dismissAll(): Promise<void>;
 };

@@ -4,19 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Menu, MenuItem } from '@/components/ui/menu';
 import { Section } from '@/components/ui/section';
-import { MANAGEMENT_ROLES } from '@/constants/roles';
+import { ADMIN_ROLES, MANAGEMENT_ROLES } from '@/constants/roles';
 import { useHasRole } from '@/hooks/session/use-current-user';
 
 export function AdministrationMenu(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isManagement = useHasRole(MANAGEMENT_ROLES);
+  const isAdmin = useHasRole(ADMIN_ROLES);
 
   if (!isManagement) return null;
   return (
     <Section title={t('settings.administration')}>
       <Menu>
         <MenuItem icon="group" label={t('team.title')} onPress={() => navigation.navigate('Team')} />
+        {isAdmin && (
+          <MenuItem icon="history" label={t('audit.title')} onPress={() => navigation.navigate('AuditLog')} />
+        )}
       </Menu>
     </Section>
   );

@@ -18,7 +18,9 @@ export function InviteList(): ReactNode {
   return (
     <ItemList
       query={useInvites()}
-      emptyState={<EmptyState icon="invite" title={t('team.noInvitesTitle')} body={t('team.noInvitesBody')} />}
+      emptyState={
+        <EmptyState icon="invite" title={t('team.noInvitesTitle')} body={t('team.noInvitesBody')} />
+      }
       renderItem={(invite) => <InviteCard invite={invite} />}
     />
   );

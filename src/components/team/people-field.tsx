@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/avatar';
 import type { FieldLabels } from '@/components/ui/field';
 import { MultiSelectField } from '@/components/ui/select-field';
 import { ROLES, type Role } from '@/constants/roles';
@@ -9,6 +8,8 @@ import { useGroups } from '@/hooks/team/use-groups';
 import { useUsers } from '@/hooks/team/use-users';
 import type { FieldProps } from '@/hooks/use-validated-form';
 import { getErrorMessage } from '@/lib/api/errors';
+
+import { UserAvatar } from './user-avatar';
 
 type IdsFieldProps = FieldLabels & FieldProps<string[]>;
 
@@ -25,7 +26,7 @@ export function PeopleField({
       value: user.id,
       label: user.display_name,
       description: t(`common.roles.${user.role}`),
-      leading: <Avatar name={user.display_name} size={40} />,
+      leading: <UserAvatar user={user} size={40} />,
     }));
 
   return (

@@ -29,7 +29,11 @@ export function StaffingGapNotice(): ReactNode {
   if (count === 0) return null;
   return (
     <Touchable className="min-h-12" onPress={() => navigation.navigate('StaffingGaps')}>
-      <Notice tone="warning" icon="warning" text={`${t('team.gaps.summary', { count })} ${t('team.gaps.review')}`} />
+      <Notice
+        tone="warning"
+        icon="warning"
+        text={`${t('team.gaps.summary', { count })} ${t('team.gaps.review')}`}
+      />
     </Touchable>
   );
 }

@@ -13,7 +13,9 @@ export function UserAvatar({ user, size = 44 }: UserAvatarProps): ReactNode {
   return (
     <View aria-hidden className="overflow-hidden rounded-full">
       <Avatar name={user.display_name} size={size} />
-      {photo && <Image source={{ uri: photo.url, cacheKey: photo.media_id }} style={StyleSheet.absoluteFill} />}
+      {photo && (
+        <Image source={{ uri: photo.url, cacheKey: photo.media_id }} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

@@ -1,8 +1,11 @@
 import { alarms } from './alarms';
+import { audit } from './audit';
 import { auth } from './auth';
 import { common } from './common';
 import { home } from './home';
+import { inbox } from './inbox';
 import { media } from './media';
+import { profile } from './profile';
 import { settings } from './settings';
 import { sources } from './sources';
 import { sync } from './sync';
@@ -16,10 +19,13 @@ export type Language = (typeof LANGUAGES)[number];
 /** One file an area, each with every language. An area's `errors` are keyed by the server's error codes. */
 export const STRINGS = {
   alarms,
+  audit,
   auth,
   common,
   home,
+  inbox,
   media,
+  profile,
   settings,
   sources,
   sync,

@@ -5,6 +5,7 @@ export type TagUpdate = Schemas['Sample'] & { tag_id: string };
 export type ServerEvents = {
   'alarm:event': (event: Schemas['AlarmEvent']) => void;
   'notification:new': (notification: Schemas['Notification']) => void;
+  'notification:read': (payload: object) => void;
   'source:status': (source: Pick<Schemas['DataSource'], 'id' | 'status'>) => void;
   'tag:update': (updates: TagUpdate[]) => void;
 };

@@ -7,7 +7,8 @@ import { AlarmEventCard } from '@/components/alarms/alarm-event-card';
 import { CountSummary } from '@/components/home/count-summary';
 import { Greeting } from '@/components/home/greeting';
 import { SetupChecklist } from '@/components/home/setup-checklist';
-import { Avatar } from '@/components/ui/avatar';
+import { NotificationBell } from '@/components/notifications/notification-bell';
+import { UserAvatar } from '@/components/team/user-avatar';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { Card, CardHeader } from '@/components/ui/card';
@@ -47,10 +48,10 @@ function AccountBar() {
   return (
     <View className="flex-row items-center justify-between">
       <Touchable aria-label={t('settings.title')} onPress={() => navigation.navigate('Settings')}>
-        <Avatar name={user.display_name} size={48} />
+        <UserAvatar user={user} size={48} />
       </Touchable>
       <BrandMark size={36} />
-      <View className="w-12" />
+      <NotificationBell />
     </View>
   );
 }

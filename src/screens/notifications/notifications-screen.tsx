@@ -77,7 +77,11 @@ function NotificationCard({ notification }: { notification: Schemas['Notificatio
           </Text>
         </View>
         {isUnread && (
-          <View role="img" aria-label={t('inbox.unread')} className="h-2.5 w-2.5 rounded-full bg-foreground" />
+          <View
+            role="img"
+            aria-label={t('inbox.unread')}
+            className="h-2.5 w-2.5 rounded-full bg-foreground"
+          />
         )}
       </Card>
     </Touchable>

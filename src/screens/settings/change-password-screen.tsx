@@ -11,7 +11,10 @@ import { useValidatedForm } from '@/hooks/use-validated-form';
 import { newPasswordText } from '@/lib/form-schemas';
 import { showToast } from '@/lib/toast';
 
-const passwordSchema = z.object({ current_password: z.string().min(1, 'required'), password: newPasswordText });
+const passwordSchema = z.object({
+  current_password: z.string().min(1, 'required'),
+  password: newPasswordText,
+});
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +32,11 @@ export function ChangePasswordScreen(): ReactNode {
 
   return (
     <FormScreen title={t('profile.changePassword')} form={form} submitLabel={t('common.save')}>
-      <TextField kind="password" label={t('profile.currentPassword')} {...form.getFieldProps('current_password')} />
+      <TextField
+        kind="password"
+        label={t('profile.currentPassword')}
+        {...form.getFieldProps('current_password')}
+      />
       <TextField
         kind="password"
         autoComplete="new-password"

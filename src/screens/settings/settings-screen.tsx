@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationPermissionNotice } from '@/components/notifications/permission-notice';
 import { AdministrationMenu } from '@/components/settings/administration-menu';
 import { AppearanceFields } from '@/components/settings/appearance-fields';
 import { PlantMenu } from '@/components/settings/plant-menu';
-import { Avatar } from '@/components/ui/avatar';
+import { UserAvatar } from '@/components/team/user-avatar';
 import { Card, CardHeader } from '@/components/ui/card';
 import { Menu, MenuItem } from '@/components/ui/menu';
 import { Screen, ScrollContent } from '@/components/ui/screen';
@@ -15,6 +17,7 @@ import { useSignOut } from '@/hooks/session/use-sign-out';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useCurrentUser();
   const signOut = useSignOut();
 
@@ -23,15 +26,17 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <Card>
           <CardHeader
-            leading={<Avatar name={user.display_name} size={52} />}
+            leading={<UserAvatar user={user} size={52} />}
             title={user.display_name}
-            subtitle={user.email}
+            subtitle={t('profile.edit')}
+            onPress={() => navigation.navigate('Profile')}
             trailing={<StatusPill label={t(`common.roles.${user.role}`)} />}
           />
         </Card>
         <PlantMenu />
         <AdministrationMenu />
         <Section title={t('settings.thisPhone')}>
+          <NotificationPermissionNotice />
           <AppearanceFields />
           <Menu>
             <MenuItem isDestructive icon="signOut" label={t('settings.signOut.confirm')} onPress={signOut} />

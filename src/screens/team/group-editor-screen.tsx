@@ -64,7 +64,11 @@ function GroupForm({ title, group }: { title: string; group: Schemas['Group'] | 
         placeholder={t('team.groupPlaceholder')}
         {...form.getFieldProps('name')}
       />
-      <PeopleField label={t('team.members')} {...form.getFieldProps('member_ids')} />
+      <PeopleField
+        label={t('team.members')}
+        hint={t('team.membersHint')}
+        {...form.getFieldProps('member_ids')}
+      />
     </FormScreen>
   );
 }

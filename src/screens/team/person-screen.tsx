@@ -54,7 +54,9 @@ function PersonDetails({ user }: { user: Schemas['User'] }) {
       </PersonHeader>
       {isAdmin && <AccountControls user={user} gapCount={gapCount} />}
       {gaps && gapCount > 0 && (
-        <Section title={user.active ? t('team.gaps.dependsOn', { name: user.display_name }) : t('team.gaps.title')}>
+        <Section
+          title={user.active ? t('team.gaps.dependsOn', { name: user.display_name }) : t('team.gaps.title')}
+        >
           <StaffingGapCards gaps={gaps} tone={user.active ? 'neutral' : 'warning'} />
         </Section>
       )}
@@ -98,7 +100,12 @@ function AccountControls({ user, gapCount }: { user: Schemas['User']; gapCount: 
 
   return (
     <>
-      <SelectField label={t('team.role')} options={roleOptions} value={user.role} onChange={confirmRoleChange} />
+      <SelectField
+        label={t('team.role')}
+        options={roleOptions}
+        value={user.role}
+        onChange={confirmRoleChange}
+      />
       <Menu>
         <MenuItem
           icon="history"
@@ -108,7 +115,11 @@ function AccountControls({ user, gapCount }: { user: Schemas['User']; gapCount: 
         {user.active ? (
           <MenuItem isDestructive icon="lock" label={t('team.deactivate')} onPress={confirmDeactivation} />
         ) : (
-          <MenuItem icon="refresh" label={t('team.reactivate')} onPress={() => updateUser({ active: true })} />
+          <MenuItem
+            icon="refresh"
+            label={t('team.reactivate')}
+            onPress={() => updateUser({ active: true })}
+          />
         )}
       </Menu>
     </>

@@ -21,7 +21,11 @@ export function StaffingGapsScreen(): ReactNode {
             {countGaps(gaps) > 0 ? (
               <StaffingGapCards gaps={gaps} tone="warning" />
             ) : (
-              <EmptyState icon="checkCircle" title={t('team.gaps.emptyTitle')} body={t('team.gaps.emptyBody')} />
+              <EmptyState
+                icon="checkCircle"
+                title={t('team.gaps.emptyTitle')}
+                body={t('team.gaps.emptyBody')}
+              />
             )}
           </ScrollContent>
         )}

@@ -65,9 +65,9 @@ export const deviceNotifications: NotificationService = {
   addOpenListener(listener) {
     const handleResponse = (response: Notifications.NotificationResponse | null) => {
       const link = response?.notification.request.content.data?.link;
-      if (typeof link !== 'string') return;
+      if (!response || typeof link !== 'string') return;
       Notifications.clearLastNotificationResponse();
-      listener(link);
+      listener({ id: response.notification.request.identifier, link });
     };
     handleResponse(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
