@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Callable
 from typing import ParamSpec, TypeVar
 
@@ -11,5 +12,7 @@ async def run_in_database_thread(
     function: Callable[ParametersT, ResultT], *args: ParametersT.args, **kwargs: ParametersT.kwargs
 ) -> ResultT:
     """Call ORM code from the event loop. Calls run in parallel, each on a pooled connection."""
-    result: ResultT = await DatabaseSyncToAsync(function, thread_sensitive=False)(*args, **kwargs)
+    call = DatabaseSyncToAsync(function, thread_sensitive=False)(*args, **kwargs)
+    # Unshielded, asgiref passes a cancellation to the function's bus publication and then swallows it.
+    result: ResultT = await asyncio.shield(call)
     return result
