@@ -3719,6 +3719,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /time-zones:
+    get:
+      operationId: time_zones_retrieve
+      description: The values that `time_zone` accepts. A phone's JavaScript engine
+        cannot list them.
+      tags:
+      - time-zones
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeZones'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /training-runs:
     post:
       operationId: training_runs_create
@@ -10358,6 +10380,16 @@ components:
       required:
       - completed_at
       - started_at
+    TimeZones:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        names:
+          type: array
+          items:
+            type: string
+      required:
+      - names
     TitleConfig:
       type: object
       description: Base of the request and response bodies that map to no model.

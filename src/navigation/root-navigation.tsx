@@ -10,6 +10,7 @@ import { useSessionStore } from '@/stores/session-store';
 import { NavigationLayout } from './navigation-layout';
 import { alarmRoutes } from './routes/alarms';
 import { authRoutes } from './routes/auth';
+import { recordRoutes } from './routes/records';
 import { settingsRoutes } from './routes/settings';
 import { sourceRoutes } from './routes/sources';
 import { tagRoutes } from './routes/tags';
@@ -34,6 +35,7 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...alarmRoutes,
+        ...recordRoutes,
         ...settingsRoutes,
         ...sourceRoutes,
         ...tagRoutes,

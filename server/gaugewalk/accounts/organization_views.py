@@ -1,17 +1,27 @@
+from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
+from drf_spectacular.utils import extend_schema
 from rest_framework import generics, serializers
 from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from gaugewalk.accounts.audit import audit_update
 from gaugewalk.accounts.models import Organization
 from gaugewalk.accounts.roles import ADMIN_ROLES, MANAGEMENT_ROLES
 from gaugewalk.accounts.scoping import get_request_user, require_role
 from gaugewalk.accounts.serializers import NormalizedEmailField
-from gaugewalk.common.serializers import ModelSerializer
+from gaugewalk.common.serializers import ModelSerializer, Serializer
 
 MAX_CSV_EMAIL_COUNT = 20
+
+
+@cache
+def list_time_zones() -> list[str]:
+    """Return the IANA names, without `localtime` and `Factory`, which describe no place."""
+    return sorted(available_timezones() - {"localtime", "Factory"})
 
 
 class OrganizationSettingsSerializer(ModelSerializer[Organization]):
@@ -43,7 +53,7 @@ class OrganizationSettingsSerializer(ModelSerializer[Organization]):
         return currency.upper()
 
     def validate_time_zone(self, time_zone: str) -> str:
-        if time_zone not in available_timezones():
+        if time_zone not in list_time_zones():
             raise serializers.ValidationError(f"{time_zone} is not an IANA time zone.", "unknown_time_zone")
         return time_zone
 
@@ -71,3 +81,15 @@ class OrganizationView(generics.RetrieveUpdateAPIView[Organization]):
 
     def get_object(self) -> Organization:
         return get_request_user(self.request).organization
+
+
+class TimeZonesSerializer(Serializer):
+    names = serializers.ListField(child=serializers.CharField())
+
+
+class TimeZonesView(APIView):
+    """The values that `time_zone` accepts. A phone's JavaScript engine cannot list them."""
+
+    @extend_schema(responses=TimeZonesSerializer)
+    def get(self, request: Request) -> Response:
+        return Response({"names": list_time_zones()})

@@ -21,5 +21,6 @@ urlpatterns = [
     path("me/password", profile_views.PasswordChangeView.as_view()),
     path("me/deletion", profile_views.AccountDeletionView.as_view()),
     path("organization", organization_views.OrganizationView.as_view()),
+    path("time-zones", organization_views.TimeZonesView.as_view()),
     *router.urls,
 ]

@@ -18,6 +18,19 @@ export function AdministrationMenu(): ReactNode {
     <Section title={t('settings.administration')}>
       <Menu>
         <MenuItem icon="group" label={t('team.title')} onPress={() => navigation.navigate('Team')} />
+        <MenuItem
+          icon="invoice"
+          label={t('invoices.title')}
+          onPress={() => navigation.navigate('Invoices')}
+        />
+        <MenuItem icon="mail" label={t('records.logTitle')} onPress={() => navigation.navigate('EmailLog')} />
+        {isAdmin && (
+          <MenuItem
+            icon="organization"
+            label={t('organization.title')}
+            onPress={() => navigation.navigate('Organization')}
+          />
+        )}
         {isAdmin && (
           <MenuItem icon="history" label={t('audit.title')} onPress={() => navigation.navigate('AuditLog')} />
         )}

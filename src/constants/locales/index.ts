@@ -4,8 +4,11 @@ import { auth } from './auth';
 import { common } from './common';
 import { home } from './home';
 import { inbox } from './inbox';
+import { invoices } from './invoices';
 import { media } from './media';
 import { profile } from './profile';
+import { organization } from './organization';
+import { records } from './records';
 import { settings } from './settings';
 import { sources } from './sources';
 import { sync } from './sync';
@@ -24,8 +27,11 @@ export const STRINGS = {
   common,
   home,
   inbox,
+  invoices,
   media,
   profile,
+  organization,
+  records,
   settings,
   sources,
   sync,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { revokeSession } from '@/lib/api/access-token';
+import { deleteDownloads } from '@/lib/files/media-downloads';
 import { getServices } from '@/services/registry';
 import { confirmAction } from '@/stores/confirmation-store';
 import { countUnsentItems, useQueueStore } from '@/stores/queue-store';
@@ -20,6 +21,7 @@ export function useSignOut(): () => Promise<void> {
     });
     if (!isConfirmed) return;
     const { session } = useSessionStore.getState();
+    void deleteDownloads();
     endSession({ isExpired: false });
     void getServices().notifications.dismissAll();
     // Offline, the server's session is left to expire; the phone no longer holds its tokens.

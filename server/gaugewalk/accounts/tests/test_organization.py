@@ -36,3 +36,7 @@ def test_manager_cannot_change_the_settings(create_client, manager):
 
 def test_technician_cannot_read_the_settings(create_client, tech):
     assert create_client(tech).get("/organization").status_code == 403
+
+
+def test_time_zones_are_listed(create_client, admin):
+    assert {"UTC", "Asia/Riyadh"} <= set(create_client(admin).get("/time-zones").json()["names"])
