@@ -51,6 +51,15 @@ const config: ExpoConfig = {
         photosPermission: 'Gaugewalk attaches the photos and videos that you choose.',
       },
     ],
+    ['expo-camera', { recordAudioAndroid: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Gaugewalk stops sharing your position when you leave the site.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ...(hasCrashReporting ? crashReportingPlugins : []),
   ],

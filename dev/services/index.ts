@@ -9,6 +9,8 @@ import { standInFiles } from './files';
 import { standInNotifications } from './notifications';
 import { StandInPdfView } from './pdf-view';
 import { standInSecureStorage } from './secure-storage';
+import { standInLocation } from './location';
+import { standInQrScanner } from './qr-scanner';
 
 export const standInServices: Services = {
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: true },
@@ -18,5 +20,7 @@ export const standInServices: Services = {
   mediaPicker: deviceMediaPicker,
   PdfView: StandInPdfView,
   notifications: standInNotifications,
+  location: standInLocation,
+  qrScanner: standInQrScanner,
   secureStorage: standInSecureStorage,
 };

@@ -11,6 +11,7 @@ import { NavigationLayout } from './navigation-layout';
 import { alarmRoutes } from './routes/alarms';
 import { authRoutes } from './routes/auth';
 import { recordRoutes } from './routes/records';
+import { mapRoutes } from './routes/map';
 import { settingsRoutes } from './routes/settings';
 import { sourceRoutes } from './routes/sources';
 import { tagRoutes } from './routes/tags';
@@ -36,6 +37,7 @@ const RootStack = createNativeStackNavigator({
         Tabs,
         ...alarmRoutes,
         ...recordRoutes,
+        ...mapRoutes,
         ...settingsRoutes,
         ...sourceRoutes,
         ...tagRoutes,

@@ -4,6 +4,7 @@ import { EMPLOYEE_ROLES } from '@/constants/roles';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { AlarmsScreen } from '@/screens/alarms/alarms-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
+import { MapScreen } from '@/screens/map/map-screen';
 
 import { TabBar } from './tab-bar';
 
@@ -17,5 +18,6 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: { screen: HomeScreen, linking: '' },
     Alarms: { screen: AlarmsScreen, linking: 'alarms', if: useIsEmployee },
+    Map: { screen: MapScreen, linking: 'map' },
   },
 });

@@ -5,10 +5,14 @@ import { useQueueDelivery } from '@/hooks/queue/use-queue-delivery';
 import { useSystemNotificationTaps } from '@/hooks/notifications/use-notification-opening';
 import { useEventInvalidation } from '@/hooks/realtime/use-event-invalidation';
 import { useProfileSync } from '@/hooks/session/use-profile-sync';
+import { useMapSync } from '@/hooks/map/use-map-sync';
+import { usePositionSharing } from '@/hooks/map/use-position-sharing';
 
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
 export function SessionTasks(): ReactNode {
   useProfileSync();
+  useMapSync();
+  usePositionSharing();
   useQueueDelivery();
   useNotificationDelivery();
   useSystemNotificationTaps();

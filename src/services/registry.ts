@@ -3,6 +3,8 @@ import type { FileService, PdfView } from './files';
 import type { MediaPicker } from './media-picker';
 import type { NotificationService } from './notifications';
 import type { SecureStorage } from './secure-storage';
+import type { LocationService } from './location';
+import type { QrScannerService } from './qr-scanner';
 
 /** Everything that needs a phone. An entry point hands one implementation of each to `Root`. */
 export type Services = {
@@ -12,6 +14,8 @@ export type Services = {
   mediaPicker: MediaPicker;
   PdfView: PdfView;
   notifications: NotificationService;
+  location: LocationService;
+  qrScanner: QrScannerService;
   secureStorage: SecureStorage;
 };
 

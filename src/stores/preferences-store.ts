@@ -10,14 +10,27 @@ type Preferences = {
   serverUrl: string | null;
   theme: ColorScheme | 'system';
   language: Language | 'system';
+  /** The site last chosen on the map. */
+  siteId: string | null;
+  /** Has no effect without the location permission. */
+  isSharingPosition: boolean;
 };
 
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ serverUrl: null, theme: 'system', language: 'system' }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): Preferences => ({
+      serverUrl: null,
+      theme: 'system',
+      language: 'system',
+      siteId: null,
+      isSharingPosition: true,
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );
 
 export function updatePreferences(changes: Partial<Preferences>): void {

@@ -9,16 +9,28 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FLOATING_SHADOW } from '@/constants/colors';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useColors } from '@/hooks/use-colors';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
+const HANDLE_HEIGHT = 24;
+
 /** Inputs read it to use the sheet's own keyboard handling. */
 export const IsInSheetContext = createContext(false);
 
-type SheetProps = PropsWithChildren<{ isOpen: boolean; onClose: () => void; title: string }>;
+type SheetProps = PropsWithChildren<{
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** False leaves the screen behind it usable, as a map needs. */
+  isModal?: boolean;
+  /** Reports how much of the screen it covers. */
+  onHeightChange?: (height: number) => void;
+}>;
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
@@ -29,7 +41,14 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
   return isOpen ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
+function OpenSheet({
+  onClose,
+  title,
+  subtitle,
+  isModal = true,
+  onHeightChange,
+  children,
+}: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -59,22 +78,30 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
       accessibilityLabel={null}
       topInset={insets.top + 24}
       keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
-      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 28 }}
+      backdropComponent={isModal ? SheetBackdrop : undefined}
+      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 28, ...FLOATING_SHADOW }}
       handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-label={title}
-          aria-modal
+          aria-modal={isModal}
+          onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height + HANDLE_HEIGHT)}
           className="gap-3 px-5"
           style={{ paddingBottom: insets.bottom + 20 }}
         >
           <View className="flex-row items-center gap-3">
-            <Text role="heading" variant="heading" className="flex-1">
-              {title}
-            </Text>
+            <View className="flex-1">
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" color="muted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
             <IconButton icon="close" variant="fill" label={t('common.close')} onPress={onClose} />
           </View>
           <IsInSheetContext value>{children}</IsInSheetContext>

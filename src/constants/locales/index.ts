@@ -9,7 +9,9 @@ import { media } from './media';
 import { profile } from './profile';
 import { organization } from './organization';
 import { records } from './records';
+import { map } from './map';
 import { settings } from './settings';
+import { sites } from './sites';
 import { sources } from './sources';
 import { sync } from './sync';
 import { tags } from './tags';
@@ -32,7 +34,9 @@ export const STRINGS = {
   profile,
   organization,
   records,
+  map,
   settings,
+  sites,
   sources,
   sync,
   tags,

@@ -2,14 +2,20 @@ import type { Schemas } from '@/lib/api/types';
 
 export type TagUpdate = Schemas['Sample'] & { tag_id: string };
 
+type Position = { site_id: string; x: number; y: number; recorded_at: string };
+
 export type ServerEvents = {
   'alarm:event': (event: Schemas['AlarmEvent']) => void;
   'notification:new': (notification: Schemas['Notification']) => void;
   'notification:read': (payload: object) => void;
+  'position:remove': (payload: { user_id: string }) => void;
+  'position:update': (position: Position & { user_id: string; name: string }) => void;
+  'site:changed': (payload: object) => void;
   'source:status': (source: Pick<Schemas['DataSource'], 'id' | 'status'>) => void;
   'tag:update': (updates: TagUpdate[]) => void;
 };
 
 export type ClientEvents = {
+  'position:update': (position: Position) => void;
   'tag:subscribe': (subscription: { tag_ids: string[] }) => void;
 };

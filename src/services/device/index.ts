@@ -6,6 +6,8 @@ import { deviceMediaPicker } from './media-picker';
 import { deviceNotifications } from './notifications';
 import { DevicePdfView } from './pdf-view';
 import { deviceSecureStorage } from './secure-storage';
+import { deviceLocation } from './location';
+import { deviceQrScanner } from './qr-scanner';
 
 export const deviceServices: Services = {
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: __DEV__ },
@@ -14,5 +16,7 @@ export const deviceServices: Services = {
   mediaPicker: deviceMediaPicker,
   PdfView: DevicePdfView,
   notifications: deviceNotifications,
+  location: deviceLocation,
+  qrScanner: deviceQrScanner,
   secureStorage: deviceSecureStorage,
 };

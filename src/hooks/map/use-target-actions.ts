@@ -1,0 +1,13 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+import type { MapTarget } from '@/lib/map/geometry';
+
+type TargetActions = { navigateTo: (target: MapTarget) => void; showOnMap: (target: MapTarget) => void };
+
+export function useTargetActions(): TargetActions {
+  const navigation = useNavigation();
+  return {
+    navigateTo: (target) => navigation.dispatch(CommonActions.navigate('Navigate', target)),
+    showOnMap: (target) => navigation.navigate('MapTarget', target),
+  };
+}
