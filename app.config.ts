@@ -60,6 +60,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],
+    ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ...(hasCrashReporting ? crashReportingPlugins : []),
   ],

@@ -4,6 +4,7 @@ import { deviceFiles } from '@/services/device/files';
 import { deviceMediaPicker } from '@/services/device/media-picker';
 import type { Services } from '@/services/registry';
 
+import { standInAnnunciator } from './annunciator';
 import { standInCrashReporter } from './crash-reporter';
 import { standInFiles } from './files';
 import { standInNotifications } from './notifications';
@@ -13,6 +14,7 @@ import { standInLocation } from './location';
 import { standInQrScanner } from './qr-scanner';
 
 export const standInServices: Services = {
+  annunciator: standInAnnunciator,
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: true },
   crashReporter: standInCrashReporter,
   files: Platform.OS === 'web' ? standInFiles : deviceFiles,

@@ -14,6 +14,7 @@ type PagedQueryOptions<Item> = {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
+  refetchInterval?: number | false;
   gcTime?: number;
   meta?: QueryMeta;
 };

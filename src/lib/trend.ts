@@ -8,14 +8,24 @@ export type TrendPoint = { time: number; min: number; max: number; mean: number 
 export function splitIntoRuns({ buckets, bucket_seconds }: Schemas['History']): TrendPoint[][] {
   const bucketMs = bucket_seconds * 1000;
   const runs: TrendPoint[][] = [];
-  for (const { ts, min, max, mean } of buckets) {
+  let previousTime = -Infinity;
+  for (const { ts, min, max, mean, has_gap } of buckets) {
     const point = { time: Date.parse(ts) + bucketMs / 2, min, max, mean };
-    const run = runs.at(-1);
-    const previousTime = run?.at(-1)?.time ?? -Infinity;
-    if (run && point.time - previousTime < 1.5 * bucketMs) run.push(point);
+    if (point.time - previousTime < 1.5 * bucketMs) runs.at(-1)?.push(point);
     else runs.push([point]);
+    previousTime = has_gap ? -Infinity : point.time;
   }
   return runs;
+}
+
+/** Buckets are of equal duration, so `mean` weights a steady hour like a busy one. */
+export function summarizeTrend({ buckets }: Schemas['History']): Omit<TrendPoint, 'time'> | undefined {
+  if (buckets.length === 0) return undefined;
+  return {
+    min: Math.min(...buckets.map((bucket) => bucket.min)),
+    max: Math.max(...buckets.map((bucket) => bucket.max)),
+    mean: buckets.reduce((sum, bucket) => sum + bucket.mean / buckets.length, 0),
+  };
 }
 
 /** Returns a value axis that holds every one of `values` and is never of zero height. */

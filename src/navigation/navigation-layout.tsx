@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { AlarmBannerLayout } from '@/components/alarms/alarm-banner';
 import { ConfirmationSheet } from '@/components/shell/confirmation-sheet';
 import { RealtimeProvider } from '@/providers/realtime-provider';
 import { SessionTasks } from '@/providers/session-tasks';
@@ -11,7 +12,7 @@ export function NavigationLayout({ children }: PropsWithChildren): ReactNode {
   const isSignedIn = useSessionStore((state) => state.session !== null);
   const screens = (
     <BottomSheetModalProvider>
-      {children}
+      <AlarmBannerLayout>{children}</AlarmBannerLayout>
       <ConfirmationSheet />
     </BottomSheetModalProvider>
   );

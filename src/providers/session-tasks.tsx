@@ -19,6 +19,7 @@ export function SessionTasks(): ReactNode {
   useEventInvalidation('notification:new', ['notifications', 'home']);
   useEventInvalidation('notification:read', ['notifications', 'home']);
   useEventInvalidation('alarm:event', ['alarm-events', 'home']);
+  useEventInvalidation('alarm:shelving', ['alarms']);
   useEventInvalidation('source:status', ['sources', 'home']);
   return null;
 }

@@ -1,3 +1,4 @@
+import type { Annunciator } from './annunciator';
 import type { CrashReporter } from './crash-reporter';
 import type { FileService, PdfView } from './files';
 import type { MediaPicker } from './media-picker';
@@ -8,6 +9,7 @@ import type { QrScannerService } from './qr-scanner';
 
 /** Everything that needs a phone. An entry point hands one implementation of each to `Root`. */
 export type Services = {
+  annunciator: Annunciator;
   configuration: { defaultServerUrl: string | null; isHttpAllowed: boolean };
   crashReporter: CrashReporter;
   files: FileService;

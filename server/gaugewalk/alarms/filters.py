@@ -4,6 +4,7 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 from django_filters import rest_framework as filters
 
 from gaugewalk.alarms.models import ACTIVE_EVENT_FILTER, OPEN_EVENT_FILTER, Alarm, AlarmEvent
+from gaugewalk.common.querysets import select_ids
 from gaugewalk.telemetry.models import Tag
 from gaugewalk.telemetry.selectors import build_tag_search
 
@@ -34,8 +35,6 @@ class AlarmFilter(filters.FilterSet):
 
 
 class AlarmEventFilter(filters.FilterSet):
-    """Related ids are resolved first: PostgreSQL chooses the right index only for constants."""
-
     alarm_id = filters.UUIDFilter()
     tag_id = filters.UUIDFilter()
     device_id = filters.UUIDFilter(method="filter_by_device")
@@ -60,11 +59,11 @@ class AlarmEventFilter(filters.FilterSet):
     ) -> QuerySet[AlarmEvent]:
         has_events = Exists(AlarmEvent.objects.filter(tag=OuterRef("id")))
         tags = Tag.objects.filter(has_events, device_id=device_id)
-        return queryset.filter(tag_id__in=list(tags.values_list("id", flat=True)))
+        return queryset.filter(tag_id__in=select_ids(tags))
 
     def filter_by_text(self, queryset: QuerySet[AlarmEvent], name: str, text: str) -> QuerySet[AlarmEvent]:
         alarms = Alarm.objects.filter(build_alarm_search(text, self.request.user.organization_id))
-        condition = Q(alarm_id__in=list(alarms.values_list("id", flat=True)))
+        condition = Q(alarm_id__in=select_ids(alarms))
         if len(text) >= MIN_NOTE_QUERY_LENGTH:
             condition |= Q(ack_note__icontains=text)
         return queryset.filter(condition)

@@ -6,6 +6,7 @@ from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import JSONArray
 from django.utils import timezone
 
+from gaugewalk.common.querysets import select_ids
 from gaugewalk.common.search_keys import build_search_key
 from gaugewalk.sites.models import Device
 from gaugewalk.telemetry.models import DataType, StoredSample, Tag
@@ -18,8 +19,7 @@ def build_tag_search(text: str, organization_id: UUID) -> Q:
     """Match the tags whose name, or whose device's name, contains `text`."""
     key = build_search_key(text)
     devices = Device.objects.filter(organization_id=organization_id, search_key__contains=key)
-    # PostgreSQL combines the two indexes only if the device ids are constants.
-    return Q(search_key__contains=key) | Q(device_id__in=list(devices.values_list("id", flat=True)))
+    return Q(search_key__contains=key) | Q(device_id__in=select_ids(devices))
 
 
 def get_latest_samples(tags: QuerySet[Tag]) -> dict[UUID, Sample]:

@@ -2,20 +2,37 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { useAcknowledgeEvent } from '@/hooks/alarms/use-alarm-events';
+import { TextField } from '@/components/ui/text-field';
+import { useAcknowledgeEvents } from '@/hooks/alarms/use-alarm-events';
 import { useIsOffline } from '@/hooks/realtime/use-socket';
+import type { FieldProps } from '@/hooks/use-validated-form';
 import { showToast } from '@/lib/toast';
 
-type AcknowledgeButtonProps = { eventId: string; isCompact?: boolean; className?: string };
+const MAX_NOTE_LENGTH = 1000;
 
-export function AcknowledgeButton({ eventId, ...buttonProps }: AcknowledgeButtonProps): ReactNode {
+type AcknowledgeButtonProps = {
+  eventIds: string[];
+  note?: string;
+  label?: string;
+  isCompact?: boolean;
+  className?: string;
+  onAcknowledged?: () => void;
+};
+
+export function AcknowledgeButton({
+  eventIds,
+  note = '',
+  label,
+  onAcknowledged,
+  ...buttonProps
+}: AcknowledgeButtonProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { mutate, isPending } = useAcknowledgeEvent();
+  const { mutate, isPending } = useAcknowledgeEvents();
 
-  const acknowledgeEvent = () => {
+  const acknowledgeEvents = () => {
     if (isOffline) showToast({ title: t('alarms.acknowledgeOffline'), isError: true });
-    else mutate(eventId);
+    else mutate({ event_ids: eventIds, note }, { onSuccess: onAcknowledged });
   };
 
   return (
@@ -23,9 +40,22 @@ export function AcknowledgeButton({ eventId, ...buttonProps }: AcknowledgeButton
       {...buttonProps}
       variant={isOffline ? 'secondary' : 'primary'}
       icon={isOffline ? 'offline' : 'check'}
-      label={t('alarms.acknowledge')}
+      label={label ?? t('alarms.acknowledge')}
       isLoading={isPending}
-      onPress={acknowledgeEvent}
+      isDisabled={eventIds.length === 0}
+      onPress={acknowledgeEvents}
+    />
+  );
+}
+
+export function NoteField(props: FieldProps<string>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('alarms.note')}
+      placeholder={t('alarms.notePlaceholder')}
+      maxLength={MAX_NOTE_LENGTH}
+      {...props}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Sparkline } from '@/components/charts/sparkline';
 import { LiveValue } from '@/components/tags/live-value';
 import { Card, CardHeader } from '@/components/ui/card';
 import { StatusPill } from '@/components/ui/status-pill';
@@ -12,6 +13,7 @@ import { useHasRole } from '@/hooks/session/use-current-user';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { Schemas } from '@/lib/api/types';
+import { HOUR_MS } from '@/lib/time-range';
 
 import { AcknowledgeButton } from './acknowledge-button';
 import { PriorityBadge } from './priority-badge';
@@ -21,9 +23,12 @@ export function AlarmEventCard({ event }: { event: Schemas['AlarmEvent'] }): Rea
   const navigation = useNavigation();
   const { formatDuration, formatTimestamp } = useDateFormat();
   const currentTime = useCurrentTime();
-  const canAcknowledge = useHasRole(RESPONDER_ROLES) && !event.ack_at;
+  const canAcknowledge = useHasRole(RESPONDER_ROLES) && !event.ack_at && !event.is_shelved;
+  const hasSparkline = !canAcknowledge && !event.cleared_at && event.tag.data_type === 'number';
 
   const describeState = () => {
+    if (event.is_shelved)
+      return t('alarms.shelving.triggeredAt', { time: formatTimestamp(event.triggered_at) });
     if (event.cleared_at) {
       const time = formatTimestamp(event.cleared_at);
       return event.ack_at
@@ -50,8 +55,16 @@ export function AlarmEventCard({ event }: { event: Schemas['AlarmEvent'] }): Rea
         <Text variant="caption" color="muted" className="min-w-28 flex-1">
           {describeState()}
         </Text>
-        {canAcknowledge && <AcknowledgeButton isCompact eventId={event.id} />}
+        {canAcknowledge && <AcknowledgeButton isCompact eventIds={[event.id]} />}
+        {hasSparkline && (
+          <View className="w-24">
+            <Sparkline tagId={event.tag.id} durationMs={HOUR_MS} height={28} />
+          </View>
+        )}
       </View>
+      {event.ack_note ? (
+        <Text variant="caption">{t('alarms.quotedNote', { note: event.ack_note })}</Text>
+      ) : null}
     </Card>
   );
 }

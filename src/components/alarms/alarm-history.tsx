@@ -56,8 +56,10 @@ function EventEntries({ event }: { event: Schemas['AlarmEvent'] }) {
       name: event.ack_by_name,
       duration: getElapsed(event.ack_at),
     });
-    entries.push({ time: event.ack_at, text });
+    const note = event.ack_note && `\n${t('alarms.quotedNote', { note: event.ack_note })}`;
+    entries.push({ time: event.ack_at, text: text + note });
   }
+  if (event.escalated_at) entries.push({ time: event.escalated_at, text: t('alarms.escalation.escalated') });
   if (event.cleared_at) {
     const text = t(`alarms.clearReasons.${event.clear_reason ?? 'recovered'}`, {
       duration: getElapsed(event.cleared_at),

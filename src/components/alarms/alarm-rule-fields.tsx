@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,20 +22,30 @@ const CONDITIONS_BY_DATA_TYPE: Record<Schemas['Tag']['data_type'], Condition[]> 
 
 type AlarmRuleFieldsProps = {
   tagId: string | null;
+  /** False while the tag is the saved one, whose rule must stay as it is. */
+  isNewTag: boolean;
   condition: FieldProps<Condition>;
   threshold: FieldProps<string>;
   deadband: FieldProps<string>;
 };
 
 /** The condition, and the inputs that it needs for the tag's data type. */
-export function AlarmRuleFields({ tagId, condition, threshold, deadband }: AlarmRuleFieldsProps): ReactNode {
+export function AlarmRuleFields({
+  tagId,
+  isNewTag,
+  condition,
+  threshold,
+  deadband,
+}: AlarmRuleFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { data: tag } = useTag(tagId);
   const dataType = tag?.data_type ?? 'number';
-  const conditionOptions = CONDITIONS_BY_DATA_TYPE[dataType].map((value) => ({
-    value,
-    label: t(`alarms.conditions.${value}`),
-  }));
+  const conditionOptions = [...new Set([...CONDITIONS_BY_DATA_TYPE[dataType], condition.value])].map(
+    (value) => ({
+      value,
+      label: t(`alarms.conditions.${value}`),
+    }),
+  );
   const hasThreshold = condition.value !== 'bad_quality';
 
   const selectCondition = (value: Condition) => {
@@ -44,6 +54,13 @@ export function AlarmRuleFields({ tagId, condition, threshold, deadband }: Alarm
     if (value === 'bad_quality') threshold.onChange('0');
     if (value === 'bad_quality' || dataType === 'bool') deadband.onChange('0');
   };
+
+  const adaptRuleToDataType = useEffectEvent(() => {
+    if (!isNewTag || dataType === 'number') return;
+    selectCondition(dataType === 'bool' ? 'eq' : 'bad_quality');
+    if (dataType === 'bool') threshold.onChange('1');
+  });
+  useEffect(() => adaptRuleToDataType(), [dataType]);
 
   const thresholdValue = parseDecimal(threshold.value);
   const limit =

@@ -1,5 +1,5 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
-import { area, line } from 'd3-shape';
+import { area, curveLinear, curveStep, line } from 'd3-shape';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
@@ -8,21 +8,28 @@ import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
 import { useDateFormat } from '@/hooks/use-date-format';
-import { formatNumber } from '@/lib/numbers';
-import { formatValue, type TagFormat } from '@/lib/tag-values';
+import { formatBareValue, formatValue, type TagFormat } from '@/lib/tag-values';
+import { DAY_MS, type Interval } from '@/lib/time-range';
 import { findNearestPoint, getValueDomain, splitIntoRuns, type Trend, type TrendPoint } from '@/lib/trend';
 
 export const CHART_HEIGHT = 190;
-const MARGIN = { top: 24, right: 6, bottom: 24, left: 36 };
-const TWO_DAYS_MS = 48 * 3_600_000;
+const MARGIN = { top: 24, right: 6, bottom: 24 };
+const LABEL_CHARACTER_WIDTH = 7;
+const MIN_HIGHLIGHT_WIDTH = 2;
 
 /** An alarm's threshold, and the value at which it clears. */
 export type ChartLimit = { threshold: number; clearValue: number };
 
-type TrendChartProps = { trend: Trend; tag: TagFormat; limit?: ChartLimit };
+type TrendChartProps = {
+  trend: Trend;
+  tag: TagFormat;
+  limit?: ChartLimit;
+  /** Periods in alarm. */
+  highlights?: Interval[];
+};
 
 /** The mean as a line over the min–max band. Touching it reads a value. It never mirrors. */
-export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
+export function TrendChart({ trend, tag, limit, highlights = [] }: TrendChartProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTimestamp } = useDateFormat();
   const colors = useColors();
@@ -32,22 +39,34 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
   const runs = splitIntoRuns(trend);
   const points = runs.flat();
   const limitValues = limit ? [limit.threshold, limit.clearValue] : [];
-  const plotRight = width - MARGIN.right;
-  const getX = scaleTime([trend.startTime, trend.endTime], [MARGIN.left, plotRight]);
+  const isBoolean = tag.data_type === 'bool';
   const valueDomain = getValueDomain([...points.flatMap(({ min, max }) => [min, max]), ...limitValues]);
-  const getY = scaleLinear(valueDomain, [CHART_HEIGHT - MARGIN.bottom, MARGIN.top]).nice(4);
+  const valueRange = [CHART_HEIGHT - MARGIN.bottom, MARGIN.top];
+  const getY = isBoolean
+    ? scaleLinear([-0.15, 1.15], valueRange)
+    : scaleLinear(valueDomain, valueRange).nice(4);
+  const valueTicks = isBoolean ? [0, 1] : getY.ticks(4);
+  const labelLength = Math.max(...valueTicks.map((tick) => formatBareValue(tick, tag).length));
+  const plotLeft = 14 + LABEL_CHARACTER_WIDTH * labelLength;
+  const plotRight = width - MARGIN.right;
+  const getX = scaleTime([trend.startTime, trend.endTime], [plotLeft, plotRight]);
+  const getLineValue = (point: TrendPoint) => (isBoolean ? Math.round(point.mean) : point.mean);
+  const curve = isBoolean ? curveStep : curveLinear;
   const drawMean = line<TrendPoint>(
     (point) => getX(point.time),
-    (point) => getY(point.mean),
-  );
+    (point) => getY(getLineValue(point)),
+  ).curve(curve);
   const drawBand = area<TrendPoint>(
     (point) => getX(point.time),
     (point) => getY(point.min),
     (point) => getY(point.max),
-  );
-  const valueTicks = getY.ticks(4);
-  const timePattern = trend.endTime - trend.startTime > TWO_DAYS_MS ? 'd MMM' : 'HH:mm';
+  ).curve(curve);
+  const timePattern = trend.endTime - trend.startTime > 2 * DAY_MS ? 'd MMM' : 'HH:mm';
   const markedPoint = touchedPoint ?? points.at(-1);
+  const describePoint = ({ min, max, time }: TrendPoint) => {
+    const values = new Set([min, max].map((value) => formatValue(value, tag)));
+    return `${[...values].join(' – ')} · ${formatTimestamp(time)}`;
+  };
 
   const readValue = ({ nativeEvent }: GestureResponderEvent) =>
     setTouchedPoint(findNearestPoint(points, getX.invert(nativeEvent.locationX).getTime()));
@@ -74,25 +93,36 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
             {valueTicks.map((tick) => (
               <Line
                 key={tick}
-                x1={MARGIN.left}
+                x1={plotLeft}
                 x2={plotRight}
                 y1={getY(tick)}
                 y2={getY(tick)}
                 stroke={colors.fill}
               />
             ))}
+            {highlights.map(({ startTime, endTime }) => (
+              <Rect
+                key={startTime}
+                x={Math.max(plotLeft, getX(startTime))}
+                width={Math.max(MIN_HIGHLIGHT_WIDTH, getX(endTime) - getX(startTime))}
+                y={MARGIN.top}
+                height={CHART_HEIGHT - MARGIN.top - MARGIN.bottom}
+                fill={colors['priority-2']}
+                opacity={0.35}
+              />
+            ))}
             {limit && (
               <G>
                 <Rect
-                  x={MARGIN.left}
-                  width={plotRight - MARGIN.left}
+                  x={plotLeft}
+                  width={plotRight - plotLeft}
                   y={getY(Math.max(...limitValues))}
                   height={Math.abs(getY(limit.threshold) - getY(limit.clearValue))}
                   fill={colors['priority-1']}
                   opacity={0.16}
                 />
                 <Line
-                  x1={MARGIN.left}
+                  x1={plotLeft}
                   x2={plotRight}
                   y1={getY(limit.threshold)}
                   y2={getY(limit.threshold)}
@@ -103,7 +133,7 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
             )}
             {runs.map((run) => (
               <G key={run[0]?.time}>
-                <Path d={drawBand(run) ?? ''} fill={colors.muted} stroke={colors.muted} opacity={0.3} />
+                <Path d={drawBand(run) ?? ''} fill={colors.muted} stroke={colors.muted} opacity={0.45} />
                 <Path
                   d={drawMean(run) ?? ''}
                   fill="none"
@@ -117,7 +147,7 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
             {markedPoint && (
               <Circle
                 cx={getX(markedPoint.time)}
-                cy={getY(markedPoint.mean)}
+                cy={getY(getLineValue(markedPoint))}
                 r={4}
                 fill={colors.foreground}
               />
@@ -125,7 +155,7 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
           </Svg>
           <ChartLabel x={0} y={0} text={tag.unit} />
           {valueTicks.map((tick) => (
-            <ChartLabel key={tick} x={0} y={getY(tick) - 8} text={formatNumber(tick)} />
+            <ChartLabel key={tick} x={0} y={getY(tick) - 8} text={formatBareValue(tick, tag)} />
           ))}
           {getX.ticks(4).map((tick) => (
             <ChartLabel
@@ -138,14 +168,14 @@ export function TrendChart({ trend, tag, limit }: TrendChartProps): ReactNode {
           {limit && (
             <ChartLabel
               isAlert
-              x={MARGIN.left + 4}
+              x={plotLeft + 4}
               y={getY(Math.max(...limitValues)) - 17}
               text={t('tags.limit', { value: formatValue(limit.threshold, tag) })}
             />
           )}
           {touchedPoint && (
             <Text variant="label" isCentered className="absolute inset-x-0 top-0">
-              {formatValue(touchedPoint.mean, tag)} · {formatTimestamp(touchedPoint.time)}
+              {describePoint(touchedPoint)}
             </Text>
           )}
         </>

@@ -34,6 +34,13 @@ export function AdministrationMenu(): ReactNode {
         {isAdmin && (
           <MenuItem icon="history" label={t('audit.title')} onPress={() => navigation.navigate('AuditLog')} />
         )}
+        {isAdmin && (
+          <MenuItem
+            icon="storage"
+            label={t('tags.storage.title')}
+            onPress={() => navigation.navigate('HistoryStorage')}
+          />
+        )}
       </Menu>
     </Section>
   );

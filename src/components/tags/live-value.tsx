@@ -25,6 +25,7 @@ export function LiveValue({ tag, isLarge = false }: LiveValueProps): ReactNode {
       return sample && lastSeenAt
         ? t('tags.offlineSince', { time: formatTimestamp(lastSeenAt) })
         : t('common.offline');
+    if (sample?.is_stale) return t('tags.staleSince', { time: formatTimestamp(sample.ts) });
     return sample && sample.quality !== 'good' ? t(`tags.qualities.${sample.quality}`) : null;
   };
   const caveat = getCaveat();

@@ -6,10 +6,15 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
+import { t } from 'i18next';
 
+import { RESPONDER_ROLES } from '@/constants/roles';
+import { useCurrentUser, useHasRole } from '@/hooks/session/use-current-user';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
+import { LOWEST_URGENT_PRIORITY, sortByUrgency } from '@/lib/alarm-events';
 import { callApi } from '@/lib/api/client';
 import type { QueryOf, Schemas } from '@/lib/api/types';
+import { showToast } from '@/lib/toast';
 
 type AlarmEvent = Schemas['AlarmEvent'];
 
@@ -18,8 +23,22 @@ export function useAlarmEvents(query: QueryOf<'/alarm-events'>): PagedQuery<Alar
     queryKey: ['alarm-events', query],
     fetchPage: (cursor) =>
       callApi((api) => api.GET('/alarm-events', { params: { query: { ...query, cursor } } })),
-    meta: { isPersisted: query.state === 'open' },
+    meta: { isPersisted: query.state === 'open' && !query.q },
   });
+}
+
+/** The unacknowledged priority 1 and 2 events, most urgent first. None for a user who may not acknowledge. */
+export function useUrgentEvents(): AlarmEvent[] {
+  const canAcknowledge = useHasRole(RESPONDER_ROLES);
+  const query = { state: 'unacknowledged', max_priority: LOWEST_URGENT_PRIORITY } as const;
+  const { data: events } = useQuery({
+    queryKey: ['alarm-events', 'urgent'],
+    queryFn: () =>
+      callApi((api) => api.GET('/alarm-events', { params: { query: { ...query, page_size: 200 } } })),
+    select: (page) => sortByUrgency(page.results),
+    enabled: canAcknowledge,
+  });
+  return canAcknowledge && events ? events : [];
 }
 
 export function useAlarmEvent(id: string): UseQueryResult<AlarmEvent> {
@@ -30,14 +49,21 @@ export function useAlarmEvent(id: string): UseQueryResult<AlarmEvent> {
 }
 
 /** Never queued: an acknowledgement tells colleagues that someone has the alarm now. */
-export function useAcknowledgeEvent(): UseMutationResult<AlarmEvent, Error, string> {
+export function useAcknowledgeEvents(): UseMutationResult<
+  Schemas['AcknowledgedEvents'],
+  Error,
+  Schemas['BulkAcknowledgementRequest']
+> {
   const queryClient = useQueryClient();
+  const user = useCurrentUser();
   return useMutation({
-    mutationFn: (id) =>
-      callApi((api) => api.POST('/alarm-events/{id}/acknowledge', { params: { path: { id } } })),
-    onSuccess: (event) => {
-      queryClient.setQueryData(['alarm-events', event.id], event);
+    mutationFn: (body) => callApi((api) => api.POST('/alarm-events/acknowledge', { body })),
+    onSuccess: ({ events }) => {
+      for (const event of events) queryClient.setQueryData(['alarm-events', event.id], event);
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      const contestedEvent = events.find((event) => event.ack_by !== user.id);
+      if (contestedEvent)
+        showToast({ title: t('alarms.alreadyAcknowledged', { name: contestedEvent.ack_by_name }) });
     },
     meta: { invalidates: ['alarm-events', 'home'] },
   });

@@ -1,28 +1,39 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
 import { callApi } from '@/lib/api/client';
+import type { Schemas } from '@/lib/api/types';
+import { buildRangeQuery, resolveRange, type TimeRange } from '@/lib/time-range';
 import type { Trend } from '@/lib/trend';
 
 const BUCKET_COUNT = 180;
 const REFETCH_INTERVAL_MS = 20_000;
+const SAMPLE_PAGE_SIZE = 10;
 
-/** The last `durationMs` of a tag, refetched while it is on screen. */
-export function useTagHistory(id: string, durationMs: number): UseQueryResult<Trend> {
+/** A range that ends now is refetched while it is on screen. */
+export function useTagHistory(id: string, range: TimeRange): UseQueryResult<Trend> {
   return useQuery({
-    queryKey: ['tag-history', id, durationMs],
+    queryKey: ['tag-history', id, range],
     queryFn: async () => {
-      const endTime = Date.now();
-      const startTime = endTime - durationMs;
-      const query = {
-        start_time: new Date(startTime).toISOString(),
-        end_time: new Date(endTime).toISOString(),
-        bucket_count: BUCKET_COUNT,
-      };
+      const interval = resolveRange(range);
+      const query = { ...buildRangeQuery(interval), bucket_count: BUCKET_COUNT };
       const history = await callApi((api) =>
         api.GET('/tags/{id}/history', { params: { path: { id }, query } }),
       );
-      return { ...history, startTime, endTime };
+      return { ...history, ...interval };
     },
-    refetchInterval: REFETCH_INTERVAL_MS,
+    refetchInterval: typeof range === 'number' && REFETCH_INTERVAL_MS,
+  });
+}
+
+/** Every change of a tag in `range`, newest first. */
+export function useTagSamples(id: string, range: TimeRange): PagedQuery<Schemas['Sample']> {
+  return usePagedQuery({
+    queryKey: ['tag-samples', id, range],
+    fetchPage: (cursor) => {
+      const query = { ...buildRangeQuery(range), cursor, page_size: SAMPLE_PAGE_SIZE };
+      return callApi((api) => api.GET('/tags/{id}/samples', { params: { path: { id }, query } }));
+    },
+    refetchInterval: typeof range === 'number' && REFETCH_INTERVAL_MS,
   });
 }

@@ -1,11 +1,12 @@
 import type { Schemas } from '@/lib/api/types';
 
-export type TagUpdate = Schemas['Sample'] & { tag_id: string };
+export type TagUpdate = Omit<Schemas['Sample'], 'is_stale'> & { tag_id: string; is_stale?: boolean };
 
 type Position = { site_id: string; x: number; y: number; recorded_at: string };
 
 export type ServerEvents = {
   'alarm:event': (event: Schemas['AlarmEvent']) => void;
+  'alarm:shelving': (alarm: Pick<Schemas['Alarm'], 'id' | 'shelved_until'>) => void;
   'notification:new': (notification: Schemas['Notification']) => void;
   'notification:read': (payload: object) => void;
   'position:remove': (payload: { user_id: string }) => void;

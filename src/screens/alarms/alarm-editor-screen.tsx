@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { AlarmReplay } from '@/components/alarms/alarm-replay';
 import { AlarmRuleFields } from '@/components/alarms/alarm-rule-fields';
+import { EscalationFields } from '@/components/alarms/escalation-fields';
 import { PRIORITIES, PriorityBadge } from '@/components/alarms/priority-badge';
 import { TagField } from '@/components/tags/tag-field';
 import { GroupsField, PeopleField } from '@/components/team/people-field';
@@ -11,6 +13,7 @@ import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Notice } from '@/components/ui/notice';
 import { QueryScreen } from '@/components/ui/query-state';
+import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
 import { FormSkeleton } from '@/components/ui/skeleton';
 import { SwitchField } from '@/components/ui/switch-field';
@@ -23,13 +26,24 @@ import { useValidatedForm } from '@/hooks/use-validated-form';
 import type { Schemas } from '@/lib/api/types';
 import { decimalText, requiredText } from '@/lib/form-schemas';
 
-const alarmSchema = z.object({
-  name: requiredText,
+const MAX_ON_DELAY_SECONDS = 86_400;
+
+const ruleSchema = z.object({
   tag_id: z.string().nullable().pipe(z.string('required')),
   condition: z.enum(['gt', 'lt', 'eq', 'bad_quality']),
   threshold: decimalText,
   deadband: decimalText.pipe(z.number().min(0, 'deadband_negative')),
+  on_delay_seconds: decimalText.pipe(
+    z.int('on_delay_invalid').min(0, 'on_delay_invalid').max(MAX_ON_DELAY_SECONDS, 'on_delay_invalid'),
+  ),
+});
+
+const alarmSchema = ruleSchema.extend({
+  name: requiredText,
   priority: z.number(),
+  corrective_action: z.string(),
+  escalation_group_id: z.string().nullable(),
+  escalation_delay_minutes: z.number(),
   recipient_ids: z.array(z.string()),
   group_ids: z.array(z.string()),
   enabled: z.boolean(),
@@ -70,7 +84,11 @@ function AlarmForm({
       condition: alarm?.condition ?? 'gt',
       threshold: String(alarm?.threshold ?? ''),
       deadband: String(alarm?.deadband ?? 0),
+      on_delay_seconds: String(alarm?.on_delay_seconds ?? 0),
       priority: alarm?.priority ?? 2,
+      corrective_action: alarm?.corrective_action ?? '',
+      escalation_group_id: alarm?.escalation_group_id ?? null,
+      escalation_delay_minutes: alarm?.escalation_delay_minutes ?? 15,
       recipient_ids: alarm?.recipient_ids ?? [user.id],
       group_ids: alarm?.group_ids ?? [],
       enabled: alarm?.enabled ?? true,
@@ -86,6 +104,7 @@ function AlarmForm({
     description: t(priority <= 2 ? 'alarms.notifiesAtOnce' : 'alarms.notifiesLater'),
     leading: <PriorityBadge priority={priority} size={28} />,
   }));
+  const { data: rule } = ruleSchema.safeParse(form.values);
   const hasRecipients = form.values.recipient_ids.length + form.values.group_ids.length > 0;
 
   return (
@@ -113,10 +132,20 @@ function AlarmForm({
       <TagField label={t('tags.tag')} {...form.getFieldProps('tag_id')} />
       <AlarmRuleFields
         tagId={form.values.tag_id}
+        isNewTag={form.values.tag_id !== alarm?.tag_id}
         condition={form.getFieldProps('condition')}
         threshold={form.getFieldProps('threshold')}
         deadband={form.getFieldProps('deadband')}
       />
+      <TextField
+        kind="integer"
+        label={t('alarms.onDelay')}
+        hint={t('alarms.onDelayHint')}
+        suffix={t('alarms.seconds')}
+        {...form.getFieldProps('on_delay_seconds')}
+      />
+      {rule && <AlarmReplay key={rule.tag_id} {...rule} />}
+      <Section title={t('alarms.sections.response')} />
       <SelectField
         label={t('alarms.priority')}
         options={priorityOptions}
@@ -129,6 +158,17 @@ function AlarmForm({
       />
       <GroupsField label={t('alarms.notifyGroups')} {...form.getFieldProps('group_ids')} />
       {!hasRecipients && <Notice tone="warning" icon="bellOff" text={t('alarms.noRecipients')} />}
+      <EscalationFields
+        group={form.getFieldProps('escalation_group_id')}
+        delay={form.getFieldProps('escalation_delay_minutes')}
+      />
+      <TextField
+        kind="multiline"
+        label={t('alarms.correctiveAction')}
+        hint={t('alarms.correctiveActionHint')}
+        placeholder={t('alarms.correctiveActionPlaceholder')}
+        {...form.getFieldProps('corrective_action')}
+      />
       <SwitchField
         label={t('alarms.enabled')}
         hint={t('alarms.enabledHint')}

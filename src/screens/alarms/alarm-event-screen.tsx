@@ -1,11 +1,13 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AcknowledgeButton } from '@/components/alarms/acknowledge-button';
+import { AcknowledgeButton, NoteField } from '@/components/alarms/acknowledge-button';
 import { AlarmHistory } from '@/components/alarms/alarm-history';
+import { ShelvingDetails } from '@/components/alarms/alarm-rule-card';
 import { PriorityBadge } from '@/components/alarms/priority-badge';
+import { ShelveButton } from '@/components/alarms/shelve-button';
 import { TagTrend } from '@/components/charts/tag-trend';
 import { LiveValue } from '@/components/tags/live-value';
 import { ActionSheetButton } from '@/components/ui/action-sheet';
@@ -14,11 +16,14 @@ import { QueryScreen } from '@/components/ui/query-state';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import { DetailSkeleton } from '@/components/ui/skeleton';
 import { StatusPill } from '@/components/ui/status-pill';
+import { Text } from '@/components/ui/text';
 import { MANAGEMENT_ROLES, RESPONDER_ROLES } from '@/constants/roles';
 import { useAlarmEvent } from '@/hooks/alarms/use-alarm-events';
+import { useAlarm } from '@/hooks/alarms/use-alarms';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { getEventRange } from '@/lib/alarm-events';
 import { getAlarmLimit } from '@/lib/alarm-limits';
 import type { Schemas } from '@/lib/api/types';
 import { describeTag } from '@/lib/tag-values';
@@ -31,7 +36,7 @@ export function AlarmEventScreen({ route }: StaticScreenProps<{ eventId: string 
       query={useAlarmEvent(route.params.eventId)}
       skeleton={<DetailSkeleton />}
     >
-      {(event) => <EventDetail event={event} />}
+      {(event) => <EventDetail key={event.id} event={event} />}
     </QueryScreen>
   );
 }
@@ -40,9 +45,15 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration } = useDateFormat();
-  const activeDuration = formatDuration(useCurrentTime() - Date.parse(event.triggered_at));
+  const currentTime = useCurrentTime();
+  const activeDuration = formatDuration(currentTime - Date.parse(event.triggered_at));
   const canEdit = useHasRole(MANAGEMENT_ROLES);
-  const canAcknowledge = useHasRole(RESPONDER_ROLES) && !event.ack_at;
+  const canRespond = useHasRole(RESPONDER_ROLES);
+  // Undefined once the alarm has been deleted.
+  const { data: alarm } = useAlarm(event.alarm_id);
+  const canAcknowledge = canRespond && !event.ack_at && !event.is_shelved;
+  const canShelve = canRespond && alarm?.enabled && !alarm.shelved_until;
+  const [note, setNote] = useState('');
   const { tag } = event;
 
   return (
@@ -57,15 +68,25 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
               label: t('alarms.openTag'),
               onPress: () => navigation.navigate('Tag', { tagId: tag.id }),
             },
-            canEdit && {
-              icon: 'edit',
-              label: t('alarms.editAlarm'),
-              onPress: () => navigation.navigate('AlarmEditor', { alarmId: event.alarm_id }),
-            },
+            canEdit &&
+              Boolean(alarm) && {
+                icon: 'edit',
+                label: t('alarms.editAlarm'),
+                onPress: () => navigation.navigate('AlarmEditor', { alarmId: event.alarm_id }),
+              },
           ]}
         />
       }
-      footer={canAcknowledge && <AcknowledgeButton eventId={event.id} className="flex-1" />}
+      footer={
+        (canShelve || canAcknowledge) && (
+          <>
+            {canShelve && (
+              <ShelveButton alarmId={event.alarm_id} className={canAcknowledge ? '' : 'flex-1'} />
+            )}
+            {canAcknowledge && <AcknowledgeButton eventIds={[event.id]} note={note} className="flex-1" />}
+          </>
+        )
+      }
     >
       <ScrollContent>
         <CardHeader
@@ -73,6 +94,11 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
           title={event.alarm_name}
           subtitle={describeTag(tag)}
         />
+        {alarm?.shelved_until && (
+          <Card>
+            <ShelvingDetails alarm={alarm} />
+          </Card>
+        )}
         <Card>
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <LiveValue tag={tag} isLarge />
@@ -82,8 +108,17 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
               <StatusPill tone="error" label={t('alarms.activePill', { duration: activeDuration })} />
             )}
           </View>
-          {tag.data_type !== 'string' && <TagTrend tag={tag} limit={getAlarmLimit(event)} />}
+          <TagTrend tag={tag} limit={getAlarmLimit(event)} initialRange={getEventRange(event, currentTime)} />
         </Card>
+        {event.corrective_action ? (
+          <Card className="!gap-1">
+            <Text role="heading" variant="strong">
+              {t('alarms.correctiveAction')}
+            </Text>
+            <Text>{event.corrective_action}</Text>
+          </Card>
+        ) : null}
+        {canAcknowledge && <NoteField value={note} onChange={setNote} />}
         <AlarmHistory alarmId={event.alarm_id} />
       </ScrollContent>
     </Screen>

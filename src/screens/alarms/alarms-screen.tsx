@@ -2,31 +2,55 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlarmEventCard } from '@/components/alarms/alarm-event-card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { AlarmFilterBar } from '@/components/alarms/alarm-filter-bar';
+import { EventHistoryList, OpenEventList, ShelvedAlarmList } from '@/components/alarms/alarm-lists';
+import { ActionSheetButton } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { ItemList } from '@/components/ui/item-list';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { MANAGEMENT_ROLES } from '@/constants/roles';
-import { useAlarmEvents } from '@/hooks/alarms/use-alarm-events';
+import { useAlarms } from '@/hooks/alarms/use-alarms';
 import { useHome } from '@/hooks/home/use-home';
+import { useShareApiFile } from '@/hooks/media/use-share';
 import { useHasRole } from '@/hooks/session/use-current-user';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import {
+  buildEventQuery,
+  EMPTY_FILTERS,
+  hasFilters,
+  type AlarmFilters,
+  type AlarmListName,
+} from '@/lib/alarm-filters';
 
-const STATES = ['open', 'active', 'cleared'] as const;
+const LIST_NAMES = ['open', 'shelved', 'history'] as const;
 
 export function AlarmsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = useHasRole(MANAGEMENT_ROLES);
-  const [state, setState] = useState<(typeof STATES)[number]>('open');
-  const query = useAlarmEvents({ state });
+  const [listName, setListName] = useState<AlarmListName>('open');
+  // Null while the filter bar is closed, so that no hidden filter can hide an alarm.
+  const [filters, setFilters] = useState<AlarmFilters | null>(null);
+  const appliedFilters = useDebouncedValue(filters) ?? EMPTY_FILTERS;
+  const currentTime = useCurrentTime();
+  const query = buildEventQuery(listName, appliedFilters, currentTime);
+  const shareFile = useShareApiFile();
   const { data: home } = useHome();
+  const { data: shelvedAlarms } = useAlarms({ is_shelved: true });
 
-  const counts = { open: home?.open_alarm_count, active: home?.active_alarm_count, cleared: 0 };
-  const stateOptions = STATES.map((value) => ({
+  const exportHistory = () =>
+    shareFile.mutate({
+      apiPath: '/alarm-events/export',
+      query: buildEventQuery('history', appliedFilters, currentTime),
+      fileName: 'alarm-history.csv',
+      mimeType: 'text/csv',
+    });
+
+  const counts = { open: home?.open_alarm_count, shelved: shelvedAlarms?.length, history: 0 };
+  const listOptions = LIST_NAMES.map((value) => ({
     value,
-    label: `${t(`alarms.states.${value}`)} ${counts[value] || ''}`.trim(),
+    label: `${t(`alarms.lists.${value}`)} ${counts[value] || ''}`.trim(),
   }));
 
   return (
@@ -35,9 +59,9 @@ export function AlarmsScreen(): ReactNode {
       actions={
         <>
           <IconButton
-            icon="filter"
-            label={t('alarms.rulesTitle')}
-            onPress={() => navigation.navigate('AlarmRules')}
+            icon={filters ? 'close' : 'search'}
+            label={t(filters ? 'alarms.filters.close' : 'alarms.filters.open')}
+            onPress={() => setFilters(filters ? null : EMPTY_FILTERS)}
           />
           {canEdit && (
             <IconButton
@@ -46,21 +70,34 @@ export function AlarmsScreen(): ReactNode {
               onPress={() => navigation.navigate('AlarmEditor', {})}
             />
           )}
+          <ActionSheetButton
+            title={t('common.tabs.Alarms')}
+            actions={[
+              {
+                icon: 'filter',
+                label: t('alarms.rulesTitle'),
+                onPress: () => navigation.navigate('AlarmRules'),
+              },
+              {
+                icon: 'device',
+                label: t('tags.equipmentTitle'),
+                onPress: () => navigation.navigate('Equipment'),
+              },
+              { icon: 'download', label: t('alarms.exportHistory'), onPress: exportHistory },
+            ]}
+          />
         </>
       }
-      toolbar={<SegmentedControl options={stateOptions} value={state} onChange={setState} />}
+      toolbar={
+        <>
+          <SegmentedControl options={listOptions} value={listName} onChange={setListName} />
+          {filters && <AlarmFilterBar listName={listName} filters={filters} onChange={setFilters} />}
+        </>
+      }
     >
-      <ItemList
-        query={query}
-        renderItem={(event) => <AlarmEventCard event={event} />}
-        emptyState={
-          <EmptyState
-            icon={state === 'cleared' ? 'history' : 'checkCircle'}
-            title={t(`alarms.empty.${state}`)}
-            body={t('alarms.empty.body')}
-          />
-        }
-      />
+      {listName === 'open' && <OpenEventList filter={query} isFiltered={hasFilters(query)} />}
+      {listName === 'shelved' && <ShelvedAlarmList searchText={query.q} />}
+      {listName === 'history' && <EventHistoryList filter={query} isFiltered={hasFilters(query)} />}
     </Screen>
   );
 }

@@ -1,54 +1,76 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EventHistoryList } from '@/components/alarms/alarm-lists';
 import { TagCard } from '@/components/tags/tag-card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { ItemList } from '@/components/ui/item-list';
 import { QueryScreen } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { MANAGEMENT_ROLES } from '@/constants/roles';
+import { useAlarmEvents } from '@/hooks/alarms/use-alarm-events';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { useDevice } from '@/hooks/tags/use-devices';
 import { useTags } from '@/hooks/tags/use-tags';
+import type { Schemas } from '@/lib/api/types';
+
+const LIST_NAMES = ['tags', 'alarms'] as const;
 
 export function DeviceScreen({ route }: StaticScreenProps<{ deviceId: string }>): ReactNode {
   const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('tags.device')} query={useDevice(route.params.deviceId)}>
+      {(device) => device && <DeviceDetail device={device} />}
+    </QueryScreen>
+  );
+}
+
+function DeviceDetail({ device }: { device: Schemas['Device'] }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { deviceId } = route.params;
   const canEdit = useHasRole(MANAGEMENT_ROLES);
-  const tagsQuery = useTags({ device_id: deviceId });
+  const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('tags');
+  const { data: openEvents } = useAlarmEvents({ device_id: device.id, state: 'open' });
+
+  const counts = { tags: 0, alarms: openEvents?.length };
+  const listOptions = LIST_NAMES.map((value) => ({
+    value,
+    label: `${t(`tags.deviceLists.${value}`)} ${counts[value] || ''}`.trim(),
+  }));
 
   return (
-    <QueryScreen title={t('tags.device')} query={useDevice(deviceId)}>
-      {(device) => (
-        <Screen
-          title={device?.name ?? t('tags.device')}
-          subtitle={device?.description}
-          actions={
-            canEdit && (
-              <IconButton
-                icon="edit"
-                label={t('tags.editDevice')}
-                onPress={() => navigation.navigate('DeviceEditor', { deviceId })}
-              />
-            )
-          }
-        >
-          <ItemList
-            query={tagsQuery}
-            renderItem={(tag) => <TagCard tag={tag} hasDeviceName={false} />}
-            emptyState={
-              <EmptyState
-                icon="sensor"
-                title={t('tags.emptyTagsTitle')}
-                body={t('tags.emptyDeviceTagsBody')}
-              />
-            }
+    <Screen
+      title={device.name}
+      subtitle={device.description}
+      actions={
+        canEdit && (
+          <IconButton
+            icon="edit"
+            label={t('tags.editDevice')}
+            onPress={() => navigation.navigate('DeviceEditor', { deviceId: device.id })}
           />
-        </Screen>
-      )}
-    </QueryScreen>
+        )
+      }
+      toolbar={<SegmentedControl options={listOptions} value={listName} onChange={setListName} />}
+    >
+      {listName === 'tags' && <DeviceTagList deviceId={device.id} />}
+      {listName === 'alarms' && <EventHistoryList filter={{ device_id: device.id }} isFiltered={false} />}
+    </Screen>
+  );
+}
+
+function DeviceTagList({ deviceId }: { deviceId: string }) {
+  const { t } = useTranslation();
+  return (
+    <ItemList
+      query={useTags({ device_id: deviceId })}
+      renderItem={(tag) => <TagCard tag={tag} hasDeviceName={false} hasSparkline />}
+      emptyState={
+        <EmptyState icon="sensor" title={t('tags.emptyTagsTitle')} body={t('tags.emptyDeviceTagsBody')} />
+      }
+    />
   );
 }

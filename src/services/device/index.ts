@@ -1,5 +1,6 @@
 import type { Services } from '@/services/registry';
 
+import { deviceAnnunciator } from './annunciator';
 import { deviceCrashReporter } from './crash-reporter';
 import { deviceFiles } from './files';
 import { deviceMediaPicker } from './media-picker';
@@ -10,6 +11,7 @@ import { deviceLocation } from './location';
 import { deviceQrScanner } from './qr-scanner';
 
 export const deviceServices: Services = {
+  annunciator: deviceAnnunciator,
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: __DEV__ },
   crashReporter: deviceCrashReporter,
   files: deviceFiles,
