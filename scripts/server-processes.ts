@@ -16,7 +16,7 @@ export function getServerCommands({
     collector: 'manage.py run_demo_collector',
     worker:
       '-m celery --quiet -A config worker --pool threads --concurrency 4 --without-mingle --without-gossip',
-    beat: `-m celery --quiet -A config beat --scheduler celery.beat:Scheduler`,
+    beat: '-m celery --quiet -A config beat',
     plant: 'manage.py run_simulator',
     mail: 'manage.py run_smtp_sink',
   };

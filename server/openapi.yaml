@@ -1845,6 +1845,22 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /health/processes:
+    get:
+      operationId: health_processes_retrieve
+      description: Answers 503 unless a collector, and a worker driven by beat, have
+        reported within 30 s.
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /history-storage:
     get:
       operationId: history_storage_retrieve

@@ -6,6 +6,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from pythonjsonlogger.core import RESERVED_ATTRS
 
 django_stubs_ext.monkeypatch()
 
@@ -88,6 +89,10 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# The schedule is in code and deadlines are rows, so beat needs no file.
+CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 # With a bucket, files go to S3-compatible storage; boto3 reads the AWS_* credentials and endpoint.
@@ -119,7 +124,7 @@ AUTH_PASSWORD_VALIDATORS = [
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(minutes=15), "REFRESH_TOKEN_LIFETIME": timedelta(days=30)}
 
 SECURE_SSL_REDIRECT = True
-SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_REDIRECT_EXEMPT = [r"^health(/processes)?$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 3600
 SILENCED_SYSTEM_CHECKS = [
     "security.W002",  # X-Frame-Options: the server returns no HTML page.
@@ -154,11 +159,23 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": ["gaugewalk.common.openapi.require_response_properties"],
 }
 
+LOG_FIELDS = "%(asctime)s %(levelname)s %(name)s %(message)s"
+# Django attaches the request, whose URL can hold a signature; Celery attaches the task's arguments.
+UNLOGGED_ATTRIBUTES = [*RESERVED_ATTRS, "request", "data"]
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "plain": {"format": LOG_FIELDS},
+        "json": {
+            "()": "pythonjsonlogger.json.JsonFormatter",
+            "format": LOG_FIELDS,
+            "reserved_attrs": UNLOGGED_ATTRIBUTES,
+        },
+    },
+    "handlers": {
+        "console": {"class": "logging.StreamHandler", "formatter": env.str("LOG_FORMAT", default="json")}
+    },
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
         "gaugewalk": {"level": env.str("LOG_LEVEL", default="INFO")},

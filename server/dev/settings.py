@@ -19,6 +19,7 @@ DEVELOPMENT_DEFAULTS = {
     "DATA_SOURCE_NETWORKS": "127.0.0.0/8,10.0.0.0/8,172.16.0.0/12,192.168.0.0/16",
     "EMAIL_URL": f"smtp://127.0.0.1:{SMTP_PORT}",
     "DEFAULT_FROM_EMAIL": "Gaugewalk <gaugewalk@plant.example>",
+    "LOG_FORMAT": "plain",
     "PUSH_SERVICE_CLASS": "dev.push.RecordingPushService",
 }
 for variable_name, default_value in DEVELOPMENT_DEFAULTS.items():

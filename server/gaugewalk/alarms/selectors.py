@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db.models import Q, QuerySet
 
 from gaugewalk.accounts.models import ScopedQuerySet, User
@@ -10,6 +12,18 @@ def get_recipients(alarms: QuerySet[Alarm]) -> QuerySet[User]:
     is_named = Q(id__in=alarms.values("recipients"))
     is_group_member = Q(id__in=alarms.values("groups__members"))
     return _get_responders().filter(is_named | is_group_member)
+
+
+def get_recipients_by_alarm(alarms: QuerySet[Alarm]) -> dict[UUID, set[User]]:
+    users_by_id = get_recipients(alarms).in_bulk()
+    recipients: dict[UUID, set[User]] = {}
+    for alarm_id, user_id in (
+        *alarms.values_list("id", "recipients"),
+        *alarms.values_list("id", "groups__members"),
+    ):
+        if user_id in users_by_id:
+            recipients.setdefault(alarm_id, set()).add(users_by_id[user_id])
+    return recipients
 
 
 def get_escalation_recipients(alarm: Alarm) -> QuerySet[User]:

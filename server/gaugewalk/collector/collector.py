@@ -7,9 +7,11 @@ from django.db import Error as DjangoDatabaseError
 
 from gaugewalk.collector.leases import LeaseKeeper
 from gaugewalk.collector.locks import SourceLocks
-from gaugewalk.collector.outputs import LiveValuePublisher, SampleWriter, TransitionWriter
+from gaugewalk.collector.outputs import LiveValuePublisher, SampleWriter
 from gaugewalk.collector.pipeline import SourcePipeline
 from gaugewalk.collector.source_runner import SourceRunner
+from gaugewalk.collector.transitions import TransitionWriter
+from gaugewalk.common.heartbeats import COLLECTOR, HEARTBEAT_INTERVAL_SECONDS, record_heartbeat
 from gaugewalk.common.threads import run_in_database_thread
 from gaugewalk.telemetry.models import DataSource
 from gaugewalk.telemetry.samples import Sample
@@ -38,6 +40,7 @@ class Collector:
         outputs = (self._publisher, self._sample_writer, self._transition_writer, self._lease_keeper)
         output_tasks = [asyncio.create_task(output.run()) for output in outputs]
         output_tasks.append(asyncio.create_task(self._run_alarm_timers()))
+        output_tasks.append(asyncio.create_task(_send_heartbeats()))
         try:
             while not stop_event.is_set():
                 await self._poll_sources()
@@ -93,6 +96,12 @@ class Collector:
     def _handle_samples(self, samples: list[Sample]) -> None:
         self._publisher.add_samples(samples)
         self._sample_writer.add_samples(samples)
+
+
+async def _send_heartbeats() -> None:
+    while True:
+        await asyncio.to_thread(record_heartbeat, COLLECTOR)
+        await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
 
 
 def _get_source_states() -> dict[UUID, tuple[int, str]]:

@@ -1,17 +1,14 @@
-"""The collector's three outputs. Each runs as its own task, so a slow one delays neither of the others."""
+"""The outputs for samples. Each runs as its own task, so slow storage delays no live value."""
 
 import asyncio
-import itertools
 import logging
 import math
+from collections import Counter
 from uuid import UUID
 
-from django.db import InterfaceError, OperationalError
 from django.utils import timezone
 
-from gaugewalk.alarms.evaluator import AlarmPhase
-from gaugewalk.alarms.services.events import record_pending, record_recovery, trigger_alarm
-from gaugewalk.collector.pipeline import AlarmTransition
+from gaugewalk.collector.overflow import report_lost_samples
 from gaugewalk.common.threads import run_in_database_thread
 from gaugewalk.telemetry.live_values import publish_samples
 from gaugewalk.telemetry.sample_storage import store_samples
@@ -58,6 +55,7 @@ class SampleWriter:
         self._pending_samples: list[Sample] = []
         # The first and the last sample of each tag that did not fit in the buffer.
         self._overflow: dict[UUID, tuple[Sample, Sample]] = {}
+        self._lost_counts: Counter[UUID] = Counter()
         # Every sample that was added before this time is stored.
         self.stored_until = timezone.now()
 
@@ -66,6 +64,8 @@ class SampleWriter:
             self._pending_samples += samples
             return
         for sample in samples:
+            if sample.tag_id in self._overflow:
+                self._lost_counts[sample.tag_id] += 1
             first_sample, _ = self._overflow.get(sample.tag_id, (sample, sample))
             self._overflow[sample.tag_id] = first_sample, sample
 
@@ -90,53 +90,12 @@ class SampleWriter:
             self._overflow.clear()
             await self._store_pending_samples()
         self.stored_until = start_time
+        if lost_counts := self._lost_counts.copy():
+            await run_in_database_thread(report_lost_samples, lost_counts)
+            self._lost_counts -= lost_counts
 
     async def _store_pending_samples(self) -> None:
         for _ in range(math.ceil(len(self._pending_samples) / MAX_BATCH_SIZE)):
             batch = self._pending_samples[:MAX_BATCH_SIZE]
             await run_in_database_thread(store_samples, batch)
             del self._pending_samples[: len(batch)]
-
-
-class TransitionWriter:
-    """Stores alarm transitions by priority, and those of one priority in the order of their detection."""
-
-    def __init__(self) -> None:
-        self._transitions: asyncio.PriorityQueue[tuple[int, int, AlarmTransition]] = asyncio.PriorityQueue()
-        self._sequence_numbers = itertools.count()
-
-    def add_transition(self, transition: AlarmTransition) -> None:
-        self._transitions.put_nowait((transition.priority, next(self._sequence_numbers), transition))
-
-    async def run(self) -> None:
-        while True:
-            *_, transition = await self._transitions.get()
-            await self._store_with_retry(transition)
-            self._transitions.task_done()
-
-    async def flush(self) -> None:
-        await self._transitions.join()
-
-    async def _store_with_retry(self, transition: AlarmTransition) -> None:
-        while True:
-            try:
-                return await run_in_database_thread(_store_transition, transition)
-            except (OperationalError, InterfaceError) as error:
-                logger.warning("Storing a transition of alarm %s failed: %s", transition.alarm_id, error)
-                await asyncio.sleep(RETRY_DELAY_SECONDS)
-            except Exception:
-                # A retry would fail the same way and block the transitions of every other alarm.
-                logger.exception("Discarded %s", transition)
-                return None
-
-
-def _store_transition(transition: AlarmTransition) -> None:
-    alarm_id, revision = transition.alarm_id, transition.revision
-    phase, changed_at, value = transition.change
-    if phase is AlarmPhase.ACTIVE:
-        number = None if value is None or isinstance(value, str) else float(value)
-        trigger_alarm(alarm_id=alarm_id, revision=revision, value=number, triggered_at=changed_at)
-    elif phase is AlarmPhase.PENDING:
-        record_pending(alarm_id=alarm_id, revision=revision, pending_since=changed_at)
-    else:
-        record_recovery(alarm_id=alarm_id, revision=revision, cleared_at=changed_at)

@@ -1,13 +1,19 @@
 """Renders every failure as `{code, message, field}`."""
 
+import errno
+import logging
 from typing import Any
 
+from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
+from redis import RedisError
 from rest_framework import exceptions, serializers
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
-from gaugewalk.common.errors import ApiError
+from gaugewalk.common.errors import ApiError, UnavailableError
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorSerializer(serializers.Serializer[Any]):
@@ -17,6 +23,9 @@ class ErrorSerializer(serializers.Serializer[Any]):
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
+    if outage_error := _describe_outage(exception):
+        logger.warning("%s: %s", outage_error.code, exception)
+        exception = outage_error
     if isinstance(exception, ApiError):
         body = _build_body(exception.code, exception.message, exception.field)
         return Response(body, status=exception.status_code)
@@ -39,6 +48,17 @@ def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse
 
 def render_server_error(request: HttpRequest) -> JsonResponse:
     return JsonResponse(_build_body("server_error", "The server failed to handle the request."), status=500)
+
+
+def _describe_outage(exception: Exception) -> UnavailableError | None:
+    """Return the 503 for a failure that a client should retry later, unchanged."""
+    if isinstance(exception, OperationalError | InterfaceError):
+        return UnavailableError("database_unavailable", "PostgreSQL does not answer.")
+    if isinstance(exception, RedisError):
+        return UnavailableError("redis_unavailable", "Redis does not answer.")
+    if isinstance(exception, OSError) and exception.errno in (errno.ENOSPC, errno.EDQUOT):
+        return UnavailableError("storage_full", "The server's disk is full.")
+    return None
 
 
 def _build_body(code: str, message: str, field: str | None = None) -> dict[str, str | None]:

@@ -25,3 +25,7 @@ class ForbiddenError(ApiError):
 
 class ConflictError(ApiError):
     status_code = 409
+
+
+class UnavailableError(ApiError):
+    status_code = 503

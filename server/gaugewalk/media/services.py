@@ -1,5 +1,6 @@
 import io
 import mimetypes
+import os
 from pathlib import PurePosixPath
 from typing import IO
 from uuid import UUID, uuid4
@@ -69,12 +70,16 @@ def store_generated_file(
 
 def _save_media(media: Media, content: IO[bytes], thumbnail: IO[bytes] | None) -> Media:
     media.keyset = storage.generate_keyset()
-    media.size_bytes = storage.write_file(media, Variant.CONTENT, content)
+    # The sizes come first: they name the parts that a failed write must remove.
+    media.size_bytes = content.seek(0, os.SEEK_END)
     if thumbnail is not None:
-        media.thumbnail_size_bytes = storage.write_file(media, Variant.THUMBNAIL, thumbnail)
+        media.thumbnail_size_bytes = thumbnail.seek(0, os.SEEK_END)
     try:
+        storage.write_file(media, Variant.CONTENT, content)
+        if thumbnail is not None:
+            storage.write_file(media, Variant.THUMBNAIL, thumbnail)
         media.save(force_insert=True)
-    except DatabaseError:
+    except (DatabaseError, OSError):
         storage.delete_parts(storage.list_part_names(media))
         raise
     return media

@@ -70,4 +70,8 @@ def emit_to_roles(event: str, payload: object, *, organization_id: UUID, roles: 
 
 def _emit_to_rooms(event: str, payload: object, rooms: list[str]) -> None:
     if rooms:  # python-socketio treats an empty room list as a broadcast to every socket.
-        publish_on_commit({"type": "emit", "event": event, "rooms": rooms, "payload": orjson.dumps(payload)})
+        publish_on_commit(build_emit_message(event, payload, rooms))
+
+
+def build_emit_message(event: str, payload: object, rooms: list[str]) -> BusMessage:
+    return {"type": "emit", "event": event, "rooms": rooms, "payload": orjson.dumps(payload)}

@@ -36,8 +36,31 @@ def notify_users(
     is_urgent: bool = False,
 ) -> None:
     """Store a notification for each of `users` in their language, and push it on commit."""
+    store_notifications(
+        build_notifications(
+            users=users,
+            kind=kind,
+            target_id=target_id,
+            title=title,
+            body=body,
+            text_values=text_values,
+            is_urgent=is_urgent,
+        )
+    )
+
+
+def build_notifications(
+    *,
+    users: Iterable[User],
+    kind: NotificationKind,
+    target_id: UUID | None,
+    title: LocalizedText,
+    body: LocalizedText,
+    text_values: Mapping[str, object],
+    is_urgent: bool = False,
+) -> list[Notification]:
     email_due_at = None if kind == NotificationKind.MESSAGE else timezone.now() + EMAIL_FALLBACK_DELAY
-    notifications = Notification.objects.bulk_create(
+    return [
         Notification(
             organization_id=user.organization_id,
             user=user,
@@ -49,7 +72,11 @@ def notify_users(
             email_due_at=email_due_at,
         )
         for user in users
-    )
+    ]
+
+
+def store_notifications(notifications: list[Notification]) -> None:
+    Notification.objects.bulk_create(notifications)
     created = Notification.objects.filter(id__in=[notification.id for notification in notifications])
     transaction.on_commit(lambda: push_notifications(created), robust=True)
 

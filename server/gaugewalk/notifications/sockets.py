@@ -14,6 +14,7 @@ from gaugewalk.common.threads import run_in_database_thread
 from gaugewalk.notifications.bus import get_role_room, get_user_room
 
 MAX_MESSAGE_BYTES = 100_000
+MAX_QUEUED_PACKET_COUNT = 16
 
 socket_server = socketio.AsyncServer(
     async_mode="asgi",
@@ -34,6 +35,12 @@ _sessions_by_socket_id: dict[str, Session] = {}
 
 def get_socket_user(socket_id: str) -> User:
     return _sessions_by_socket_id[socket_id].user
+
+
+def is_socket_congested(socket_id: str) -> bool:
+    """Return whether the socket's client reads more slowly than the server writes."""
+    transport = socket_server.eio.sockets.get(socket_server.manager.eio_sid_from_sid(socket_id, "/"))
+    return transport is not None and bool(transport.queue.qsize() >= MAX_QUEUED_PACKET_COUNT)
 
 
 def get_connected_user_ids() -> set[UUID]:

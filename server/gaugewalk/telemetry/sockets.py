@@ -13,7 +13,12 @@ from gaugewalk.common.serializers import Serializer
 from gaugewalk.common.threads import run_in_database_thread
 from gaugewalk.notifications.bus import BusMessage
 from gaugewalk.notifications.relay import register_bus_handler, register_periodic_job
-from gaugewalk.notifications.sockets import disconnect_listeners, get_socket_user, socket_server
+from gaugewalk.notifications.sockets import (
+    disconnect_listeners,
+    get_socket_user,
+    is_socket_congested,
+    socket_server,
+)
 from gaugewalk.telemetry import live_values
 from gaugewalk.telemetry.live_values import STALE, EncodedSample, build_tag_update, encode_sample
 from gaugewalk.telemetry.models import Tag
@@ -21,6 +26,7 @@ from gaugewalk.telemetry.selectors import get_latest_samples_by_id
 
 MAX_SUBSCRIBED_TAG_COUNT = 1000
 RECONCILIATION_INTERVAL_SECONDS = 5
+CONGESTION_CHECK_INTERVAL_SECONDS = 0.1
 
 _socket_ids_by_tag_id: defaultdict[str, set[str]] = defaultdict(set)
 _tag_ids_by_socket_id: dict[str, set[str]] = {}
@@ -28,6 +34,8 @@ _tag_ids_by_socket_id: dict[str, set[str]] = {}
 _known_samples: dict[str, EncodedSample] = {}
 # The tags that the bus has carried since the last reconciliation.
 _relayed_tag_ids: set[str] = set()
+# These get no updates until their queue drains, and then only the latest value of each tag.
+_congested_socket_ids: set[str] = set()
 
 
 class SubscriptionSerializer(Serializer):
@@ -52,8 +60,7 @@ async def subscribe_to_tags(socket_id: str, data: object = None) -> dict[str, An
     _tag_ids_by_socket_id[socket_id] = tag_ids
     for tag_id in tag_ids:
         _socket_ids_by_tag_id[tag_id].add(socket_id)
-    if updates := [build_tag_update(_known_samples[tag_id]) for tag_id in tag_ids & _known_samples.keys()]:
-        await socket_server.emit("tag:update", updates, to=socket_id)
+    await _emit_latest_values(socket_id)
     return {"tag_ids": sorted(tag_ids)}
 
 
@@ -77,6 +84,13 @@ async def reconcile_silent_tags() -> None:
         await _emit_samples(_select_unknown_samples(stored_samples))
 
 
+@register_periodic_job(interval_seconds=CONGESTION_CHECK_INTERVAL_SECONDS)
+async def resume_congested_sockets() -> None:
+    for socket_id in [socket_id for socket_id in _congested_socket_ids if not is_socket_congested(socket_id)]:
+        _congested_socket_ids.discard(socket_id)
+        await _emit_latest_values(socket_id)
+
+
 def _select_unknown_samples(stored_samples: list[EncodedSample]) -> list[EncodedSample]:
     return [sample for sample in stored_samples if _is_replacement(sample, _known_samples.get(sample[0]))]
 
@@ -94,6 +108,17 @@ async def _emit_samples(samples: Iterable[EncodedSample]) -> None:
         for socket_id in _socket_ids_by_tag_id.get(sample[0], ()):
             updates_by_socket_id[socket_id].append(build_tag_update(sample))
     for socket_id, updates in updates_by_socket_id.items():
+        if socket_id in _congested_socket_ids or is_socket_congested(socket_id):
+            _congested_socket_ids.add(socket_id)
+        else:
+            await socket_server.emit("tag:update", updates, to=socket_id)
+
+
+async def _emit_latest_values(socket_id: str) -> None:
+    tag_ids = _tag_ids_by_socket_id.get(socket_id, ())
+    if updates := [
+        build_tag_update(_known_samples[tag_id]) for tag_id in tag_ids if tag_id in _known_samples
+    ]:
         await socket_server.emit("tag:update", updates, to=socket_id)
 
 

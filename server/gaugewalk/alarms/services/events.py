@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Collection
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.db.models import QuerySet
@@ -28,13 +28,9 @@ def record_pending(*, alarm_id: UUID, revision: int, pending_since: datetime) ->
     Alarm.objects.filter(id=alarm_id, revision=revision).update(pending_since=pending_since)
 
 
-@transaction.atomic
-def trigger_alarm(*, alarm_id: UUID, revision: int, value: float | None, triggered_at: datetime) -> None:
-    """Create an event, unless the alarm has an uncleared one or its rule is no longer at `revision`."""
-    alarm = _end_on_delay(alarm_id, revision)
-    if alarm is None or alarm.events.filter(cleared_at=None).exists():
-        return
-    event = AlarmEvent(
+def build_event(alarm: Alarm, *, event_id: UUID, value: float | None, triggered_at: datetime) -> AlarmEvent:
+    return AlarmEvent(
+        id=event_id,
         organization_id=alarm.organization_id,
         alarm=alarm,
         tag=alarm.tag,
@@ -46,6 +42,22 @@ def trigger_alarm(*, alarm_id: UUID, revision: int, value: float | None, trigger
         triggered_at=triggered_at,
         is_shelved=alarm.is_shelved,
     )
+
+
+@transaction.atomic
+def trigger_alarm(
+    *,
+    alarm_id: UUID,
+    revision: int,
+    value: float | None,
+    triggered_at: datetime,
+    event_id: UUID | None = None,
+) -> None:
+    """Create an event, unless the alarm has an uncleared one or its rule is no longer at `revision`."""
+    alarm = _end_on_delay(alarm_id, revision)
+    if alarm is None or alarm.events.filter(cleared_at=None).exists():
+        return
+    event = build_event(alarm, event_id=event_id or uuid4(), value=value, triggered_at=triggered_at)
     event.save()
     emit_event(event)
     if event.is_shelved:

@@ -12,8 +12,8 @@ from gaugewalk.accounts.models import User
 from gaugewalk.alarms.models import HIGHEST_PRIORITY, Alarm, AlarmDelivery, AlarmEvent
 from gaugewalk.alarms.selectors import get_recipients
 from gaugewalk.common.localization import LocalizedText
-from gaugewalk.notifications.models import NotificationKind
-from gaugewalk.notifications.services import notify_users
+from gaugewalk.notifications.models import Notification, NotificationKind
+from gaugewalk.notifications.services import build_notifications, notify_users, store_notifications
 from gaugewalk.telemetry.models import DataType
 
 # A flood is more than FLOOD_THRESHOLD notifications for one recipient within FLOOD_WINDOW.
@@ -54,9 +54,16 @@ def notify_of_event(*, users: Iterable[User], event: AlarmEvent, title: Localize
     AlarmDelivery.objects.bulk_create(
         AlarmDelivery(user=user, event=event, is_deferred=user.id in flooded_user_ids) for user in users
     )
+    unflooded_users = [user for user in users if user.id not in flooded_user_ids]
+    store_notifications(build_event_notifications(users=unflooded_users, event=event, title=title))
+
+
+def build_event_notifications(
+    *, users: Iterable[User], event: AlarmEvent, title: LocalizedText = TRIGGER_TITLE
+) -> list[Notification]:
     tag = event.tag
-    notify_users(
-        users=[user for user in users if user.id not in flooded_user_ids],
+    return build_notifications(
+        users=users,
         kind=NotificationKind.ALARM,
         target_id=event.id,
         title=title,

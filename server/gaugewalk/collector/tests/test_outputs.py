@@ -6,7 +6,7 @@ import pytest
 from django.db import OperationalError
 
 from gaugewalk.alarms.evaluator import AlarmPhase, PhaseChange
-from gaugewalk.collector import outputs
+from gaugewalk.collector import outputs, transitions
 from gaugewalk.collector.pipeline import AlarmTransition
 from gaugewalk.telemetry.samples import Sample
 from testing.waiting import wait_until
@@ -50,8 +50,10 @@ def test_overflow_of_the_buffer_is_stored_as_a_gap(monkeypatch):
 
 
 def test_priority_1_transition_overtakes_a_backlog(monkeypatch):
-    stored_transitions, writer = [], outputs.TransitionWriter()
-    monkeypatch.setattr(outputs, "_store_transition", stored_transitions.append)
+    stored_transitions, writer = [], transitions.TransitionWriter()
+    monkeypatch.setattr(
+        transitions, "_store_transition", lambda queued: stored_transitions.append(queued.transition)
+    )
     for priority in (3, 2, 1):
         writer.add_transition(
             AlarmTransition(uuid4(), 0, priority, PhaseChange(AlarmPhase.ACTIVE, START_TIME, 85.0))
