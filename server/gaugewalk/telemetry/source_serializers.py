@@ -153,6 +153,9 @@ class TagImportSerializer(Serializer):
     tags = serializers.ListField(
         child=TagDefinitionSerializer(), min_length=1, max_length=MAX_IMPORTED_TAG_COUNT
     )
+    is_update_allowed = serializers.BooleanField(
+        default=True, help_text="If false, a node that already has a tag answers 409."
+    )
 
     def validate_tags(self, definitions: list[dict[str, Any]]) -> list[dict[str, Any]]:
         """Replace each `device_id` with its device, in one query."""

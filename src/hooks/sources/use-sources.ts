@@ -1,10 +1,16 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
+import { useTags } from '@/hooks/tags/use-tags';
+import type { PagedQuery } from '@/hooks/use-paged-query';
 import { callApi } from '@/lib/api/client';
 import { fetchAllPages } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 
 type DataSource = Schemas['DataSource'];
+
+// A change of status arrives over the socket; the count of unreadable tags does not.
+const POLL_INTERVAL_MS = 3000;
 
 export function useSources(): UseQueryResult<DataSource[]> {
   return useQuery({
@@ -13,9 +19,10 @@ export function useSources(): UseQueryResult<DataSource[]> {
   });
 }
 
-export function useSource(id: string | undefined): UseQueryResult<DataSource | null> {
+export function useSource(id: string | undefined, { isPolled = false } = {}): UseQueryResult<DataSource | null> {
   return useQuery({
     queryKey: ['sources', id],
+    refetchInterval: isPolled && POLL_INTERVAL_MS,
     queryFn: () => (id ? callApi((api) => api.GET('/datasources/{id}', { params: { path: { id } } })) : null),
   });
 }
@@ -48,25 +55,11 @@ export function useTestConnection(): UseMutationResult<DataSource, Error, string
   });
 }
 
-export function useBrowsedNodes(
-  id: string,
-  parentNodeId: string | undefined,
-): UseQueryResult<Schemas['BrowsedNode'][]> {
-  return useQuery({
-    queryKey: ['source-nodes', id, parentNodeId],
-    queryFn: async () => {
-      const params = { path: { id }, query: { node_id: parentNodeId } };
-      return (await callApi((api) => api.GET('/datasources/{id}/browse', { params }))).results;
-    },
-  });
-}
-
-export function useImportTags(
-  id: string,
-): UseMutationResult<Schemas['ImportedTags'], Error, Schemas['TagImportRequest']> {
-  return useMutation({
-    mutationFn: (body) =>
-      callApi((api) => api.POST('/datasources/{id}/tags', { params: { path: { id } }, body })),
-    meta: { invalidates: ['sources', 'tags', 'home'] },
-  });
+/** The list loads again whenever the number of unreadable tags changes. */
+export function useSourceTags(source: DataSource, { isUnreadableOnly = false } = {}): PagedQuery<Schemas['Tag']> {
+  const query = { source_id: source.id, is_unreadable: isUnreadableOnly || undefined };
+  const tags = useTags(query);
+  const refetchTags = useEffectEvent(() => tags.refetch({ cancelRefetch: false }));
+  useEffect(() => void refetchTags(), [source.unreadable_tag_count]);
+  return tags;
 }

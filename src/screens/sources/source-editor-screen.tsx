@@ -1,24 +1,19 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
+import { SourceFields } from '@/components/sources/source-fields';
 import { DeleteButton } from '@/components/ui/delete-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { QueryScreen } from '@/components/ui/query-state';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { FormSkeleton } from '@/components/ui/skeleton';
 import { TextField } from '@/components/ui/text-field';
 import { useDeleteSource, useSaveSource, useSource } from '@/hooks/sources/use-sources';
 import { useNewId } from '@/hooks/use-new-id';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import type { Schemas } from '@/lib/api/types';
-import { decimalText, requiredText } from '@/lib/form-schemas';
-
-const sourceSchema = z.object({
-  name: requiredText,
-  endpoint: requiredText,
-  sampling_interval_ms: decimalText,
-});
+import { buildSourceRequest, getDefaultPort, getSourceValues, PROTOCOL_NAMES, SOURCE_KINDS, sourceSchema } from '@/lib/sources/source-form';
 
 export function SourceEditorScreen({ route }: StaticScreenProps<{ sourceId?: string }>): ReactNode {
   const { t } = useTranslation();
@@ -38,20 +33,18 @@ function SourceForm({ title, source }: { title: string; source: Schemas['DataSou
   const deleteSource = useDeleteSource();
   const form = useValidatedForm({
     schema: sourceSchema,
-    defaultValues: {
-      name: source?.name ?? '',
-      endpoint: source?.endpoint ?? '',
-      sampling_interval_ms: String(source?.sampling_interval_ms ?? 250),
-    },
+    defaultValues: getSourceValues(source),
     onSubmit: async (values) => {
-      await saveSource.mutateAsync({ id: newId, kind: 'opcua', security_mode: 'none', ...values });
-      navigation.goBack();
+      const { id } = await saveSource.mutateAsync({ id: newId, ...buildSourceRequest(values) });
+      if (source) navigation.goBack();
+      else navigation.dispatch(StackActions.replace('Source', { sourceId: id }));
     },
   });
 
   return (
     <FormScreen
       title={title}
+      subtitle={source ? PROTOCOL_NAMES[source.kind] : undefined}
       form={form}
       submitLabel={t('common.save')}
       isDeleting={deleteSource.isPending}
@@ -62,10 +55,14 @@ function SourceForm({ title, source }: { title: string; source: Schemas['DataSou
             name={source.name}
             consequence={t('sources.deleteBody')}
             mutation={deleteSource}
+            onDeleted={() => navigation.dispatch(StackActions.popTo('Sources'))}
           />
         )
       }
     >
+      {!source && (
+        <SegmentedControl options={SOURCE_KINDS.map((value) => ({ value, label: PROTOCOL_NAMES[value] }))} {...form.getFieldProps('kind')} />
+      )}
       <TextField
         label={t('common.name')}
         placeholder={t('sources.namePlaceholder')}
@@ -74,16 +71,11 @@ function SourceForm({ title, source }: { title: string; source: Schemas['DataSou
       <TextField
         kind="url"
         label={t('sources.endpoint')}
-        placeholder="opc.tcp://192.168.0.10:4840"
+        hint={t('sources.endpointHint', { port: getDefaultPort(form.values) })}
+        placeholder="192.168.0.10"
         {...form.getFieldProps('endpoint')}
       />
-      <TextField
-        kind="integer"
-        label={t('sources.samplingInterval')}
-        hint={t('sources.samplingHint')}
-        suffix="ms"
-        {...form.getFieldProps('sampling_interval_ms')}
-      />
+      <SourceFields form={form} hasStoredPassword={source?.has_password ?? false} />
     </FormScreen>
   );
 }

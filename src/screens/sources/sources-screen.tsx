@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SourceCard } from '@/components/sources/source-card';
+import { ActionSheetButton } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,6 +12,8 @@ import { Screen } from '@/components/ui/screen';
 import { ADMIN_ROLES } from '@/constants/roles';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { useSources } from '@/hooks/sources/use-sources';
+
+const CSV_RESOURCES = ['tags', 'devices'] as const;
 
 export function SourcesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +24,11 @@ export function SourcesScreen(): ReactNode {
   return (
     <Screen
       title={t('sources.title')}
-      actions={isAdmin && <IconButton icon="add" label={t('sources.newSource')} onPress={addSource} />}
+      actions={
+<>
+{isAdmin && <IconButton icon="add" label={t('sources.newSource')} onPress={addSource} />}
+<ActionSheetButton title={t('sources.title')} actions={CSV_RESOURCES.map((resource) => ({ icon: 'document', label: t(`csv.titles.${resource}`), onPress: () => navigation.navigate('CsvTransfer', { resource }) }))} />
+</>}
     >
       <ItemList
         query={useSources()}

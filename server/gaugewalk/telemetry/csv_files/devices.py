@@ -53,7 +53,7 @@ def import_device_file(*, actor: User, data: bytes, is_preview: bool) -> ImportR
 class DevicePlanner:
     def __init__(self, actor: User) -> None:
         self._actor = actor
-        devices = list(Device.objects.visible_to(actor).prefetch_related("site"))
+        devices = list(Device.objects.visible_to(actor).select_related("site"))
         self._devices_by_id = {str(device.id): device for device in devices}
         self._devices = NameIndex(devices)
         self._sites = NameIndex(Site.objects.visible_to(actor))

@@ -56,9 +56,8 @@ def build_report(table: Table, plan_row: Callable[[Row], RowChange]) -> ImportRe
     report = ImportReport(table.ignored_columns)
     for row in table.rows:
         try:
-            if row.has_extra_cells:
-                message = "The row has more cells than the header. Quote a cell that holds the delimiter."
-                raise CellError(None, "row_too_long", message)
+            if row.syntax_error:
+                raise row.syntax_error
             report.changes.append(plan_row(row))
         except CellError as error:
             value = row.cells.get(error.column or "", "")

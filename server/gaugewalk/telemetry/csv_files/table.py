@@ -14,7 +14,7 @@ from gaugewalk.common.spreadsheets import unescape_text
 
 DELIMITERS = (",", ";", "\t", "|")
 MAX_HEADER_ROW_NUMBER = 30
-MAX_ROW_COUNT = 50_000
+MAX_ROW_COUNT = 10_000
 # 1,234 and 1.234 each mean two numbers, depending on the locale that wrote them.
 AMBIGUOUS_NUMBER_PATTERN = re.compile(r"[-+]?[1-9]\d{0,2}[.,]\d{3}")
 NUMBER_SYMBOLS = str.maketrans({"−": "-", "٫": ".", "٬": None, " ": None, "'": None, "’": None})
@@ -45,7 +45,7 @@ class Row:
     number: int
     # Has a key for each known column that the file has.
     cells: Mapping[str, str]
-    has_extra_cells: bool
+    syntax_error: CellError | None
     decimal_marks: Collection[str]
 
     def get_text(self, column: str, *, max_length: int, is_required: bool = False) -> str:
@@ -101,15 +101,17 @@ def read_table(data: bytes, columns: Sequence[Column]) -> Table:
         raise InvalidInputError(
             "column_duplicated", f"Two columns mean {duplicate}. Remove one.", field="file"
         )
+    all_records, broken_row_number = _read_records(text, delimiter)
+    # A row without a letter or a digit is a spacer or a rule.
     records = [
         (number, record)
-        for number, record in _iterate_records(text, delimiter, start_number=header_number + 1)
-        if any(record) and record != header
+        for number, record in enumerate(all_records, start=1)
+        if number > header_number and record != header and re.search(r"[^\W_]", "".join(record))
     ]
-    if not records:
-        raise InvalidInputError("file_empty", "The file has no rows under its header.", field="file")
+    if not records and broken_row_number is None:
+        raise InvalidInputError("rows_missing", "The file has no rows under its header.", field="file")
     if len(records) > MAX_ROW_COUNT:
-        raise InvalidInputError("file_too_large", f"The file has over {MAX_ROW_COUNT} rows.", field="file")
+        raise InvalidInputError("too_many_rows", f"The file has over {MAX_ROW_COUNT} rows.", field="file")
     numeric_indexes = [names.index(c.name) for c in columns if c.is_numeric and c.name in names]
     numbers = (record[index] for _, record in records for index in numeric_indexes if index < len(record))
     decimal_marks = _find_decimal_marks(numbers) or {"," if delimiter == ";" else "."}
@@ -117,11 +119,14 @@ def read_table(data: bytes, columns: Sequence[Column]) -> Table:
         Row(
             number,
             {name: record[index] if index < len(record) else "" for index, name in enumerate(names) if name},
-            has_extra_cells=any(record[len(header) :]),
+            syntax_error=_check_row_length(record, header),
             decimal_marks=decimal_marks,
         )
         for number, record in records
     ]
+    if broken_row_number is not None:
+        error = CellError(None, "quote_unbalanced", "A quotation mark is not closed, or text follows it.")
+        rows.append(Row(broken_row_number, {}, error, decimal_marks))
     return Table(rows, [title for title, name in zip(header, names, strict=True) if title and not name])
 
 
@@ -146,17 +151,21 @@ def _find_header(
     return max(candidates, key=lambda candidate: candidate[0])[1:]
 
 
-def _iterate_records(text: str, delimiter: str, *, start_number: int) -> Iterator[tuple[int, list[str]]]:
-    lines = list(io.StringIO(text, newline=None))
-    number = 0
+def _read_records(text: str, delimiter: str) -> tuple[list[list[str]], int | None]:
+    """Return the records, and the number of the row at which bad quoting ended them, if it did."""
+    records = []
+    lines = io.StringIO(text, newline=None)
     try:
-        records = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
-        for number, record in enumerate(records, start=1):
-            if number >= start_number:
-                yield number, [_clean_cell(cell) for cell in record]
-    except csv.Error as error:
-        message = f"Row {number + 1} has a quotation mark that is not closed, or text after one."
-        raise InvalidInputError("quote_unbalanced", message, field="file") from error
+        for record in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True):
+            records.append([_clean_cell(cell) for cell in record])
+    except csv.Error:
+        return records, len(records) + 1
+    return records, None
+
+
+def _check_row_length(record: Sequence[str], header: Sequence[str]) -> CellError | None:
+    message = "The row has more cells than the header. Quote a cell that holds the delimiter."
+    return CellError(None, "row_too_long", message) if any(record[len(header) :]) else None
 
 
 def _clean_cell(cell: str) -> str:

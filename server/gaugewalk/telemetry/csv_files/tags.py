@@ -127,7 +127,7 @@ class TagPlanner:
 
     def _get_tags(self, source: DataSource) -> dict[str, Tag]:
         if source.id not in self._tags_by_source_id:
-            tags = source.tags.filter(archived_at=None).prefetch_related("device")
+            tags = source.tags.filter(archived_at=None).select_related("device")
             self._tags_by_source_id[source.id] = {tag.node_id: tag for tag in tags}
         return self._tags_by_source_id[source.id]
 

@@ -33,7 +33,7 @@ class CsvUploadSerializer(Serializer):
         file = attrs.pop("file")
         if file.size > MAX_FILE_BYTES:
             raise InvalidInputError(
-                "file_too_large", f"The file is over {MAX_FILE_BYTES} bytes.", field="file"
+                "too_many_rows", f"The file is over {MAX_FILE_BYTES} bytes.", field="file"
             )
         return {**attrs, "data": file.read()}
 

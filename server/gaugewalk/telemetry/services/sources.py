@@ -67,14 +67,16 @@ def _release_node_id(holder: Tag | None) -> None:
 
 
 @transaction.atomic
-def import_tags(*, actor: User, source: DataSource, definitions: Sequence[Mapping[str, Any]]) -> list[Tag]:
+def import_tags(*, actor: User, source: DataSource, definitions: Sequence[Mapping[str, Any]], is_update_allowed: bool = True) -> list[Tag]:
     """Return one tag for each of `definitions`, in order. A node that already has a tag keeps it, with
     its history and the fields that the definition omits; an archived tag is restored."""
     increment_source_revision(source_id=source.id)  # Also locks the source against a concurrent import.
     node_ids = [definition["node_id"] for definition in definitions]
     tags_by_node_id = {
-        tag.node_id: tag for tag in source.tags.filter(node_id__in=node_ids).prefetch_related("device")
+        tag.node_id: tag for tag in source.tags.filter(node_id__in=node_ids).select_related("device")
     }
+    if not is_update_allowed and any(tag.archived_at is None for tag in tags_by_node_id.values()):
+        raise ConflictError("node_id_taken", "A node_id in tags already has a tag.", field="tags")
     for definition in definitions:
         tag = tags_by_node_id.get(definition["node_id"]) or Tag(
             organization_id=source.organization_id, source=source, data_type=definition["data_type"]

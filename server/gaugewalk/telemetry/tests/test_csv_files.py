@@ -38,7 +38,7 @@ def upload(create_client, manager):
         CLEAN_TAG_FILE.replace("\n", "\r"),
         CLEAN_TAG_FILE.replace(",", "\t"),
         CLEAN_TAG_FILE.replace(",", ";").replace("0.1", "0,1"),
-        "Tags, March\n\n" + CLEAN_TAG_FILE + ",,,,,\n\n",
+        "Tags, March\n\n" + CLEAN_TAG_FILE + ",,,,,\n-----\n",
         ' SOURCE ;Node ID;Tag name;Unit;Device;Scale;Note\n\nmeter ; 40001;"Kühlwasser";°C;Pump 1;0,1;x\n',
     ],
     ids=["clean", "BOM", "CR", "tabs", "decimal comma", "title and empty rows", "typed header"],
@@ -58,9 +58,8 @@ def test_file_as_people_save_it_gives_the_same_tag(upload, meter, content):
         (CLEAN_TAG_FILE.encode("utf-16"), "file_encoding"),
         ("", "header_missing"),
         ("name,unit\nA,B\n", "header_missing"),
-        ("node_id,name\n", "file_empty"),
+        ("node_id,name\n", "rows_missing"),
         ("node_id,name,Tag\n1,2,3\n", "column_duplicated"),
-        ('node_id,name\n40001,"Open\n40002,Next\n', "quote_unbalanced"),
     ],
 )
 def test_unreadable_file_names_the_cause(upload, content, expected_code):
@@ -81,7 +80,7 @@ def test_preview_lists_the_error_of_each_row(upload, meter):
         "Meter,7,C",
         "Other,40002,D",
         "Meter,40003,",
-        "Meter,40004,F,G",
+        "Meter,40004,F,G", 'Meter,40005,"H',
     ]
 
     report = upload("tags", "\n".join(["source,node_id,name", *rows]), is_preview=True)
@@ -91,7 +90,7 @@ def test_preview_lists_the_error_of_each_row(upload, meter):
         (4, "node_id", "node_id_invalid"),
         (5, "source", "name_not_found"),
         (6, "name", "required"),
-        (7, None, "row_too_long"),
+        (7, None, "row_too_long"), (8, None, "quote_unbalanced"),
     ]
 
 

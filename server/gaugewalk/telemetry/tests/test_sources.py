@@ -174,6 +174,15 @@ def test_namespaces_that_swap_or_vanish_keep_their_tags(source):
     assert [Tag.objects.get(id=tag.id).node_id for tag in tags] == ["ns=3;s=X", "ns=2;s=X", "nsu=c;s=X"]
 
 
+def test_import_without_updates_refuses_a_node_that_has_a_tag(create_client, admin, source):
+    TagFactory(organization=source.organization, source=source, node_id=TAG["node_id"])
+    body = {"tags": [TAG], "is_update_allowed": False}
+
+    response = create_client(admin).post(f"/datasources/{source.id}/tags", body)
+
+    assert response.json()["code"] == "node_id_taken"
+
+
 def test_node_id_of_another_tag_is_refused(create_client, admin, source):
     tag, other_tag = TagFactory.create_batch(2, organization=source.organization, source=source)
 

@@ -1,0 +1,162 @@
+export const csv = {
+  "en": {
+    "titles": {
+      "tags": "Tags as CSV",
+      "devices": "Devices as CSV"
+    },
+    "introTitle": "Edit many at once",
+    "introBody": "Export, edit in a spreadsheet, then import. You see every change before it is made, and nothing is deleted.",
+    "export": "Export CSV",
+    "columns": "Columns",
+    "required": "Required",
+    "columnHints": {
+      "source": "The name of a data source.",
+      "node_id": "An OPC UA node ID, an MQTT topic or a Modbus register. A tag with the same one is updated.",
+      "name": "What people see in the app.",
+      "data_type": "number, bool or string. Empty means number.",
+      "unit": "Such as °C or bar.",
+      "device": "A device’s name. A new name creates the device.",
+      "description": "Free text.",
+      "site": "The name of a site.",
+      "position": "Metres on the site’s map.",
+      "pinned": "yes shows its live value on the map."
+    },
+    "choose": "Choose a CSV file",
+    "chooseAnother": "Choose another file",
+    "counts": {
+      "created": "New",
+      "updated": "Changed",
+      "unchanged": "Same",
+      "errors": "Errors"
+    },
+    "changes": {
+      "create": "New",
+      "update": "Changed",
+      "keep": "Same"
+    },
+    "fixErrors": "Nothing is imported until every row is right. Fix these in the file and choose it again.",
+    "noChanges": "This file matches what is already here.",
+    "ignoredColumns": "These columns aren’t used: {{names}}",
+    "newDevices_one": "Also creates 1 device: {{names}}",
+    "newDevices_other": "Also creates {{count}} devices: {{names}}",
+    "firstRows": "Showing the first {{shown}} of {{total}}.",
+    "row": "Row {{number}}",
+    "apply_one": "Import 1 row",
+    "apply_other": "Import {{count}} rows",
+    "applied_one": "1 row imported",
+    "applied_other": "{{count}} rows imported",
+    "rowErrors": {
+      "required": "This cell is empty.",
+      "max_length": "This is too long.",
+      "row_too_long": "The row has more cells than the header. Put quotes around a cell that holds a comma or a semicolon.",
+      "row_duplicated": "An earlier row has the same one.",
+      "quote_unbalanced": "A quotation mark in this row isn’t closed.",
+      "name_not_found": "Nothing has this name. Check the spelling.",
+      "name_ambiguous": "Several have this name. Rename one of them.",
+      "number_invalid": "This isn’t a number.",
+      "number_ambiguous": "This could be thousands or decimals. Add a 0 at the end for decimals, or remove the separator.",
+      "number_out_of_range": "This number is outside the allowed range.",
+      "boolean_invalid": "Write yes or no.",
+      "site_required": "A device with a position needs a site.",
+      "data_type_invalid": "Write number, bool or string.",
+      "data_type_unsupported": "A Modbus tag is a number or a bool.",
+      "node_id_invalid": "Write it like ns=2;s=Speed for OPC UA, plant/pump#/temp for MQTT, or 40001 for Modbus.",
+      "scale_unsupported": "Only a Modbus tag can be scaled.",
+      "scale_conflict": "The address in this row holds a different value for it."
+    },
+    "errors": {
+      "file_encoding": "This isn’t a UTF-8 CSV file. In your spreadsheet, choose Save as, then CSV UTF-8.",
+      "header_missing": "No row names the required columns. Add a header row with the names below.",
+      "column_duplicated": "Two columns of the file mean the same thing. Remove one.",
+      "rows_missing": "The file has no rows under its header.",
+      "too_many_rows": "The file is too large. Split it into files of up to 10,000 rows.",
+      "rows_invalid": "Something changed since the preview, so nothing was imported. Choose the file again."
+    }
+  },
+  "ar": {
+    "titles": {
+      "tags": "نقاط القياس بصيغة CSV",
+      "devices": "المعدات بصيغة CSV"
+    },
+    "introTitle": "عدّل الكثير دفعة واحدة",
+    "introBody": "صدّر ثم عدّل في جدول بيانات ثم استورد. ترى كل تغيير قبل تنفيذه، ولا يُحذف شيء.",
+    "export": "تصدير CSV",
+    "columns": "الأعمدة",
+    "required": "إلزامي",
+    "columnHints": {
+      "source": "اسم مصدر بيانات.",
+      "node_id": "معرّف عقدة OPC UA أو موضوع MQTT أو سجل Modbus. تُحدَّث النقطة التي لها العنوان نفسه.",
+      "name": "ما يراه الناس في التطبيق.",
+      "data_type": "number أو bool أو string. الفراغ يعني number.",
+      "unit": "مثل °C أو bar.",
+      "device": "اسم معدة. الاسم الجديد ينشئ المعدة.",
+      "description": "نص حر.",
+      "site": "اسم موقع.",
+      "position": "أمتار على خريطة الموقع.",
+      "pinned": "yes تعرض قيمتها الحية على الخريطة."
+    },
+    "choose": "اختيار ملف CSV",
+    "chooseAnother": "اختيار ملف آخر",
+    "counts": {
+      "created": "جديد",
+      "updated": "معدّل",
+      "unchanged": "بلا تغيير",
+      "errors": "أخطاء"
+    },
+    "changes": {
+      "create": "جديد",
+      "update": "معدّل",
+      "keep": "بلا تغيير"
+    },
+    "fixErrors": "لا يُستورد شيء حتى تصح كل الصفوف. صحّح ما يلي في الملف واختره مجددًا.",
+    "noChanges": "هذا الملف مطابق لما هو موجود.",
+    "ignoredColumns": "هذه الأعمدة غير مستخدمة: {{names}}",
+    "newDevices_zero": "ينشئ أيضًا {{count}} معدة: {{names}}",
+    "newDevices_one": "ينشئ أيضًا معدة واحدة: {{names}}",
+    "newDevices_two": "ينشئ أيضًا معدتين: {{names}}",
+    "newDevices_few": "ينشئ أيضًا {{count}} معدات: {{names}}",
+    "newDevices_many": "ينشئ أيضًا {{count}} معدة: {{names}}",
+    "newDevices_other": "ينشئ أيضًا {{count}} معدة: {{names}}",
+    "firstRows": "عرض أول {{shown}} من {{total}}.",
+    "row": "الصف {{number}}",
+    "apply_zero": "استيراد {{count}} صفًا",
+    "apply_one": "استيراد صف واحد",
+    "apply_two": "استيراد صفين",
+    "apply_few": "استيراد {{count}} صفوف",
+    "apply_many": "استيراد {{count}} صفًا",
+    "apply_other": "استيراد {{count}} صفًا",
+    "applied_zero": "استُورد {{count}} صفًا",
+    "applied_one": "استُورد صف واحد",
+    "applied_two": "استُورد صفان",
+    "applied_few": "استُوردت {{count}} صفوف",
+    "applied_many": "استُورد {{count}} صفًا",
+    "applied_other": "استُورد {{count}} صفًا",
+    "rowErrors": {
+      "required": "هذه الخلية فارغة.",
+      "max_length": "هذا طويل جدًا.",
+      "row_too_long": "في الصف خلايا أكثر من العناوين. ضع علامتي اقتباس حول الخلية التي فيها فاصلة أو فاصلة منقوطة.",
+      "row_duplicated": "يوجد صف سابق مطابق.",
+      "quote_unbalanced": "توجد علامة اقتباس غير مغلقة في هذا الصف.",
+      "name_not_found": "لا يوجد شيء بهذا الاسم. تحقق من الإملاء.",
+      "name_ambiguous": "هناك أكثر من واحد بهذا الاسم. غيّر اسم أحدها.",
+      "number_invalid": "هذا ليس رقمًا.",
+      "number_ambiguous": "قد يكون هذا آلافًا أو كسورًا. أضف 0 في آخره للكسور، أو احذف الفاصل.",
+      "number_out_of_range": "هذا الرقم خارج النطاق المسموح.",
+      "boolean_invalid": "اكتب yes أو no.",
+      "site_required": "المعدة التي لها موضع تحتاج إلى موقع.",
+      "data_type_invalid": "اكتب number أو bool أو string.",
+      "data_type_unsupported": "نقطة Modbus إما number أو bool.",
+      "node_id_invalid": "اكتبه مثل ns=2;s=Speed لـ OPC UA، أو plant/pump#/temp لـ MQTT، أو 40001 لـ Modbus.",
+      "scale_unsupported": "لا يمكن التحجيم إلا لنقطة Modbus.",
+      "scale_conflict": "العنوان في هذا الصف يحمل قيمة مختلفة له."
+    },
+    "errors": {
+      "file_encoding": "هذا ليس ملف CSV بترميز UTF-8. في جدول البيانات اختر «حفظ باسم» ثم CSV UTF-8.",
+      "header_missing": "لا يوجد صف يسمّي الأعمدة الإلزامية. أضف صف عناوين بالأسماء أدناه.",
+      "column_duplicated": "في الملف عمودان بالمعنى نفسه. احذف أحدهما.",
+      "rows_missing": "لا توجد صفوف تحت صف العناوين.",
+      "too_many_rows": "الملف كبير جدًا. قسّمه إلى ملفات لا تتجاوز 10,000 صف.",
+      "rows_invalid": "تغيّر شيء منذ المعاينة فلم يُستورد شيء. اختر الملف مجددًا."
+    }
+  }
+};
