@@ -11,11 +11,25 @@ if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
 export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/gaugewalk';
 export const PORT_OFFSET = Number(process.env.PORT_OFFSET ?? 0);
 
-export type Ports = { api: number; app: number; opcua: number; simulatorControl: number };
+export type Ports = {
+  api: number;
+  app: number;
+  opcua: number;
+  mqtt: number;
+  modbus: number;
+  simulatorControl: number;
+};
 
 /** The simulator's ports match server/dev/ports.py. */
 export function getPorts(offset: number): Ports {
-  return { api: 8000 + offset, app: 8081 + offset, opcua: 4840 + offset, simulatorControl: 4841 + offset };
+  return {
+    api: 8000 + offset,
+    app: 8081 + offset,
+    opcua: 4840 + offset,
+    mqtt: 1884 + offset,
+    modbus: 5020 + offset,
+    simulatorControl: 4841 + offset,
+  };
 }
 
 export function exitWithMessage(message: string): never {

@@ -3398,6 +3398,10 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: is_unreadable
+        schema:
+          type: boolean
       - name: page_size
         required: false
         in: query
@@ -10310,6 +10314,10 @@ components:
             $ref: '#/components/schemas/TagDefinitionRequest'
           maxItems: 10000
           minItems: 1
+        is_update_allowed:
+          type: boolean
+          default: true
+          description: If false, a node that already has a tag answers 409.
       required:
       - tags
     TagSummary:

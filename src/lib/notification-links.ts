@@ -12,6 +12,6 @@ export function getNotificationLink({ kind, target_id }: Schemas['Notification']
     case 'message':
       return `/conversations/${target_id}`;
     case 'source':
-      return MANAGEMENT_ROLES.includes(role) ? '/sources' : '/alarms';
+      return MANAGEMENT_ROLES.includes(role) ? `/sources/${target_id}` : '/alarms';
   }
 }

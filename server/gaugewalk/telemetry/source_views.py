@@ -93,7 +93,12 @@ class DataSourceViewSet(AuditedViewSet[DataSource]):
     def import_tags(self, request: Request, pk: str) -> Response:
         source = self.get_object()
         values = validate_input(serializers.TagImportSerializer, request.data, request=request, source=source)
-        tags = sources.import_tags(actor=self.user, source=source, definitions=values["tags"], is_update_allowed=values["is_update_allowed"])
+        tags = sources.import_tags(
+            actor=self.user,
+            source=source,
+            definitions=values["tags"],
+            is_update_allowed=values["is_update_allowed"],
+        )
         return Response(
             serializers.ImportedTagsSerializer({"tags": tags}).data, status=status.HTTP_201_CREATED
         )

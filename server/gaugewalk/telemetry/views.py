@@ -18,6 +18,7 @@ from gaugewalk.telemetry.services import sources
 class TagFilter(filters.FilterSet):
     source_id = filters.UUIDFilter()
     device_id = filters.UUIDFilter()
+    is_unreadable = filters.BooleanFilter(field_name="error_code", lookup_expr="isnull", exclude=True)
     q = filters.CharFilter(method="filter_by_text")
 
     def filter_by_text(self, queryset: Any, name: str, text: str) -> Any:

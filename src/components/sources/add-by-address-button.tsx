@@ -8,6 +8,10 @@ export function AddByAddressButton({ sourceId }: { sourceId: string }): ReactNod
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <IconButton icon="add" label={t('addresses.addByHand')} onPress={() => navigation.navigate('NewTag', { sourceId })} />
+    <IconButton
+      icon="add"
+      label={t('addresses.addByHand')}
+      onPress={() => navigation.navigate('NewTag', { sourceId })}
+    />
   );
 }

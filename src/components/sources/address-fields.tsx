@@ -30,8 +30,18 @@ export function AddressFields({ source, form }: AddressFieldsProps): ReactNode {
   }
   return (
     <>
-      <TextField {...VERBATIM} label={t('addresses.topic')} placeholder="plant/pump1" {...form.getFieldProps('node_id')} />
-      <TextField {...VERBATIM} label={t('addresses.jsonPath')} hint={t('addresses.jsonPathHint')} {...form.getFieldProps('jsonPath')} />
+      <TextField
+        {...VERBATIM}
+        label={t('addresses.topic')}
+        placeholder="plant/pump1"
+        {...form.getFieldProps('node_id')}
+      />
+      <TextField
+        {...VERBATIM}
+        label={t('addresses.jsonPath')}
+        hint={t('addresses.jsonPathHint')}
+        {...form.getFieldProps('jsonPath')}
+      />
       <TextField
         kind="integer"
         label={t('addresses.staleAfter')}

@@ -8,11 +8,8 @@ import { QueryFallback } from '@/components/ui/query-state';
 import { CardsSkeleton } from '@/components/ui/skeleton';
 import { IconTile } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
-import {
-  useClientCertificate,
-  useShareClientCertificate,
-  useTrustCertificate,
-} from '@/hooks/sources/use-certificates';
+import { useShareApiFile } from '@/hooks/media/use-share';
+import { useClientCertificate, useTrustCertificate } from '@/hooks/sources/use-certificates';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { Schemas } from '@/lib/api/types';
 import { isolateLeftToRight } from '@/lib/numbers';
@@ -23,13 +20,22 @@ import { DetailRow } from './detail-row';
 
 type Certificate = Schemas['Certificate'];
 
+const CERTIFICATE_FILE = {
+  apiPath: '/datasources/client-certificate/download',
+  fileName: 'gaugewalk.der',
+  mimeType: 'application/pkix-cert',
+};
+
 function CertificateDetails({ certificate }: { certificate: Certificate }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   return (
     <View className="gap-2">
       <DetailRow label={t('sources.certificate.subject')} value={isolateLeftToRight(certificate.subject)} />
-      <DetailRow label={t('sources.certificate.expires')} value={formatDate(certificate.expires_at, 'd MMM yyyy')} />
+      <DetailRow
+        label={t('sources.certificate.expires')}
+        value={formatDate(certificate.expires_at, 'd MMM yyyy')}
+      />
       <DetailRow label="SHA-1" value={isolateLeftToRight(formatFingerprint(certificate.thumbprint))} />
       <DetailRow label="SHA-256" value={isolateLeftToRight(formatFingerprint(certificate.fingerprint))} />
     </View>
@@ -77,7 +83,7 @@ export function OfferedCertificateCard({ source, certificate }: OfferedCertifica
 export function ClientCertificate(): ReactNode {
   const { t } = useTranslation();
   const query = useClientCertificate();
-  const shareCertificate = useShareClientCertificate();
+  const shareCertificate = useShareApiFile();
 
   if (!query.data) return <QueryFallback query={query} skeleton={<CardsSkeleton count={1} />} />;
   return (
@@ -90,7 +96,7 @@ export function ClientCertificate(): ReactNode {
         icon="share"
         label={t('sources.certificate.share')}
         isLoading={shareCertificate.isPending}
-        onPress={() => shareCertificate.mutate()}
+        onPress={() => shareCertificate.mutate(CERTIFICATE_FILE)}
       />
     </>
   );

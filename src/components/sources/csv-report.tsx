@@ -30,7 +30,8 @@ export function CsvReport({ fileName, report }: CsvReportProps): ReactNode {
   ] as const;
 
   const joinNames = (names: string[]) =>
-    names.slice(0, MAX_LISTED_NAME_COUNT).join(t('common.listSeparator')) + (names.length > MAX_LISTED_NAME_COUNT ? '…' : '');
+    names.slice(0, MAX_LISTED_NAME_COUNT).join(t('common.listSeparator')) +
+    (names.length > MAX_LISTED_NAME_COUNT ? '…' : '');
 
   return (
     <>
@@ -55,7 +56,13 @@ export function CsvReport({ fileName, report }: CsvReportProps): ReactNode {
         <Notice tone="warning" text={t('csv.ignoredColumns', { names: joinNames(report.ignored_columns) })} />
       )}
       {!hasErrors && report.new_device_names.length > 0 && (
-        <Notice icon="device" text={t('csv.newDevices', { count: report.new_device_names.length, names: joinNames(report.new_device_names) })} />
+        <Notice
+          icon="device"
+          text={t('csv.newDevices', {
+            count: report.new_device_names.length,
+            names: joinNames(report.new_device_names),
+          })}
+        />
       )}
       {total > 0 && (
         <Menu>
@@ -66,7 +73,12 @@ export function CsvReport({ fileName, report }: CsvReportProps): ReactNode {
                   <CardHeader
                     title={name}
                     subtitle={detail && isolateLeftToRight(detail)}
-                    trailing={<StatusPill tone={change === 'create' ? 'success' : 'info'} label={t(`csv.changes.${change}`)} />}
+                    trailing={
+                      <StatusPill
+                        tone={change === 'create' ? 'success' : 'info'}
+                        label={t(`csv.changes.${change}`)}
+                      />
+                    }
                   />
                 </View>
               ))}
@@ -85,7 +97,9 @@ function RowError({ error }: { error: Schemas['CsvRowError'] }) {
   const { t } = useTranslation();
   return (
     <View className="gap-0.5 py-3">
-      <Text variant="strong">{[t('csv.row', { number: error.row_number }), error.column].filter(Boolean).join(' · ')}</Text>
+      <Text variant="strong">
+        {[t('csv.row', { number: error.row_number }), error.column].filter(Boolean).join(' · ')}
+      </Text>
       {error.value ? (
         <Text variant="label" color="error" numberOfLines={2}>
           {error.value}

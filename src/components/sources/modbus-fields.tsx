@@ -7,7 +7,13 @@ import { SelectField } from '@/components/ui/select-field';
 import { TextField } from '@/components/ui/text-field';
 import type { ValidatedForm } from '@/hooks/use-validated-form';
 import type { Schemas } from '@/lib/api/types';
-import { formatReference, getLocation, getModbusShape, MODBUS_TABLES, VALUE_TYPES } from '@/lib/sources/modbus-address';
+import {
+  formatReference,
+  getLocation,
+  getModbusShape,
+  MODBUS_TABLES,
+  VALUE_TYPES,
+} from '@/lib/sources/modbus-address';
 import type { AddressValues } from '@/lib/sources/tag-address';
 
 import { ModbusPreview } from './modbus-preview';
@@ -26,7 +32,9 @@ export function ModbusFields({ source, form }: ModbusFieldsProps): ReactNode {
     form.getFieldProps('convention').onChange(convention);
     if (!location) return;
     form.getFieldProps('table').onChange(location.table);
-    form.getFieldProps('address').onChange(convention === 'reference' ? formatReference(location) : String(location.address));
+    form
+      .getFieldProps('address')
+      .onChange(convention === 'reference' ? formatReference(location) : String(location.address));
   };
 
   return (
@@ -43,7 +51,10 @@ export function ModbusFields({ source, form }: ModbusFieldsProps): ReactNode {
           placeholder="40001"
           hint={
             location
-              ? t('addresses.resolved', { table: t(`addresses.tables.${location.table}`), address: location.address })
+              ? t('addresses.resolved', {
+                  table: t(`addresses.tables.${location.table}`),
+                  address: location.address,
+                })
               : t('addresses.referenceHint')
           }
           {...form.getFieldProps('address')}
@@ -55,7 +66,12 @@ export function ModbusFields({ source, form }: ModbusFieldsProps): ReactNode {
             options={MODBUS_TABLES.map((value) => ({ value, label: t(`addresses.tables.${value}`) }))}
             {...form.getFieldProps('table')}
           />
-          <TextField kind="integer" label={t('addresses.address')} hint={t('addresses.addressHint')} {...form.getFieldProps('address')} />
+          <TextField
+            kind="integer"
+            label={t('addresses.address')}
+            hint={t('addresses.addressHint')}
+            {...form.getFieldProps('address')}
+          />
         </>
       )}
       {isRegister && (
@@ -76,7 +92,14 @@ export function ModbusFields({ source, form }: ModbusFieldsProps): ReactNode {
           </View>
         </View>
       )}
-      {hasBit && <TextField kind="integer" label={t('addresses.bit')} hint={t('addresses.bitHint')} {...form.getFieldProps('bit')} />}
+      {hasBit && (
+        <TextField
+          kind="integer"
+          label={t('addresses.bit')}
+          hint={t('addresses.bitHint')}
+          {...form.getFieldProps('bit')}
+        />
+      )}
       <TextField
         kind="integer"
         label={t('sources.unitId')}

@@ -22,7 +22,13 @@ const TYPING_DELAY_MS = 400;
 const SINGLE_WORD_ORDERS = ['ABCD', 'BADC'] as const;
 
 /** The value that the form's settings decode right now, in each byte order. */
-export function ModbusPreview({ sourceId, form }: { sourceId: string; form: ValidatedForm<AddressValues> }): ReactNode {
+export function ModbusPreview({
+  sourceId,
+  form,
+}: {
+  sourceId: string;
+  form: ValidatedForm<AddressValues>;
+}): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const nodeId = buildModbusNodeId({ ...form.values, byteOrder: 'ABCD' });
@@ -31,7 +37,9 @@ export function ModbusPreview({ sourceId, form }: { sourceId: string; form: Vali
   const byteOrder = form.getFieldProps('byteOrder');
   const { isRegister } = getModbusShape(form.values);
   const isSingleWord = getBitCount(form.values.valueType) === 16;
-  const selectedOrder = isSingleWord ? SINGLE_WORD_ORDERS[byteOrder.value.includes('BA') ? 1 : 0] : byteOrder.value;
+  const selectedOrder = isSingleWord
+    ? SINGLE_WORD_ORDERS[byteOrder.value.includes('BA') ? 1 : 0]
+    : byteOrder.value;
 
   const formatValue = (order: string) => {
     const value = (query.error ? null : query.data?.find((node) => node.name === order)?.value) ?? null;

@@ -84,13 +84,21 @@ export function NodeBrowser({ source }: { source: Schemas['DataSource'] }): Reac
       actions={<AddByAddressButton sourceId={source.id} />}
       toolbar={
         <>
-          {isMqtt && <SearchField label={t('sources.topicFilter')} value={filterText} onChange={setFilterText} />}
+          {isMqtt && (
+            <SearchField label={t('sources.topicFilter')} value={filterText} onChange={setFilterText} />
+          )}
           {(path.length > 0 || listedTags.length > 0) && (
             <View className="flex-row flex-wrap justify-between gap-2">
-              {path.length > 0 && <Chip icon="up" label={parentName} onPress={() => setPath(path.slice(0, -1))} />}
+              {path.length > 0 && (
+                <Chip icon="up" label={parentName} onPress={() => setPath(path.slice(0, -1))} />
+              )}
               {isMqtt && listenButton}
               {listedTags.length > 1 && (
-                <Chip label={t('sources.selectAll')} isSelected={areAllSelected} onPress={() => toggleTags(listedTags)} />
+                <Chip
+                  label={t('sources.selectAll')}
+                  isSelected={areAllSelected}
+                  onPress={() => toggleTags(listedTags)}
+                />
               )}
             </View>
           )}
@@ -102,7 +110,11 @@ export function NodeBrowser({ source }: { source: Schemas['DataSource'] }): Reac
             <DeviceField label={t('sources.addToDevice')} value={deviceId} onChange={setDeviceId} />
           )}
           <Button
-            label={selectedTags.length ? t('sources.importCount', { count: selectedTags.length }) : t('sources.selectTags')}
+            label={
+              selectedTags.length
+                ? t('sources.importCount', { count: selectedTags.length })
+                : t('sources.selectTags')
+            }
             isDisabled={selectedTags.length === 0}
             isLoading={importTags.isPending}
             onPress={importSelection}
@@ -130,7 +142,12 @@ export function NodeBrowser({ source }: { source: Schemas['DataSource'] }): Reac
         }
         emptyState={
           isMqtt ? (
-            <EmptyState icon="sensor" title={t('sources.noMessagesTitle')} body={t('sources.noMessagesBody')} action={listenButton} />
+            <EmptyState
+              icon="sensor"
+              title={t('sources.noMessagesTitle')}
+              body={t('sources.noMessagesBody')}
+              action={listenButton}
+            />
           ) : (
             <EmptyState icon="node" title={t('sources.emptyNodeTitle')} body={t('sources.emptyNodeBody')} />
           )

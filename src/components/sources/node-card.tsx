@@ -40,11 +40,21 @@ export function NodeCard({ node, hasNodeId, isSelected, onToggle, onOpen }: Node
   const description = `${value} · ${t(`tags.dataTypes.${node.data_type}`)}${nodeIdLine}`;
   return node.tag_id ? (
     <Card className="!py-3">
-      <CardHeader title={node.name} subtitle={description} trailing={<StatusPill label={t('sources.alreadyImported')} />} />
+      <CardHeader
+        title={node.name}
+        subtitle={description}
+        trailing={<StatusPill label={t('sources.alreadyImported')} />}
+      />
     </Card>
   ) : (
     <Card className="!py-2">
-      <OptionRow isMultiple label={node.name} description={description} isSelected={isSelected} onPress={onToggle} />
+      <OptionRow
+        isMultiple
+        label={node.name}
+        description={description}
+        isSelected={isSelected}
+        onPress={onToggle}
+      />
     </Card>
   );
 }

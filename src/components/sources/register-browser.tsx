@@ -28,8 +28,12 @@ export function RegisterBrowser({ source }: { source: Schemas['DataSource'] }): 
   const [startText, setStartText] = useState('');
   const address = useDebouncedValue(startText.trim(), TYPING_DELAY_MS) || '0';
   const reference = parseReference(address);
-  const start = reference?.table === table ? reference : getLocation({ convention: 'literal', table, address });
-  const query = useBrowsedNodes(source.id, start && { node_id: table, cursor: String(start.address), page_size: PAGE_SIZE });
+  const start =
+    reference?.table === table ? reference : getLocation({ convention: 'literal', table, address });
+  const query = useBrowsedNodes(
+    source.id,
+    start && { node_id: table, cursor: String(start.address), page_size: PAGE_SIZE },
+  );
 
   return (
     <Screen
@@ -63,7 +67,8 @@ function RegisterCard({ sourceId, node }: { sourceId: string; node: Schemas['Bro
   const caption = t('addresses.addressCaption', { address: node.node_id.split(':')[1] });
 
   if (node.unsupported_reason) {
-    const reason = translateReason('sources.unsupported', node.unsupported_reason) ?? t('sources.tagErrors.read_refused');
+    const reason =
+      translateReason('sources.unsupported', node.unsupported_reason) ?? t('sources.tagErrors.read_refused');
     return (
       <Card className="!py-2">
         <CardHeader title={node.name} subtitle={`${caption} · ${reason}`} />

@@ -21,7 +21,9 @@ export function SourceSummary({ source }: { source: Schemas['DataSource'] }): Re
       <CardHeader
         leading={<SourceIcon source={source} />}
         title={PROTOCOL_NAMES[source.kind]}
-        subtitle={source.status_changed_at && t('sources.since', { time: formatTimestamp(source.status_changed_at) })}
+        subtitle={
+          source.status_changed_at && t('sources.since', { time: formatTimestamp(source.status_changed_at) })
+        }
         trailing={<SourceStatusPill source={source} />}
       />
       <SourceProblems source={source} />

@@ -1,7 +1,9 @@
+import { addresses } from './addresses';
 import { alarms } from './alarms';
 import { audit } from './audit';
 import { auth } from './auth';
 import { common } from './common';
+import { csv } from './csv';
 import { home } from './home';
 import { inbox } from './inbox';
 import { invoices } from './invoices';
@@ -23,10 +25,12 @@ export type Language = (typeof LANGUAGES)[number];
 
 /** One file an area, each with every language. An area's `errors` are keyed by the server's error codes. */
 export const STRINGS = {
+  addresses,
   alarms,
   audit,
   auth,
   common,
+  csv,
   home,
   inbox,
   invoices,

@@ -13,7 +13,9 @@ export function useBrowsedNodes(
     queryKey: ['source-nodes', id, query],
     enabled: query !== null,
     fetchPage: (cursor = query?.cursor) =>
-      callApi((api) => api.GET('/datasources/{id}/browse', { params: { path: { id }, query: { ...query, cursor } } })),
+      callApi((api) =>
+        api.GET('/datasources/{id}/browse', { params: { path: { id }, query: { ...query, cursor } } }),
+      ),
   });
 }
 

@@ -19,7 +19,10 @@ export function useSources(): UseQueryResult<DataSource[]> {
   });
 }
 
-export function useSource(id: string | undefined, { isPolled = false } = {}): UseQueryResult<DataSource | null> {
+export function useSource(
+  id: string | undefined,
+  { isPolled = false } = {},
+): UseQueryResult<DataSource | null> {
   return useQuery({
     queryKey: ['sources', id],
     refetchInterval: isPolled && POLL_INTERVAL_MS,
@@ -56,7 +59,10 @@ export function useTestConnection(): UseMutationResult<DataSource, Error, string
 }
 
 /** The list loads again whenever the number of unreadable tags changes. */
-export function useSourceTags(source: DataSource, { isUnreadableOnly = false } = {}): PagedQuery<Schemas['Tag']> {
+export function useSourceTags(
+  source: DataSource,
+  { isUnreadableOnly = false } = {},
+): PagedQuery<Schemas['Tag']> {
   const query = { source_id: source.id, is_unreadable: isUnreadableOnly || undefined };
   const tags = useTags(query);
   const refetchTags = useEffectEvent(() => tags.refetch({ cancelRefetch: false }));

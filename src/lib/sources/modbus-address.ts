@@ -63,14 +63,20 @@ export function parseReference(text: string): ModbusLocation | null {
   return table && number && [5, 6].includes(digits.length) ? { table, address: number - 1 } : null;
 }
 
-export function getLocation(values: Pick<ModbusValues, 'convention' | 'table' | 'address'>): ModbusLocation | null {
+export function getLocation(
+  values: Pick<ModbusValues, 'convention' | 'table' | 'address'>,
+): ModbusLocation | null {
   if (values.convention === 'reference') return parseReference(values.address);
   const address = parseInteger(values.address, MAX_ADDRESS);
   return address === null ? null : { table: values.table, address };
 }
 
 /** Which of the optional fields apply to the chosen table and type. */
-export function getModbusShape(values: ModbusValues): { isRegister: boolean; hasBit: boolean; isNumber: boolean } {
+export function getModbusShape(values: ModbusValues): {
+  isRegister: boolean;
+  hasBit: boolean;
+  isNumber: boolean;
+} {
   const isRegister = !isBitTable(getLocation(values)?.table ?? values.table);
   const hasBit = isRegister && !values.valueType.startsWith('float');
   return { isRegister, hasBit, isNumber: isRegister && !(hasBit && values.bit.trim()) };
@@ -88,7 +94,8 @@ export function validateModbusValues(values: ModbusValues): FieldErrors {
   }
   if (isNumber && !parseDecimal(values.scale)) errors.scale = 'scale_invalid';
   if (isNumber && parseDecimal(values.offset) === null) errors.offset = 'number_invalid';
-  if (values.unitId.trim() && parseInteger(values.unitId, MAX_UNIT_ID) === null) errors.unitId = 'unit_id_invalid';
+  if (values.unitId.trim() && parseInteger(values.unitId, MAX_UNIT_ID) === null)
+    errors.unitId = 'unit_id_invalid';
   return errors;
 }
 

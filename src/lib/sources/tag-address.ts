@@ -35,7 +35,10 @@ export type AddressValues = z.input<typeof addressFields>;
 /** `motor.temp`, `$.motor.temp` and `values[0]` become JSON Pointers. A pointer stays as it is. */
 export function convertToJsonPointer(path: string): string {
   if (!path || path.startsWith('/')) return path;
-  const keys = path.replace(/^\$(?=[.[])/, '').split(/[.[\]]/).filter(Boolean);
+  const keys = path
+    .replace(/^\$(?=[.[])/, '')
+    .split(/[.[\]]/)
+    .filter(Boolean);
   return keys.map((key) => `/${key.replaceAll('~', '~0').replaceAll('/', '~1')}`).join('');
 }
 
@@ -59,7 +62,9 @@ function validateAddress(kind: SourceKind, values: z.output<typeof addressFields
   return kind === 'mqtt' && /[+#]/.test(values.node_id) ? { node_id: 'topic_invalid' } : {};
 }
 
-export function createAddressSchema(kind: SourceKind): z.ZodType<Schemas['TagDefinitionRequest'], AddressValues> {
+export function createAddressSchema(
+  kind: SourceKind,
+): z.ZodType<Schemas['TagDefinitionRequest'], AddressValues> {
   return addressFields
     .superRefine((values, context) => {
       for (const [name, message] of Object.entries(validateAddress(kind, values))) {

@@ -11,7 +11,10 @@ export function BrowseSourceScreen({ route }: StaticScreenProps<{ sourceId: stri
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('sources.importTags')} query={useSource(route.params.sourceId)}>
-      {(source) => source && (source.kind === 'modbus' ? <RegisterBrowser source={source} /> : <NodeBrowser source={source} />)}
+      {(source) =>
+        source &&
+        (source.kind === 'modbus' ? <RegisterBrowser source={source} /> : <NodeBrowser source={source} />)
+      }
     </QueryScreen>
   );
 }

@@ -19,7 +19,11 @@ import { showToast } from '@/lib/toast';
 export function NewTagScreen({ route }: StaticScreenProps<{ sourceId: string; nodeId?: string }>): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('addresses.newTitle')} query={useSource(route.params.sourceId)} skeleton={<FormSkeleton />}>
+    <QueryScreen
+      title={t('addresses.newTitle')}
+      query={useSource(route.params.sourceId)}
+      skeleton={<FormSkeleton />}
+    >
       {(source) => source && <NewTagForm source={source} nodeId={route.params.nodeId ?? ''} />}
     </QueryScreen>
   );
@@ -40,7 +44,12 @@ function NewTagForm({ source, nodeId }: { source: Schemas['DataSource']; nodeId:
   });
 
   return (
-    <FormScreen title={t('addresses.newTitle')} subtitle={source.name} form={form} submitLabel={t('addresses.add')}>
+    <FormScreen
+      title={t('addresses.newTitle')}
+      subtitle={source.name}
+      form={form}
+      submitLabel={t('addresses.add')}
+    >
       <TextField label={t('common.name')} {...form.getFieldProps('name')} />
       <AddressFields source={source} form={form} />
       {source.kind !== 'modbus' && (

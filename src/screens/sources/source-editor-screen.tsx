@@ -13,7 +13,14 @@ import { useDeleteSource, useSaveSource, useSource } from '@/hooks/sources/use-s
 import { useNewId } from '@/hooks/use-new-id';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import type { Schemas } from '@/lib/api/types';
-import { buildSourceRequest, getDefaultPort, getSourceValues, PROTOCOL_NAMES, SOURCE_KINDS, sourceSchema } from '@/lib/sources/source-form';
+import {
+  buildSourceRequest,
+  getDefaultPort,
+  getSourceValues,
+  PROTOCOL_NAMES,
+  SOURCE_KINDS,
+  sourceSchema,
+} from '@/lib/sources/source-form';
 
 export function SourceEditorScreen({ route }: StaticScreenProps<{ sourceId?: string }>): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +68,10 @@ function SourceForm({ title, source }: { title: string; source: Schemas['DataSou
       }
     >
       {!source && (
-        <SegmentedControl options={SOURCE_KINDS.map((value) => ({ value, label: PROTOCOL_NAMES[value] }))} {...form.getFieldProps('kind')} />
+        <SegmentedControl
+          options={SOURCE_KINDS.map((value) => ({ value, label: PROTOCOL_NAMES[value] }))}
+          {...form.getFieldProps('kind')}
+        />
       )}
       <TextField
         label={t('common.name')}

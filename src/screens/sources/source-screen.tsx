@@ -71,7 +71,12 @@ function SourceDetail({ source }: { source: Schemas['DataSource'] }) {
         <Section title={t('sources.tagCount', { count: source.tag_count })}>
           {hasUnreadableTags && (
             <View className="flex-row">
-              <Chip icon="filter" label={t('sources.onlyUnreadable')} isSelected={isFiltered} onPress={() => setIsFiltered(!isFiltered)} />
+              <Chip
+                icon="filter"
+                label={t('sources.onlyUnreadable')}
+                isSelected={isFiltered}
+                onPress={() => setIsFiltered(!isFiltered)}
+              />
             </View>
           )}
         </Section>
@@ -86,10 +91,26 @@ function SourceDetail({ source }: { source: Schemas['DataSource'] }) {
         <ActionSheetButton
           title={source.name}
           actions={[
-            isAdmin && { icon: 'edit', label: t('sources.editSource'), onPress: () => navigation.navigate('SourceEditor', { sourceId }) },
-            { icon: 'add', label: t('addresses.addByHand'), onPress: () => navigation.navigate('NewTag', { sourceId }) },
-            { icon: 'document', label: t('csv.titles.tags'), onPress: () => navigation.navigate('CsvTransfer', { resource: 'tags', sourceId }) },
-            source.kind === 'opcua' && { icon: 'key', label: t('sources.certificate.own'), onPress: () => setIsCertificateOpen(true) },
+            isAdmin && {
+              icon: 'edit',
+              label: t('sources.editSource'),
+              onPress: () => navigation.navigate('SourceEditor', { sourceId }),
+            },
+            {
+              icon: 'add',
+              label: t('addresses.addByHand'),
+              onPress: () => navigation.navigate('NewTag', { sourceId }),
+            },
+            {
+              icon: 'document',
+              label: t('csv.titles.tags'),
+              onPress: () => navigation.navigate('CsvTransfer', { resource: 'tags', sourceId }),
+            },
+            source.kind === 'opcua' && {
+              icon: 'key',
+              label: t('sources.certificate.own'),
+              onPress: () => setIsCertificateOpen(true),
+            },
           ]}
         />
       }
@@ -106,7 +127,11 @@ function SourceDetail({ source }: { source: Schemas['DataSource'] }) {
               />
             )}
             {isLive && (
-              <Button className="flex-1" label={t('sources.importTags')} onPress={() => navigation.navigate('BrowseSource', { sourceId })} />
+              <Button
+                className="flex-1"
+                label={t('sources.importTags')}
+                onPress={() => navigation.navigate('BrowseSource', { sourceId })}
+              />
             )}
           </>
         )
@@ -117,9 +142,17 @@ function SourceDetail({ source }: { source: Schemas['DataSource'] }) {
         header={header}
         skeleton={<DetailSkeleton />}
         renderItem={(tag) => <SourceTagCard tag={tag} />}
-        emptyState={isLive && <EmptyState icon="sensor" title={t('sources.noTagsTitle')} body={t('sources.noTagsBody')} />}
+        emptyState={
+          isLive && (
+            <EmptyState icon="sensor" title={t('sources.noTagsTitle')} body={t('sources.noTagsBody')} />
+          )
+        }
       />
-      <Sheet isOpen={isCertificateOpen} onClose={() => setIsCertificateOpen(false)} title={t('sources.certificate.own')}>
+      <Sheet
+        isOpen={isCertificateOpen}
+        onClose={() => setIsCertificateOpen(false)}
+        title={t('sources.certificate.own')}
+      >
         <ClientCertificate />
       </Sheet>
     </Screen>

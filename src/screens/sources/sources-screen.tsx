@@ -25,10 +25,18 @@ export function SourcesScreen(): ReactNode {
     <Screen
       title={t('sources.title')}
       actions={
-<>
-{isAdmin && <IconButton icon="add" label={t('sources.newSource')} onPress={addSource} />}
-<ActionSheetButton title={t('sources.title')} actions={CSV_RESOURCES.map((resource) => ({ icon: 'document', label: t(`csv.titles.${resource}`), onPress: () => navigation.navigate('CsvTransfer', { resource }) }))} />
-</>}
+        <>
+          {isAdmin && <IconButton icon="add" label={t('sources.newSource')} onPress={addSource} />}
+          <ActionSheetButton
+            title={t('sources.title')}
+            actions={CSV_RESOURCES.map((resource) => ({
+              icon: 'document',
+              label: t(`csv.titles.${resource}`),
+              onPress: () => navigation.navigate('CsvTransfer', { resource }),
+            }))}
+          />
+        </>
+      }
     >
       <ItemList
         query={useSources()}

@@ -18,7 +18,11 @@ type Tag = Schemas['Tag'];
 export function TagAddressScreen({ route }: StaticScreenProps<{ tagId: string }>): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('addresses.editTitle')} query={useTag(route.params.tagId)} skeleton={<FormSkeleton />}>
+    <QueryScreen
+      title={t('addresses.editTitle')}
+      query={useTag(route.params.tagId)}
+      skeleton={<FormSkeleton />}
+    >
       {(tag) => tag && <TagSourceLoader tag={tag} />}
     </QueryScreen>
   );
@@ -27,7 +31,11 @@ export function TagAddressScreen({ route }: StaticScreenProps<{ tagId: string }>
 function TagSourceLoader({ tag }: { tag: Tag }) {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('addresses.editTitle')} query={useSource(tag.source_id)} skeleton={<FormSkeleton />}>
+    <QueryScreen
+      title={t('addresses.editTitle')}
+      query={useSource(tag.source_id)}
+      skeleton={<FormSkeleton />}
+    >
       {(source) => source && <TagAddressForm tag={tag} source={source} />}
     </QueryScreen>
   );
@@ -47,7 +55,12 @@ function TagAddressForm({ tag, source }: { tag: Tag; source: Schemas['DataSource
   });
 
   return (
-    <FormScreen title={t('addresses.editTitle')} subtitle={tag.name} form={form} submitLabel={t('common.save')}>
+    <FormScreen
+      title={t('addresses.editTitle')}
+      subtitle={tag.name}
+      form={form}
+      submitLabel={t('common.save')}
+    >
       <AddressFields source={source} form={form} />
       <Notice text={t('addresses.historyKept')} />
     </FormScreen>

@@ -67,7 +67,13 @@ def _release_node_id(holder: Tag | None) -> None:
 
 
 @transaction.atomic
-def import_tags(*, actor: User, source: DataSource, definitions: Sequence[Mapping[str, Any]], is_update_allowed: bool = True) -> list[Tag]:
+def import_tags(
+    *,
+    actor: User,
+    source: DataSource,
+    definitions: Sequence[Mapping[str, Any]],
+    is_update_allowed: bool = True,
+) -> list[Tag]:
     """Return one tag for each of `definitions`, in order. A node that already has a tag keeps it, with
     its history and the fields that the definition omits; an archived tag is restored."""
     increment_source_revision(source_id=source.id)  # Also locks the source against a concurrent import.

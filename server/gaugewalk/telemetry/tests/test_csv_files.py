@@ -80,7 +80,8 @@ def test_preview_lists_the_error_of_each_row(upload, meter):
         "Meter,7,C",
         "Other,40002,D",
         "Meter,40003,",
-        "Meter,40004,F,G", 'Meter,40005,"H',
+        "Meter,40004,F,G",
+        'Meter,40005,"H',
     ]
 
     report = upload("tags", "\n".join(["source,node_id,name", *rows]), is_preview=True)
@@ -90,7 +91,8 @@ def test_preview_lists_the_error_of_each_row(upload, meter):
         (4, "node_id", "node_id_invalid"),
         (5, "source", "name_not_found"),
         (6, "name", "required"),
-        (7, None, "row_too_long"), (8, None, "quote_unbalanced"),
+        (7, None, "row_too_long"),
+        (8, None, "quote_unbalanced"),
     ]
 
 
