@@ -61,6 +61,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-audio', { enableBackgroundPlayback: false }],
+    ['./plugins/with-viro', { android: { xRMode: ['AR'] } }],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ...(hasCrashReporting ? crashReportingPlugins : []),
   ],

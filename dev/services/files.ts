@@ -36,6 +36,10 @@ export const standInFiles: FileService = {
     return objectUrl;
   },
 
+  readText: async (path) => (await readBlob(path))?.text() ?? null,
+
+  writeText: (path, text) => writeBlob(path, new Blob([text])),
+
   async listDirectory(path) {
     const descendants = (await listPaths()).filter((other) => other.startsWith(`${path}/`));
     return [...new Set(descendants.flatMap((other) => other.slice(path.length + 1).split('/', 1)))];

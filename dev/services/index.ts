@@ -5,6 +5,7 @@ import { deviceMediaPicker } from '@/services/device/media-picker';
 import type { Services } from '@/services/registry';
 
 import { standInAnnunciator } from './annunciator';
+import { standInAr } from './ar';
 import { standInCrashReporter } from './crash-reporter';
 import { standInFiles } from './files';
 import { standInNotifications } from './notifications';
@@ -15,6 +16,7 @@ import { standInQrScanner } from './qr-scanner';
 
 export const standInServices: Services = {
   annunciator: standInAnnunciator,
+  ar: standInAr,
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: true },
   crashReporter: standInCrashReporter,
   files: Platform.OS === 'web' ? standInFiles : deviceFiles,

@@ -20,6 +20,10 @@ export type FileService = {
   importFile(sourceUri: string, path: FilePath): Promise<number>;
   /** Returns a URI that image, video and 3D views can load, or null if the file does not exist. */
   getUri(path: FilePath): Promise<string | null>;
+  /** Returns null if the file does not exist. */
+  readText(path: FilePath): Promise<string | null>;
+  /** The file keeps its old content until the new one is complete. */
+  writeText(path: FilePath, text: string): Promise<void>;
   /** Returns the names in a directory; none if it does not exist. */
   listDirectory(path: FilePath): Promise<string[]>;
   /** Deletes a file or a directory, if it exists. */

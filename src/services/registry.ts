@@ -1,4 +1,5 @@
 import type { Annunciator } from './annunciator';
+import type { ArService } from './ar';
 import type { CrashReporter } from './crash-reporter';
 import type { FileService, PdfView } from './files';
 import type { MediaPicker } from './media-picker';
@@ -10,6 +11,7 @@ import type { QrScannerService } from './qr-scanner';
 /** Everything that needs a phone. An entry point hands one implementation of each to `Root`. */
 export type Services = {
   annunciator: Annunciator;
+  ar: ArService;
   configuration: { defaultServerUrl: string | null; isHttpAllowed: boolean };
   crashReporter: CrashReporter;
   files: FileService;

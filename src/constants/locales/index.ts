@@ -1,6 +1,7 @@
 import { addresses } from './addresses';
 import { alarms } from './alarms';
 import { audit } from './audit';
+import { ar } from './ar';
 import { auth } from './auth';
 import { common } from './common';
 import { csv } from './csv';
@@ -28,6 +29,7 @@ export const STRINGS = {
   addresses,
   alarms,
   audit,
+  ar,
   auth,
   common,
   csv,

@@ -33,6 +33,17 @@ export const deviceFiles: FileService = {
     return file.exists ? file.uri : null;
   },
 
+  async readText(path) {
+    const file = getFile(path);
+    return file.exists ? file.text() : null;
+  },
+
+  async writeText(path, text) {
+    const partialFile = new File(Paths.cache, `${randomUUID()}.partial`);
+    partialFile.write(text);
+    await moveFile(partialFile, path);
+  },
+
   async listDirectory(path) {
     const directory = new Directory(...splitPath(path));
     return directory.exists ? directory.list().map((entry) => entry.name) : [];

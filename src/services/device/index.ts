@@ -1,6 +1,7 @@
 import type { Services } from '@/services/registry';
 
 import { deviceAnnunciator } from './annunciator';
+import { deviceAr } from './ar';
 import { deviceCrashReporter } from './crash-reporter';
 import { deviceFiles } from './files';
 import { deviceMediaPicker } from './media-picker';
@@ -12,6 +13,7 @@ import { deviceQrScanner } from './qr-scanner';
 
 export const deviceServices: Services = {
   annunciator: deviceAnnunciator,
+  ar: deviceAr,
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: __DEV__ },
   crashReporter: deviceCrashReporter,
   files: deviceFiles,
