@@ -13,6 +13,7 @@ import { authRoutes } from './routes/auth';
 import { recordRoutes } from './routes/records';
 import { mapRoutes } from './routes/map';
 import { settingsRoutes } from './routes/settings';
+import { siteRoutes } from './routes/sites';
 import { sourceRoutes } from './routes/sources';
 import { tagRoutes } from './routes/tags';
 import { teamRoutes } from './routes/team';
@@ -39,6 +40,7 @@ const RootStack = createNativeStackNavigator({
         ...recordRoutes,
         ...mapRoutes,
         ...settingsRoutes,
+        ...siteRoutes,
         ...sourceRoutes,
         ...tagRoutes,
         ...teamRoutes,

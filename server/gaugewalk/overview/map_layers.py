@@ -1,7 +1,7 @@
 """What the map shows. A layer is a serializer and a query, both listed in `site_map.py`.
 
 A query starts from `visible_to(user)`, orders the most important rows first, and returns the serializer's
-fields, as `values()` where the layer can be large.
+fields as `values()`.
 """
 
 from typing import Any

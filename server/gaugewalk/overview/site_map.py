@@ -1,9 +1,10 @@
 from collections.abc import Callable
 
+import orjson
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
-from rest_framework.response import Response
 
 from gaugewalk.accounts.models import User
 from gaugewalk.accounts.scoping import ScopedViewSet
@@ -44,7 +45,7 @@ class SiteMapViewSet(ScopedViewSet[Site]):
     queryset = Site.objects.all()
 
     @extend_schema(responses=SiteMapSerializer)
-    def retrieve(self, request: Request, pk: str) -> Response:
+    def retrieve(self, request: Request, pk: str) -> HttpResponse:
         site = self.get_object()
         layers = {
             name: list(get_rows(self.user, site)[: MAX_LAYER_ITEM_COUNT + 1])
@@ -52,4 +53,6 @@ class SiteMapViewSet(ScopedViewSet[Site]):
         }
         site_map = {name: rows[:MAX_LAYER_ITEM_COUNT] for name, rows in layers.items()}
         truncated_layers = [name for name, rows in layers.items() if len(rows) > MAX_LAYER_ITEM_COUNT]
-        return Response(SiteMapSerializer({**site_map, "truncated_layers": truncated_layers}).data)
+        # The rows already have the serializer's fields, and passing them through it would double the time.
+        body = orjson.dumps({**site_map, "truncated_layers": truncated_layers}, option=orjson.OPT_UTC_Z)
+        return HttpResponse(body, content_type="application/json")

@@ -79,18 +79,19 @@ export function AlarmDetails({ eventId, target }: TargetProps & { eventId: strin
 }
 
 export function WorkOrderDetails({
-  workOrder,
+  workOrderId,
+  dueAt,
   target,
-}: TargetProps & { workOrder: Schemas['MapWorkOrder'] }): ReactNode {
+}: TargetProps & { workOrderId: string; dueAt?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTimestamp } = useDateFormat();
   return (
     <>
-      <Text>{t('map.due', { time: formatTimestamp(workOrder.due_at) })}</Text>
+      {dueAt && <Text>{t('map.due', { time: formatTimestamp(dueAt) })}</Text>}
       <TargetButtons
         target={target}
-        onOpen={() => navigation.dispatch(CommonActions.navigate('WorkOrder', { workOrderId: workOrder.id }))}
+        onOpen={() => navigation.dispatch(CommonActions.navigate('WorkOrder', { workOrderId }))}
       />
     </>
   );

@@ -9,7 +9,8 @@ import { formatNumber } from '@/lib/numbers';
 import { getScaleBarLength } from '@/lib/map/viewport';
 
 type FloorControlsProps = {
-  scale: number;
+  /** Null hides the scale bar. */
+  scale: number | null;
   bottomInset: number;
   onZoom: (factor: number) => void;
   onFit: () => void;
@@ -25,7 +26,6 @@ export function FloorControls({
   children,
 }: FloorControlsProps): ReactNode {
   const { t } = useTranslation();
-  const barLength = getScaleBarLength(scale);
 
   return (
     <View
@@ -33,18 +33,26 @@ export function FloorControls({
       className="absolute inset-x-0 flex-row items-end justify-between px-4 pb-3"
       style={{ bottom: bottomInset }}
     >
-      <View pointerEvents="none" className="rounded-lg bg-background/80 px-1.5 pb-1.5 pt-0.5">
-        <Text variant="micro" color="muted" maxFontSizeMultiplier={1.3}>
-          {t('map.metres', { value: formatNumber(barLength) })}
-        </Text>
-        <View className="h-1.5 border-x-2 border-b-2 border-muted" style={{ width: barLength * scale }} />
-      </View>
+      {scale === null ? <View /> : <ScaleBar scale={scale} />}
       <View className="flex-row rounded-full bg-card" style={FLOATING_SHADOW}>
         {children}
         <IconButton icon="fit" label={t('map.showAll')} onPress={onFit} />
         <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(0.5)} />
         <IconButton icon="add" label={t('map.zoomIn')} onPress={() => onZoom(2)} />
       </View>
+    </View>
+  );
+}
+
+function ScaleBar({ scale }: { scale: number }) {
+  const { t } = useTranslation();
+  const length = getScaleBarLength(scale);
+  return (
+    <View pointerEvents="none" className="rounded-lg bg-card px-2 pb-1.5 pt-1">
+      <Text variant="micro" color="muted" maxFontSizeMultiplier={1.3}>
+        {t('map.metres', { value: formatNumber(length) })}
+      </Text>
+      <View className="h-1.5 border-x-2 border-b-2 border-muted" style={{ width: length * scale }} />
     </View>
   );
 }

@@ -36,7 +36,7 @@ export function FloorImage({ source, bounds, viewport, size, onLoadEnd }: FloorI
     <Animated.View style={[styles.layer, styles.image, layout, animatedStyle]}>
       <Image
         source={source}
-        alt=""
+        accessibilityLabel=""
         style={layout}
         contentFit="fill"
         cachePolicy="memory-disk"

@@ -40,6 +40,8 @@ export type FloorViewProps = {
   /** The view moves there whenever this is a new object. */
   focus?: FloorFocus | null;
   insets?: Insets;
+  /** False for a plan whose scale is not known yet. */
+  hasScaleBar?: boolean;
   onPress?: (point: Point) => void;
   /** Renders more buttons beside the zoom buttons. `centre` is the site point in the middle of the view. */
   renderControls?: (centre: Point) => ReactNode;
@@ -82,6 +84,7 @@ function FloorCanvas({
   shapes = [],
   focus,
   insets = NO_INSETS,
+  hasScaleBar = true,
   onPress,
   renderControls,
   bounds,
@@ -164,7 +167,7 @@ function FloorCanvas({
         </View>
       )}
       <FloorControls
-        scale={viewport.scale}
+        scale={hasScaleBar ? viewport.scale : null}
         bottomInset={insets.bottom}
         onZoom={(factor) => moveTo({ ...centre, scale: viewport.scale * factor })}
         onFit={() => animateTo(fitViewport)}

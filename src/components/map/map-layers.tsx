@@ -44,7 +44,7 @@ type MapLayer = {
 };
 
 // An alarm's rank is its priority, so it comes before all of these.
-export const RANKS = { device: 10, workOrder: 20, person: 30, message: 40, other: 50 };
+export const RANKS = { device: 10, workOrder: 20, step: 25, person: 30, message: 40, other: 50 };
 
 /** In the order of their chips. A chip's label is `map.layers.<name>`. */
 export const MAP_LAYERS: MapLayer[] = [
@@ -69,17 +69,23 @@ export const MAP_LAYERS: MapLayer[] = [
   {
     name: 'work_orders',
     roles: ROLES,
-    listEntries: (map) =>
-      map.work_orders.map((workOrder) => ({
+    listEntries: (map, { t }) => [
+      ...map.work_steps.map((step) => createStepEntry(step, t)),
+      ...map.work_orders.map((workOrder) => ({
         ...workOrder,
         rank: RANKS.workOrder,
         title: workOrder.name,
         subtitle: `${workOrder.reference} · ${workOrder.device_name}`,
         pin: <IconPin icon="work" />,
-        renderDetails: (target) => (
-          <WorkOrderDetails workOrder={workOrder} target={{ ...target, label: workOrder.device_name }} />
+        renderDetails: (target: MapTarget) => (
+          <WorkOrderDetails
+            workOrderId={workOrder.id}
+            dueAt={workOrder.due_at}
+            target={{ ...target, label: workOrder.device_name }}
+          />
         ),
       })),
+    ],
   },
   {
     name: 'user_positions',
@@ -127,5 +133,17 @@ export function createDeviceEntry(device: Schemas['MapDevice']): MapEntry {
     renderDetails: (target) => (
       <DeviceDetails deviceId={device.id} target={{ ...target, deviceId: device.id }} />
     ),
+  };
+}
+
+function createStepEntry(step: Schemas['MapStep'], t: TFunction): MapEntry {
+  return {
+    ...step,
+    id: `${step.id}/${step.step_id}`,
+    rank: RANKS.step,
+    title: step.text.split('\n')[0] ?? '',
+    subtitle: t('map.step', { reference: step.reference, number: step.step_index + 1 }),
+    pin: <IconPin icon="wrench" />,
+    renderDetails: (target) => <WorkOrderDetails workOrderId={step.id} target={target} />,
   };
 }

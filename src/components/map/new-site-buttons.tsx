@@ -5,21 +5,23 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 
-export function NewSiteButtons(): ReactNode {
+/** `onLeave` lets a sheet close before the next screen opens. */
+export function NewSiteButtons({ onLeave }: { onLeave?: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openScreen = (name: 'SiteScan' | 'PlanEditor') => {
+    onLeave?.();
+    navigation.dispatch(CommonActions.navigate(name, {}));
+  };
+
   return (
-    <View className="grow gap-3">
-      <Button
-        icon="arView"
-        label={t('map.scanSite')}
-        onPress={() => navigation.dispatch(CommonActions.navigate('SiteScan', {}))}
-      />
+    <View className="gap-3">
+      <Button icon="arView" label={t('map.scanSite')} onPress={() => openScreen('SiteScan')} />
       <Button
         variant="secondary"
         icon="upload"
         label={t('map.uploadPlan')}
-        onPress={() => navigation.dispatch(CommonActions.navigate('PlanEditor', {}))}
+        onPress={() => openScreen('PlanEditor')}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import { isInsideBounds, type Point } from '@/lib/map/geometry';
 import { FloorView, type FloorPin, type FloorViewProps } from './floor-view';
 import { TargetPin } from './pins';
 
-type PointPickerProps = Pick<FloorViewProps, 'site' | 'shapes' | 'focus'> & {
+type PointPickerProps = Pick<FloorViewProps, 'site' | 'shapes' | 'focus' | 'hasScaleBar'> & {
   value: Point | null;
   onChange: (point: Point) => void;
   /** Shown for orientation, under the chosen point. */

@@ -14,11 +14,10 @@ import { MAX_CONTENT_WIDTH, TAB_BAR_CLEARANCE } from '@/constants/layout';
 import { useMapEntries } from '@/hooks/map/use-map-entries';
 import { useIsOffline } from '@/hooks/realtime/use-socket';
 import { useCurrentUser } from '@/hooks/session/use-current-user';
-import { useZones } from '@/hooks/sites/use-zones';
+import { useZoneShapes } from '@/hooks/sites/use-zone-shapes';
 import { useIsTabScreen } from '@/hooks/use-content-padding';
 import type { Schemas } from '@/lib/api/types';
 import { clusterItems, isSameSpot } from '@/lib/map/clustering';
-import { parsePolygon } from '@/lib/map/geometry';
 import { useOwnPosition } from '@/stores/position-store';
 
 import { ClusterPin } from './entry-pins';
@@ -55,7 +54,7 @@ export function SiteMap({ site, bar, leadingChip, initialEntry }: SiteMapProps):
   const [hiddenLayers, setHiddenLayers] = useState<LayerName[]>([]);
   const [selectedId, setSelectedId] = useState(initialEntry?.id ?? null);
   const [focus, setFocus] = useState<FloorFocus | null>(null);
-  const { data: zones = [] } = useZones(site.id);
+  const shapes = useZoneShapes(site.id);
   const { entries: layerEntries, query } = useMapEntries(site.id, hiddenLayers);
 
   const isInitialEntryMissing = initialEntry && !layerEntries.some(({ id }) => id === initialEntry.id);
@@ -94,7 +93,7 @@ export function SiteMap({ site, bar, leadingChip, initialEntry }: SiteMapProps):
       <FloorView
         site={site}
         pins={listPins}
-        shapes={zones.map(({ id, kind, points }) => ({ id, kind, points: parsePolygon(points) }))}
+        shapes={shapes}
         focus={focus}
         insets={{
           top: safeArea.top + HEADER_HEIGHT,

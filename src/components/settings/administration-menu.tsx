@@ -25,6 +25,9 @@ export function AdministrationMenu(): ReactNode {
         />
         <MenuItem icon="mail" label={t('records.logTitle')} onPress={() => navigation.navigate('EmailLog')} />
         {isAdmin && (
+          <MenuItem icon="map" label={t('sites.title')} onPress={() => navigation.navigate('Sites')} />
+        )}
+        {isAdmin && (
           <MenuItem
             icon="organization"
             label={t('organization.title')}

@@ -1,7 +1,6 @@
 export const sites = {
   en: {
     title: 'Sites and markers',
-    sites: 'Sites',
     site: 'Site',
     addSite: 'Add a site',
     namePlaceholder: 'Pump house',
@@ -13,7 +12,8 @@ export const sites = {
       failed: 'Failed',
     },
     rebuildFailed: 'The last change couldn’t be drawn. The map shows the floor as it was before.',
-    rename: 'Rename',
+    editSite: 'Edit site',
+    metres: 'm',
     rescan: 'Scan more of this site',
     scanMarkers: 'Scan to locate markers',
     deleteBody: 'Its map and zones are removed. Its devices and markers stay, without a position.',
@@ -31,16 +31,14 @@ export const sites = {
       chooseBody:
         'A PNG or JPEG of one floor, with dark lines on a plain ground. Routes treat blank areas as floor.',
       choose: 'Choose a picture',
-      chooseAnother: 'Choose another picture',
       setScale: 'Set the scale',
       hint: 'Tap both ends of something whose length you know. A long wall gives the best scale.',
       distance: 'Real length',
-      metres: 'm',
       create: 'Create site',
     },
     zones: {
       title: 'Walkways and restricted zones',
-      emptyBody:
+      summary:
         'Routes never enter a restricted zone. A walkway opens floor that looks blocked, such as a door.',
       add: 'Draw a zone',
       edit: 'Edit zone',
@@ -74,7 +72,6 @@ export const sites = {
         'A scan records a marker’s position most precisely. Place it by hand only on a site with a floor plan, or after moving it.',
       placeHint: 'Tap where the marker hangs, then choose the way its printed side faces.',
       height: 'Height of its centre',
-      facing: 'Facing',
       turnLeft: 'Turn anticlockwise',
       turnRight: 'Turn clockwise',
       deleteBody: 'Its printed sheet stops working. Take it off the wall.',
@@ -92,7 +89,6 @@ export const sites = {
   },
   ar: {
     title: 'المواقع والعلامات',
-    sites: 'المواقع',
     site: 'الموقع',
     addSite: 'أضف موقعًا',
     namePlaceholder: 'غرفة المضخات',
@@ -104,7 +100,8 @@ export const sites = {
       failed: 'فشل',
     },
     rebuildFailed: 'تعذّر رسم التغيير الأخير. تعرض الخريطة الأرضية كما كانت قبله.',
-    rename: 'إعادة التسمية',
+    editSite: 'تعديل الموقع',
+    metres: 'م',
     rescan: 'امسح المزيد من هذا الموقع',
     scanMarkers: 'امسح لتحديد أماكن العلامات',
     deleteBody: 'تُحذف خريطته ومناطقه. تبقى أجهزته وعلاماته بلا مواضع.',
@@ -122,16 +119,14 @@ export const sites = {
       chooseBody:
         'صورة PNG أو JPEG لطابق واحد بخطوط داكنة على خلفية سادة. تعامل المسارات المساحات الفارغة على أنها أرضية.',
       choose: 'اختر صورة',
-      chooseAnother: 'اختر صورة أخرى',
       setScale: 'اضبط المقياس',
       hint: 'المس طرفي شيء تعرف طوله. الجدار الطويل يعطي أدق مقياس.',
       distance: 'الطول الحقيقي',
-      metres: 'م',
       create: 'أنشئ الموقع',
     },
     zones: {
       title: 'الممرات والمناطق المحظورة',
-      emptyBody: 'لا تدخل المسارات منطقة محظورة أبدًا. ويفتح الممر أرضية تبدو مسدودة، مثل الباب.',
+      summary: 'لا تدخل المسارات منطقة محظورة أبدًا. ويفتح الممر أرضية تبدو مسدودة، مثل الباب.',
       add: 'ارسم منطقة',
       edit: 'تعديل المنطقة',
       kinds: {
@@ -162,7 +157,6 @@ export const sites = {
       positionHint: 'يسجّل المسح موضع العلامة بأعلى دقة. ضعها يدويًا فقط في موقع له مخطط أو بعد نقلها.',
       placeHint: 'المس مكان تعليق العلامة، ثم اختر الاتجاه الذي يواجهه وجهها المطبوع.',
       height: 'ارتفاع مركزها',
-      facing: 'الاتجاه',
       turnLeft: 'أدر عكس عقارب الساعة',
       turnRight: 'أدر مع عقارب الساعة',
       deleteBody: 'تتوقف ورقتها المطبوعة عن العمل. أزلها عن الجدار.',

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
+import { selectListItem, type ItemQuery } from '@/lib/api/list-items';
 import { fetchAllPages } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 
@@ -15,6 +16,17 @@ export function useMarkers(): UseQueryResult<Marker[]> {
     queryFn: () => fetchAllPages((query) => callApi((api) => api.GET('/markers', { params: { query } }))),
     gcTime: Infinity,
     meta: { isPersisted: true },
+  });
+}
+
+export function useMarker(id: string): ItemQuery<Marker> {
+  return selectListItem(useMarkers(), id);
+}
+
+export function useCreateMarkerSheets(): UseMutationResult<Schemas['Media'], Error, string[]> {
+  return useMutation({
+    mutationFn: (markerIds) =>
+      callApi((api) => api.POST('/markers/sheets', { body: { marker_ids: markerIds } })),
   });
 }
 

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
-import { ApiError } from '@/lib/api/errors';
+import { selectListItem, type ItemQuery } from '@/lib/api/list-items';
 import { fetchAllPages } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 
@@ -12,29 +12,20 @@ export const SITE_RESOURCES = ['sites', 'zones', 'markers', 'devices', 'map', 's
 
 const BUILD_POLL_INTERVAL_MS = 3000;
 
-const sitesQuery = {
-  queryKey: ['sites'],
-  queryFn: () => fetchAllPages((query) => callApi((api) => api.GET('/sites', { params: { query } }))),
-  gcTime: Infinity,
-  meta: { isPersisted: true },
-};
-
 export function useSites(): UseQueryResult<Site[]> {
   return useQuery({
-    ...sitesQuery,
+    queryKey: ['sites'],
+    queryFn: () => fetchAllPages((query) => callApi((api) => api.GET('/sites', { params: { query } }))),
+    gcTime: Infinity,
+    meta: { isPersisted: true },
     refetchInterval: ({ state }) =>
       state.data?.some((site) => site.floor_status === 'building') && BUILD_POLL_INTERVAL_MS,
   });
 }
 
 /** Reads the list of sites, so that every site is available offline. */
-export function useSite(
-  id: string,
-): Pick<UseQueryResult<Site>, 'data' | 'error'> & { refetch: () => unknown } {
-  const { data: sites, error, isFetching, refetch } = useSites();
-  const site = sites?.find((candidate) => candidate.id === id);
-  const isMissing = sites !== undefined && !site && !isFetching;
-  return { data: site, error: error ?? (isMissing ? new ApiError({ code: 'not_found' }) : null), refetch };
+export function useSite(id: string): ItemQuery<Site> {
+  return selectListItem(useSites(), id);
 }
 
 export function useSaveSite(id: string | undefined): UseMutationResult<Site, Error, Schemas['SiteRequest']> {

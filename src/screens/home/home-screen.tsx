@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AlarmEventCard } from '@/components/alarms/alarm-event-card';
 import { CountSummary } from '@/components/home/count-summary';
 import { Greeting } from '@/components/home/greeting';
+import { MapShortcuts } from '@/components/home/map-shortcuts';
 import { SetupChecklist } from '@/components/home/setup-checklist';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { UserAvatar } from '@/components/team/user-avatar';
@@ -65,6 +66,7 @@ function HomeContent({ home }: { home: Schemas['Home'] }) {
   return (
     <>
       <CountSummary home={home} onOpenAlarms={openAlarms} />
+      <MapShortcuts />
       <Section
         title={t('home.needsYouNow')}
         action={

@@ -17,12 +17,13 @@ import { useDevice, useSaveDevice } from '@/hooks/tags/use-devices';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
-import { getSitePoint, type SitePoint } from '@/lib/map/geometry';
+import { getSitePoint } from '@/lib/map/geometry';
+import { requiredSitePoint } from '@/lib/map/point-schema';
 import { showToast } from '@/lib/toast';
 import { confirmAction } from '@/stores/confirmation-store';
 
 const placementSchema = z.object({
-  point: z.custom<SitePoint | null>().pipe(z.custom<SitePoint>(Boolean, 'point_required')),
+  point: requiredSitePoint,
   pinned: z.boolean(),
 });
 

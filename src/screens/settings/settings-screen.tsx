@@ -14,6 +14,7 @@ import { Section } from '@/components/ui/section';
 import { StatusPill } from '@/components/ui/status-pill';
 import { useCurrentUser } from '@/hooks/session/use-current-user';
 import { useSignOut } from '@/hooks/session/use-sign-out';
+import { PositionSharingSwitch } from '@/components/map/position-sharing-switch';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +39,9 @@ export function SettingsScreen(): ReactNode {
         <Section title={t('settings.thisPhone')}>
           <NotificationPermissionNotice />
           <AppearanceFields />
+          <Menu>
+            <PositionSharingSwitch />
+          </Menu>
           <Menu>
             <MenuItem isDestructive icon="signOut" label={t('settings.signOut.confirm')} onPress={signOut} />
           </Menu>

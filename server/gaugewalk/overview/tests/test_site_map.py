@@ -105,3 +105,13 @@ def test_anchored_steps_of_visible_work_appear_at_their_anchors(get_map, organiz
 
     work_order_id = str(own_work_order.id)
     assert list_positions(get_map(contractor)["work_steps"]) == [(work_order_id, 1, 2), (work_order_id, 5, 6)]
+
+
+def test_items_have_exactly_their_documented_fields(get_map, organization, site, tech, pump):
+    AlarmEventFactory(organization=organization, alarm__tag__device=pump)
+    WorkOrderFactory(organization=organization, device=pump)
+    UserPositionFactory(organization=organization, site=site)
+
+    layers = get_map(tech)
+
+    assert layers == site_map.SiteMapSerializer(layers).data
