@@ -60,7 +60,7 @@ export const MAP_LAYERS: MapLayer[] = [
         pin: <PriorityBadge priority={alarm.priority} />,
         renderDetails: (target) => (
           <AlarmDetails
-            eventIds={[alarm.id]}
+            eventId={alarm.id}
             target={{ ...target, label: alarm.device_name, deviceId: alarm.device_id }}
           />
         ),
