@@ -34,8 +34,8 @@ def generate_keyset() -> str:
     return str(tink.json_proto_keyset_format.serialize(handle, secret_key_access.TOKEN))
 
 
-def write_file(media: Media, variant: Variant, source: IO[bytes]) -> int:
-    """Encrypt and store all of `source`; return its size in bytes."""
+def write_file(media: Media, variant: Variant, source: IO[bytes]) -> None:
+    """Encrypt and store all of `source`."""
     cipher = _load_cipher(media)
     size_bytes = 0
     source.seek(0)
@@ -46,7 +46,6 @@ def write_file(media: Media, variant: Variant, source: IO[bytes]) -> int:
             stream.write(plaintext)
         default_storage.save(part_name, ContentFile(ciphertext.getvalue()))
         size_bytes += len(plaintext)
-    return size_bytes
 
 
 def read_range(media: Media, variant: Variant, byte_range: range) -> Iterator[bytes]:

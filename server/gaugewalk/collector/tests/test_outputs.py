@@ -32,7 +32,7 @@ def test_failing_sample_write_stops_neither_alarms_nor_history(
     assert event.value == 85
 
 
-def test_overflow_of_the_buffer_is_stored_as_a_gap(monkeypatch):
+def test_overflow_of_the_buffer_is_stored_as_a_gap(transactional_db, monkeypatch):
     stored_samples, tag_id, writer = [], uuid4(), outputs.SampleWriter()
     monkeypatch.setattr(outputs, "store_samples", stored_samples.extend)
     monkeypatch.setattr(outputs, "MAX_BUFFERED_SAMPLE_COUNT", 2)
@@ -49,7 +49,7 @@ def test_overflow_of_the_buffer_is_stored_as_a_gap(monkeypatch):
     ]
 
 
-def test_priority_1_transition_overtakes_a_backlog(monkeypatch):
+def test_priority_1_transition_overtakes_a_backlog(transactional_db, monkeypatch):
     stored_transitions, writer = [], transitions.TransitionWriter()
     monkeypatch.setattr(
         transitions, "_store_transition", lambda queued: stored_transitions.append(queued.transition)
