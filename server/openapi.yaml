@@ -6431,6 +6431,10 @@ components:
         number:
           type: string
           maxLength: 40
+        issue_date:
+          type: string
+          format: date
+          description: In the organization's time zone.
         work_order_id:
           type: string
           format: uuid
@@ -6504,6 +6508,7 @@ components:
       - currency
       - has_time_anomaly
       - id
+      - issue_date
       - labour_amount
       - labour_hours
       - lines
@@ -6604,6 +6609,10 @@ components:
         number:
           type: string
           maxLength: 40
+        issue_date:
+          type: string
+          format: date
+          description: In the organization's time zone.
         work_order_id:
           type: string
           format: uuid
@@ -6664,6 +6673,7 @@ components:
       - completed_at
       - currency
       - has_time_anomaly
+      - issue_date
       - labour_amount
       - labour_hours
       - lines

@@ -10,7 +10,8 @@ export async function openApp(page, account?, path = '/', preferences = {}) {
   const session = account && { ...account.tokens, receivedAt: Date.now() };
   await page.addInitScript(
     ([preferencesState, sessionState]) => {
-      if (localStorage.getItem('preferences')) return;
+      // The script also runs in the frame of the browser's PDF viewer, which has no storage.
+      if (window !== window.top || localStorage.getItem('preferences')) return;
       localStorage.setItem('preferences', JSON.stringify({ state: preferencesState, version: 0 }));
       if (sessionState)
         localStorage.setItem(

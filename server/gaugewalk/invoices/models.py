@@ -1,3 +1,5 @@
+from datetime import date
+
 from django.db import models
 
 from gaugewalk.accounts.models import ScopedModel, User
@@ -14,6 +16,7 @@ class Invoice(ScopedModel):
 
     work_order = models.OneToOneField(WorkOrder, on_delete=models.RESTRICT, related_name="+")
     number = models.CharField(max_length=40)
+    issue_date = models.DateField(default=date.today, help_text="In the organization's time zone.")
     bill_to = models.TextField(max_length=500, blank=True)
     note = models.TextField(max_length=1000, blank=True)
     currency = models.CharField(max_length=3)

@@ -57,8 +57,10 @@ def _build_context(invoice: Invoice, lines: Sequence[InvoiceLine], language: str
     def format_money(amount: Decimal) -> str:
         return format_price(amount, invoice.currency)
 
-    def format_time(time: datetime | None, pattern: str = "%Y-%m-%d %H:%M") -> str:
-        return time.astimezone(invoice.organization.get_time_zone()).strftime(pattern) if time else ""
+    def format_time(time: datetime | None) -> str:
+        return (
+            time.astimezone(invoice.organization.get_time_zone()).strftime("%Y-%m-%d %H:%M") if time else ""
+        )
 
     labour_line = PrintedLine(
         labels["labour"],
@@ -82,7 +84,7 @@ def _build_context(invoice: Invoice, lines: Sequence[InvoiceLine], language: str
         "invoice": invoice,
         "organization": invoice.organization,
         "work_order": work_order,
-        "issue_date": format_time(invoice.created_at, "%Y-%m-%d"),
+        "issue_date": invoice.issue_date.isoformat(),
         "start_time": format_time(work_order.started_at),
         "completion_time": format_time(work_order.completed_at),
         "lines": [labour_line, *item_lines],

@@ -62,6 +62,7 @@ class InvoicePreviewSerializer(serializers.ModelSerializer[Invoice]):
         model = Invoice
         fields: tuple[str, ...] = (
             "number",
+            "issue_date",
             "work_order_id",
             "work_order_reference",
             "work_order_title",

@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from django.db import transaction
+from django.utils import timezone
 
 from gaugewalk.accounts.models import Organization, User
 from gaugewalk.common.errors import ConflictError, InvalidInputError
@@ -50,6 +51,7 @@ def calculate_invoice(*, work_order: WorkOrder, draft: InvoiceDraft) -> tuple[In
         organization=organization,
         work_order=work_order,
         number=f"{organization.invoice_prefix}{organization.next_invoice_number}",
+        issue_date=timezone.localdate(timezone=organization.get_time_zone()),
         bill_to=draft.bill_to,
         note=draft.note,
         currency=currency,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -33,7 +34,7 @@ export function InvoiceListCard({ invoice }: { invoice: Schemas['Invoice'] }): R
             {`${invoice.work_order_reference} · ${invoice.work_order_title}`}
           </Text>
           <Text variant="caption" color="muted">
-            {formatDate(invoice.created_at, 'd MMM yyyy')}
+            {formatDate(parseISO(invoice.issue_date), 'd MMM yyyy')}
           </Text>
         </View>
       </Card>

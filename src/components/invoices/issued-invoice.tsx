@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useShareMedia } from '@/hooks/media/use-share';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { Schemas } from '@/lib/api/types';
@@ -49,6 +50,12 @@ export function IssuedInvoice({ invoice }: { invoice: Schemas['Invoice'] }): Rea
         <InvoiceSummary invoice={invoice} isIssued />
         <View className="h-72 overflow-hidden rounded-card bg-fill">
           <MediaContent media={invoice.pdf} />
+          {/* Covers the document, whose own scrolling would stop that of the screen. */}
+          <Touchable
+            aria-label={t('media.openFullScreen', { name: invoice.pdf.name })}
+            className="absolute inset-0"
+            onPress={() => setIsPdfOpen(true)}
+          />
         </View>
         <InvoiceCustomer invoice={invoice} />
         <Section title={t('invoices.items')}>

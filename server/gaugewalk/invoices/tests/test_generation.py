@@ -33,6 +33,14 @@ def test_number_is_the_prefix_and_the_next_number(organization, post_invoice):
     assert post_invoice(lines=[]).json()["number"] == "RW-41"
 
 
+def test_issue_date_is_the_organizations_local_date(organization, post_invoice, time_machine):
+    time_machine.move_to("2027-01-11T03:00:00Z")
+    organization.time_zone = "America/Chicago"
+    organization.save()
+
+    assert post_invoice().json()["issue_date"] == "2027-01-10"
+
+
 def test_second_invoice_is_refused(post_invoice):
     post_invoice()
 
