@@ -43,6 +43,11 @@ class MemberSerializer(ModelSerializer[User]):
         fields = ("id", "display_name", "role", "active")
 
 
+class NearbyDeviceSerializer(Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+
+
 class MessageLocationSerializer(Serializer):
     site_id = serializers.UUIDField()
     site_name = serializers.CharField(source="site.name")
@@ -50,14 +55,17 @@ class MessageLocationSerializer(Serializer):
     y = serializers.FloatField()
     custom = serializers.BooleanField(source="is_custom_location")
     recorded_at = serializers.DateTimeField(source="position_recorded_at", allow_null=True)
-    nearby_device_name = serializers.SerializerMethodField()
+    nearby_device = serializers.SerializerMethodField()
 
     def get_attribute(self, instance: Message) -> Message | None:
         return None if instance.site_id is None else instance
 
-    def get_nearby_device_name(self, message: Message) -> str | None:
-        may_see_devices = self.context["reader"].role in Device.reader_roles
-        return message.nearby_device.name if message.nearby_device and may_see_devices else None
+    @extend_schema_field(NearbyDeviceSerializer(allow_null=True))
+    def get_nearby_device(self, message: Message) -> dict[str, object] | None:
+        device = message.nearby_device
+        if device is None or device.archived_at or self.context["reader"].role not in Device.reader_roles:
+            return None
+        return {"id": device.id, "name": device.name}
 
 
 class MessageCardSerializer(Serializer):

@@ -20,6 +20,14 @@ export function useProfilePhoto(userId: string): Schemas['ProfilePhoto'] | undef
   }).data;
 }
 
+/** A null media id removes the photo. */
+export function useSetProfilePhoto(): UseMutationResult<unknown, Error, string | null> {
+  return useMutation({
+    mutationFn: (mediaId) => callApi((api) => api.POST('/me/photo', { body: { media_id: mediaId } })),
+    meta: { invalidates: ['profile-photos'] },
+  });
+}
+
 export function useSaveProfile(): UseMutationResult<Schemas['CurrentUser'], Error, { display_name: string }> {
   return useMutation({
     mutationFn: (body) => callApi((api) => api.PATCH('/me', { body })),

@@ -12,12 +12,14 @@ import { useDeleteAccount } from '@/hooks/team/use-profile';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { getErrorMessage } from '@/lib/api/errors';
 import { confirmAction } from '@/stores/confirmation-store';
+import { countUnsentItems, useQueueStore } from '@/stores/queue-store';
 
 const deletionSchema = z.object({ password: z.string().min(1, 'required') });
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const deleteAccount = useDeleteAccount();
+  const unsentCount = useQueueStore(countUnsentItems);
   const form = useValidatedForm({
     schema: deletionSchema,
     defaultValues: { password: '' },
@@ -58,6 +60,7 @@ export function DeleteAccountScreen(): ReactNode {
             subtitle={t('profile.deletion.keptBody')}
           />
         </Card>
+{unsentCount > 0 && <Notice tone="warning" icon="warning" text={t('profile.deletion.unsent')} />}
         <TextField kind="password" label={t('auth.password')} {...form.getFieldProps('password')} />
         {form.formError && <Notice tone="error" text={getErrorMessage(form.formError)} />}
       </ScrollContent>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { ProfilePhotoButtons } from '@/components/settings/profile-photo-buttons';
 import { PersonHeader } from '@/components/team/person-header';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Menu, MenuItem } from '@/components/ui/menu';
@@ -32,7 +33,7 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <FormScreen title={t('profile.title')} form={form} submitLabel={t('common.save')}>
-      <PersonHeader user={user} />
+      <PersonHeader user={user}><ProfilePhotoButtons /></PersonHeader>
       <TextField label={t('auth.yourName')} autoComplete="name" {...form.getFieldProps('display_name')} />
       <Menu>
         <MenuItem

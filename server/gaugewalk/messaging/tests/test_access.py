@@ -134,4 +134,4 @@ def test_contractor_is_not_told_the_nearby_device(
 
     send(tech, path, location={"site_id": site.id, "x": 0, "y": 0})
 
-    assert list_messages(contractor, path)[0]["location"]["nearby_device_name"] is None
+    assert list_messages(contractor, path)[0]["location"]["nearby_device"] is None

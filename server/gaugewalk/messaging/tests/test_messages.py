@@ -61,7 +61,7 @@ def test_location_names_the_nearest_device(send, group_path, organization, tech)
 
     message = send(tech, group_path, location={"site_id": site.id, "x": 0, "y": 0}).json()
 
-    assert message["location"]["nearby_device_name"] == "Near"
+    assert message["location"]["nearby_device"]["name"] == "Near"
 
 
 def test_new_message_does_not_shift_the_next_page(create_client, send, group_path, tech):
