@@ -7485,13 +7485,14 @@ components:
           type: string
           format: date-time
           nullable: true
-        nearby_device_name:
-          type: string
+        nearby_device:
+          allOf:
+          - $ref: '#/components/schemas/NearbyDevice'
           nullable: true
           readOnly: true
       required:
       - custom
-      - nearby_device_name
+      - nearby_device
       - recorded_at
       - site_id
       - site_name
@@ -7833,6 +7834,18 @@ components:
           type: boolean
       required:
       - is_muted
+    NearbyDevice:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     NewCardRequest:
       type: object
       description: Base of the request and response bodies that map to no model.

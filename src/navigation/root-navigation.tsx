@@ -12,6 +12,7 @@ import { alarmRoutes } from './routes/alarms';
 import { authRoutes } from './routes/auth';
 import { recordRoutes } from './routes/records';
 import { mapRoutes } from './routes/map';
+import { messageRoutes } from './routes/messages';
 import { settingsRoutes } from './routes/settings';
 import { siteRoutes } from './routes/sites';
 import { sourceRoutes } from './routes/sources';
@@ -39,6 +40,7 @@ const RootStack = createNativeStackNavigator({
         ...alarmRoutes,
         ...recordRoutes,
         ...mapRoutes,
+        ...messageRoutes,
         ...settingsRoutes,
         ...siteRoutes,
         ...sourceRoutes,

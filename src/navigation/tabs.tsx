@@ -5,6 +5,7 @@ import { useHasRole } from '@/hooks/session/use-current-user';
 import { AlarmsScreen } from '@/screens/alarms/alarms-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { MapScreen } from '@/screens/map/map-screen';
+import { MessagesScreen } from '@/screens/messages/messages-screen';
 
 import { TabBar } from './tab-bar';
 
@@ -19,5 +20,6 @@ export const Tabs = createBottomTabNavigator({
     Home: { screen: HomeScreen, linking: '' },
     Alarms: { screen: AlarmsScreen, linking: 'alarms', if: useIsEmployee },
     Map: { screen: MapScreen, linking: 'map' },
+    Messages: { screen: MessagesScreen, linking: 'messages' },
   },
 });

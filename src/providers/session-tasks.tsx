@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useMessageEvents } from '@/hooks/messages/use-message-events';
 import { useNotificationDelivery } from '@/hooks/notifications/use-notification-delivery';
 import { useQueueDelivery } from '@/hooks/queue/use-queue-delivery';
 import { useSystemNotificationTaps } from '@/hooks/notifications/use-notification-opening';
@@ -14,6 +15,7 @@ export function SessionTasks(): ReactNode {
   useMapSync();
   usePositionSharing();
   useQueueDelivery();
+  useMessageEvents();
   useNotificationDelivery();
   useSystemNotificationTaps();
   useEventInvalidation('notification:new', ['notifications', 'home']);

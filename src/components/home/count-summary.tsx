@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ type CountSummaryProps = { home: Schemas['Home']; onOpenAlarms: () => void };
 
 export function CountSummary({ home, onOpenAlarms }: CountSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const canSeeAlarms = useHasRole(EMPLOYEE_ROLES);
 
   return (
@@ -26,7 +28,11 @@ export function CountSummary({ home, onOpenAlarms }: CountSummaryProps): ReactNo
         />
       )}
       <Count label={t('home.myWorkOrders')} count={home.open_work_order_count} />
-      <Count label={t('home.unread')} count={home.unread_message_count} />
+      <Count
+        label={t('home.unread')}
+        count={home.unread_message_count}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Messages' })}
+      />
     </View>
   );
 }

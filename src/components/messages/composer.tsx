@@ -65,7 +65,13 @@ export function Composer({ conversationId, conversationTitle }: ComposerProps): 
             style={INPUT_STYLE}
           />
         </View>
-        <IconButton icon="send" variant="primary" label={t('messages.send')} isDisabled={!hasContent(draft)} onPress={sendDraft} />
+        <IconButton
+          icon="send"
+          variant="primary"
+          label={t('messages.send')}
+          isDisabled={!hasContent(draft)}
+          onPress={sendDraft}
+        />
       </View>
       <MediaSourceSheet
         isOpen={isMediaSheetOpen}

@@ -69,7 +69,12 @@ function ConversationCard({ conversation, onPress }: { conversation: Conversatio
   const { formatDate } = useDateFormat();
   const userId = useCurrentUser().id;
   const title = useGetConversationTitle()(conversation);
-  const { last_message: message, last_activity_at: time, unread_count: unreadCount, is_muted: isMuted } = conversation;
+  const {
+    last_message: message,
+    last_activity_at: time,
+    unread_count: unreadCount,
+    is_muted: isMuted,
+  } = conversation;
 
   const describeLastMessage = () => {
     if (!message) return t('messages.noMessages');
@@ -89,11 +94,18 @@ function ConversationCard({ conversation, onPress }: { conversation: Conversatio
               {title}
             </Text>
             <Text variant="caption" color="muted">
-              {isYesterday(time) ? t('messages.yesterday') : formatDate(time, isToday(time) ? 'HH:mm' : 'd MMM')}
+              {isYesterday(time)
+                ? t('messages.yesterday')
+                : formatDate(time, isToday(time) ? 'HH:mm' : 'd MMM')}
             </Text>
           </View>
           <View className="flex-row items-center gap-2">
-            <Text variant="caption" color={unreadCount > 0 ? 'foreground' : 'muted'} numberOfLines={2} className="flex-1">
+            <Text
+              variant="caption"
+              color={unreadCount > 0 ? 'foreground' : 'muted'}
+              numberOfLines={2}
+              className="flex-1"
+            >
               {describeLastMessage()}
             </Text>
             {isMuted && (

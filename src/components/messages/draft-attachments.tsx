@@ -10,13 +10,23 @@ import { Touchable } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
 import type { LocalMedia } from '@/lib/files/local-media';
 
-export function DraftMedia({ media, onRemove }: { media: LocalMedia[]; onRemove: (media: LocalMedia) => void }): ReactNode {
+export function DraftMedia({
+  media,
+  onRemove,
+}: {
+  media: LocalMedia[];
+  onRemove: (media: LocalMedia) => void;
+}): ReactNode {
   const { t } = useTranslation();
   if (media.length === 0) return null;
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
       {media.map((item) => (
-        <Touchable key={item.id} aria-label={t('messages.removeAttachment', { name: item.name })} onPress={() => onRemove(item)}>
+        <Touchable
+          key={item.id}
+          aria-label={t('messages.removeAttachment', { name: item.name })}
+          onPress={() => onRemove(item)}
+        >
           <MediaThumbnail media={item} className="h-20 w-20" />
           <View className="absolute end-1 top-1 h-6 w-6 items-center justify-center rounded-full bg-ink">
             <Icon name="close" size={14} color="paper" />
@@ -37,7 +47,12 @@ export function DraftChip({ icon, label, onRemove }: DraftChipProps): ReactNode 
       <Text variant="label" numberOfLines={1} className="shrink">
         {label}
       </Text>
-      <IconButton variant="plain" icon="close" label={t('messages.removeAttachment', { name: label })} onPress={onRemove} />
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={t('messages.removeAttachment', { name: label })}
+        onPress={onRemove}
+      />
     </View>
   );
 }

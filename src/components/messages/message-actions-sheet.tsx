@@ -13,7 +13,13 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import type { Message } from '@/lib/messages/types';
 import { showToast } from '@/lib/toast';
 
-export function MessageActionsSheet({ message, onClose }: { message: Message; onClose: () => void }): ReactNode {
+export function MessageActionsSheet({
+  message,
+  onClose,
+}: {
+  message: Message;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormat();
   const { text, location } = message;
@@ -26,7 +32,11 @@ export function MessageActionsSheet({ message, onClose }: { message: Message; on
   };
 
   return (
-    <Sheet isOpen onClose={onClose} title={`${message.sender.display_name} · ${formatTimestamp(message.sent_at)}`}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={`${message.sender.display_name} · ${formatTimestamp(message.sent_at)}`}
+    >
       {text ? (
         <Text color="muted" numberOfLines={3}>
           {text}
@@ -40,7 +50,9 @@ export function MessageActionsSheet({ message, onClose }: { message: Message; on
             subtitle={
               location.custom
                 ? t('messages.location.picked')
-                : t('messages.location.sender', { time: formatTimestamp(location.recorded_at ?? message.sent_at) })
+                : t('messages.location.sender', {
+                    time: formatTimestamp(location.recorded_at ?? message.sent_at),
+                  })
             }
           />
         </>

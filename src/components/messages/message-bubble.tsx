@@ -57,7 +57,12 @@ export function MessageBubble({
       {media.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">
           {media.map((item) => (
-            <Attachment key={item.id} media={item} isSingle={media.length === 1} onPress={() => setOpenMediaId(item.id)} />
+            <Attachment
+              key={item.id}
+              media={item}
+              isSingle={media.length === 1}
+              onPress={() => setOpenMediaId(item.id)}
+            />
           ))}
         </View>
       )}
@@ -81,7 +86,10 @@ function Attachment({ media, isSingle, onPress }: AttachmentProps) {
       </Touchable>
       {isLocalMedia(media) && progress !== undefined && (
         <View className="absolute inset-x-2 bottom-2 rounded-full bg-card p-1">
-          <TransferBar label={t('media.uploading', { percent: Math.round(progress * 100) })} progress={progress} />
+          <TransferBar
+            label={t('media.uploading', { percent: Math.round(progress * 100) })}
+            progress={progress}
+          />
         </View>
       )}
     </View>

@@ -26,7 +26,13 @@ type StoredMessageProps = {
   onOpenActions: () => void;
 };
 
-export function StoredMessage({ message, startsRun, isDirect, isHighlighted, onOpenActions }: StoredMessageProps): ReactNode {
+export function StoredMessage({
+  message,
+  startsRun,
+  isDirect,
+  isHighlighted,
+  onOpenActions,
+}: StoredMessageProps): ReactNode {
   const { t } = useTranslation();
   const { sender, card } = message;
   const isOwn = sender.id === useCurrentUser().id;
@@ -34,18 +40,28 @@ export function StoredMessage({ message, startsRun, isDirect, isHighlighted, onO
   const time = useDateFormat().formatDate(message.sent_at, 'HH:mm');
   const locationLabel = useLocationLabel(message.location);
   const color = isOwn ? 'ink' : 'muted';
-  const footerLabel = [locationLabel, isOwn && t('messages.sentAt', { time }), t('messages.options', { time })];
+  const footerLabel = [
+    locationLabel,
+    isOwn && t('messages.sentAt', { time }),
+    t('messages.options', { time }),
+  ];
 
   return (
     <View className={`flex-row items-start gap-2 ${isOwn ? 'justify-end' : 'justify-start'}`}>
       {showsSender && (
-        <View style={{ width: AVATAR_SIZE }}>{startsRun && <UserAvatar user={sender} size={AVATAR_SIZE} />}</View>
+        <View style={{ width: AVATAR_SIZE }}>
+          {startsRun && <UserAvatar user={sender} size={AVATAR_SIZE} />}
+        </View>
       )}
       <MessageBubble
         isOwn={isOwn}
         text={message.text}
         media={message.media}
-        heading={showsSender && startsRun ? `${sender.display_name} · ${t(`common.roles.${sender.role}`)}` : undefined}
+        heading={
+          showsSender && startsRun
+            ? `${sender.display_name} · ${t(`common.roles.${sender.role}`)}`
+            : undefined
+        }
         isHighlighted={isHighlighted}
         onLongPress={onOpenActions}
       >
@@ -59,7 +75,12 @@ export function StoredMessage({ message, startsRun, isDirect, isHighlighted, onO
           {locationLabel ? (
             <>
               <Icon name="location" size={15} color={isOwn ? 'ink' : 'foreground'} />
-              <Text variant="label" color={isOwn ? 'ink' : 'foreground'} numberOfLines={1} className="shrink grow pe-3">
+              <Text
+                variant="label"
+                color={isOwn ? 'ink' : 'foreground'}
+                numberOfLines={1}
+                className="shrink grow pe-3"
+              >
                 {locationLabel}
               </Text>
             </>

@@ -25,14 +25,20 @@ const ESTIMATED_ROW_HEIGHT = 96;
 type ThreadListProps = { thread: Thread; isDirect: boolean; targetSequence: number | undefined };
 
 /** Opens at `targetSequence`, else at the first unread message, else at the end. */
-export function ThreadList({ thread: { rows, query }, isDirect, targetSequence }: ThreadListProps): ReactNode {
+export function ThreadList({
+  thread: { rows, query },
+  isDirect,
+  targetSequence,
+}: ThreadListProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const list = useRef<LegendListRef>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [initialIndex] = useState(() =>
-    rows.findIndex((row) => (targetSequence === undefined ? row.startsUnread : row.message?.sequence === targetSequence)),
+    rows.findIndex((row) =>
+      targetSequence === undefined ? row.startsUnread : row.message?.sequence === targetSequence,
+    ),
   );
 
   const lastRow = rows.at(-1);
@@ -88,7 +94,9 @@ export function ThreadList({ thread: { rows, query }, isDirect, targetSequence }
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          query.hasNextPage ? <OlderMessagesStatus hasFailed={query.isError} onRetry={loadOlderMessages} /> : null
+          query.hasNextPage ? (
+            <OlderMessagesStatus hasFailed={query.isError} onRetry={loadOlderMessages} />
+          ) : null
         }
       />
       {isFarFromEnd && (
@@ -101,7 +109,9 @@ export function ThreadList({ thread: { rows, query }, isDirect, targetSequence }
           />
         </View>
       )}
-      {selectedMessage && <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />}
+      {selectedMessage && (
+        <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
+      )}
     </>
   );
 }
@@ -112,7 +122,13 @@ function OlderMessagesStatus({ hasFailed, onRetry }: { hasFailed: boolean; onRet
   return (
     <View className="min-h-14 items-center justify-center">
       {hasFailed ? (
-        <Button isCompact variant="secondary" icon="refresh" label={t('messages.loadOlder')} onPress={onRetry} />
+        <Button
+          isCompact
+          variant="secondary"
+          icon="refresh"
+          label={t('messages.loadOlder')}
+          onPress={onRetry}
+        />
       ) : (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
       )}

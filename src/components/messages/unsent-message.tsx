@@ -46,10 +46,19 @@ export function UnsentMessage({ queued }: { queued: QueuedMessage }): ReactNode 
       </MessageBubble>
       {isRejected && (
         <View className="w-[85%]">
-          <Notice tone="error" text={getErrorMessage(new ApiError({ code: queued.reasonCode ?? 'send_failed' }))}>
+          <Notice
+            tone="error"
+            text={getErrorMessage(new ApiError({ code: queued.reasonCode ?? 'send_failed' }))}
+          >
             <View className="flex-row flex-wrap justify-end gap-4">
               <Button isCompact variant="plain" label={t('messages.discard')} onPress={confirmDiscard} />
-              <Button isCompact variant="plain" icon="refresh" label={t('common.retry')} onPress={() => retryItem(queued.id)} />
+              <Button
+                isCompact
+                variant="plain"
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={() => retryItem(queued.id)}
+              />
             </View>
           </Notice>
         </View>

@@ -32,7 +32,14 @@ export function ProfilePhotoButtons(): ReactNode {
         isLoading={upload.media !== null || isPending}
         onPress={() => setIsSheetOpen(true)}
       />
-      {photo && <Button isCompact variant="secondary" label={t('profile.removePhoto')} onPress={() => setPhoto(null)} />}
+      {photo && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('profile.removePhoto')}
+          onPress={() => setPhoto(null)}
+        />
+      )}
       <MediaSourceSheet
         title={label}
         isOpen={isSheetOpen}

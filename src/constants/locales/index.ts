@@ -9,6 +9,7 @@ import { home } from './home';
 import { inbox } from './inbox';
 import { invoices } from './invoices';
 import { media } from './media';
+import { messages } from './messages';
 import { profile } from './profile';
 import { organization } from './organization';
 import { records } from './records';
@@ -37,6 +38,7 @@ export const STRINGS = {
   inbox,
   invoices,
   media,
+  messages,
   profile,
   organization,
   records,

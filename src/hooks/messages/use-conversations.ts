@@ -48,7 +48,11 @@ export function useConversationMembers(id: string): UseQueryResult<Schemas['Memb
   });
 }
 
-export function useOpenConversation(): UseMutationResult<Conversation, Error, Schemas['NewConversationRequest']> {
+export function useOpenConversation(): UseMutationResult<
+  Conversation,
+  Error,
+  Schemas['NewConversationRequest']
+> {
   return useMutation({
     mutationFn: (body) => callApi((api) => api.POST('/conversations', { body })),
     meta: { invalidates: ['conversations'] },
@@ -59,7 +63,8 @@ export function useUpdateConversation(
   id: string,
 ): UseMutationResult<unknown, Error, Schemas['PatchedConversationUpdateRequest']> {
   return useMutation({
-    mutationFn: (body) => callApi((api) => api.PATCH('/conversations/{id}', { params: { path: { id } }, body })),
+    mutationFn: (body) =>
+      callApi((api) => api.PATCH('/conversations/{id}', { params: { path: { id } }, body })),
     meta: { invalidates: ['conversations', 'conversation-members'], isErrorInline: true },
   });
 }
@@ -75,7 +80,9 @@ export function useMuteConversation(id: string): UseMutationResult<unknown, Erro
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (isMuted) =>
-      callApi((api) => api.POST('/conversations/{id}/mute', { params: { path: { id } }, body: { is_muted: isMuted } })),
+      callApi((api) =>
+        api.POST('/conversations/{id}/mute', { params: { path: { id } }, body: { is_muted: isMuted } }),
+      ),
     // The mutation stays pending until the refetch ends, so the switch never flips back in between.
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['conversations'] }),
     meta: { invalidates: ['home'] },
@@ -85,7 +92,9 @@ export function useMuteConversation(id: string): UseMutationResult<unknown, Erro
 export function useMarkConversationRead(id: string): UseMutationResult<unknown, Error, number> {
   return useMutation({
     mutationFn: (sequence) =>
-      callApi((api) => api.POST('/conversations/{id}/read', { params: { path: { id } }, body: { sequence } })),
+      callApi((api) =>
+        api.POST('/conversations/{id}/read', { params: { path: { id } }, body: { sequence } }),
+      ),
     // After a failure the messages stay unread, which needs no message.
     meta: { invalidates: ['conversations', 'home'], isErrorInline: true },
   });

@@ -7,7 +7,9 @@ import type { SharedCard } from '@/lib/messages/types';
 import { showToast } from '@/lib/toast';
 
 /** Returns a function that replaces the current screen with a thread, whose composer holds `card`. */
-export function useEnterConversation(card: SharedCard | undefined): (conversationId: string) => Promise<void> {
+export function useEnterConversation(
+  card: SharedCard | undefined,
+): (conversationId: string) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const accountId = useCurrentUser().id;

@@ -12,7 +12,10 @@ export function useMessageEvents(): void {
   useSocketEvent('conversation:change', () => {
     // The user may have lost one of the cached threads.
     for (const resource of ['messages', 'received-messages']) {
-      queryClient.removeQueries({ queryKey: [resource], predicate: (query) => query.getObserversCount() === 0 });
+      queryClient.removeQueries({
+        queryKey: [resource],
+        predicate: (query) => query.getObserversCount() === 0,
+      });
     }
   });
   useEventInvalidation('message:new', ['conversations', 'home']);

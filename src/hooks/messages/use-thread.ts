@@ -32,7 +32,9 @@ export function useThread(conversation: Conversation, targetSequence: number | u
   const query = usePagedQuery({
     queryKey: ['messages', id],
     fetchPage: (cursor) =>
-      callApi((api) => api.GET('/conversations/{id}/messages', { params: { path: { id }, query: { cursor } } })),
+      callApi((api) =>
+        api.GET('/conversations/{id}/messages', { params: { path: { id }, query: { cursor } } }),
+      ),
     gcTime: THREAD_CACHE_TIME_MS,
   });
   const { data: received } = useQuery<Message[]>({
@@ -52,7 +54,8 @@ export function useThread(conversation: Conversation, targetSequence: number | u
   }, [hasGap, refetch]);
 
   const oldestSequence = messages[0]?.sequence ?? 0;
-  const isSeeking = targetSequence !== undefined && targetSequence < oldestSequence && hasNextPage && !isError;
+  const isSeeking =
+    targetSequence !== undefined && targetSequence < oldestSequence && hasNextPage && !isError;
   useEffect(() => {
     if (isSeeking && !isFetching) void fetchNextPage();
   }, [isSeeking, isFetching, oldestSequence, fetchNextPage]);

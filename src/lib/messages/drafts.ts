@@ -6,7 +6,8 @@ import { EMPTY_DRAFT, type Draft, type SharedCard } from './types';
 const storagesByAccountId = new Map<string, RecordStorage<Draft>>();
 
 function getDraftStorage(accountId: string): RecordStorage<Draft> {
-  const storage = storagesByAccountId.get(accountId) ?? createEncryptedStorage<Draft>('message-draft', accountId);
+  const storage =
+    storagesByAccountId.get(accountId) ?? createEncryptedStorage<Draft>('message-draft', accountId);
   storagesByAccountId.set(accountId, storage);
   return storage;
 }
@@ -24,6 +25,10 @@ export function writeDraft(accountId: string, conversationId: string, draft: Dra
   return hasContent(draft) ? storage.write(conversationId, draft) : storage.remove(conversationId);
 }
 
-export async function addCardToDraft(accountId: string, conversationId: string, card: SharedCard): Promise<void> {
+export async function addCardToDraft(
+  accountId: string,
+  conversationId: string,
+  card: SharedCard,
+): Promise<void> {
   await writeDraft(accountId, conversationId, { ...(await readDraft(accountId, conversationId)), card });
 }

@@ -47,7 +47,9 @@ export const messageQueueKind: QueueKind<OutgoingMessage> = {
   describe: ({ conversationTitle, text, media, card }) => ({
     icon: 'message',
     title: t('messages.queueTitle', { name: conversationTitle }),
-    subtitle: text || t(`messages.contentKinds.${media[0] ? getAttachmentKind(media[0]) : (card?.kind ?? 'location')}`),
+    subtitle:
+      text ||
+      t(`messages.contentKinds.${media[0] ? getAttachmentKind(media[0]) : (card?.kind ?? 'location')}`),
   }),
 
   release: ({ media }) => Promise.all(media.map(deleteLocalMedia)),

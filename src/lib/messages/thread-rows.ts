@@ -32,10 +32,16 @@ function getDay(time: number): string {
   return format(time, 'yyyy-MM-dd');
 }
 
-export function buildThreadRows({ messages, queuedMessages, userId, unreadRange }: ThreadContent): ThreadRow[] {
+export function buildThreadRows({
+  messages,
+  queuedMessages,
+  userId,
+  unreadRange,
+}: ThreadContent): ThreadRow[] {
   const storedIds = new Set(messages.map(({ id }) => id));
   const firstUnread = messages.find(
-    ({ sequence, sender_id }) => sequence > unreadRange.after && sequence <= unreadRange.through && sender_id !== userId,
+    ({ sequence, sender_id }) =>
+      sequence > unreadRange.after && sequence <= unreadRange.through && sender_id !== userId,
   );
   const entries = [
     ...messages.map((message) => ({
@@ -55,6 +61,13 @@ export function buildThreadRows({ messages, queuedMessages, userId, unreadRange 
     const startsDay = !previous || getDay(previous.time) < getDay(time);
     const startsUnread = id === firstUnread?.id;
     const continuesRun = previous?.senderId === senderId && time - previous.time < MAX_RUN_PAUSE_MS;
-    return { id, time, startsDay, startsUnread, startsRun: startsDay || startsUnread || !continuesRun, ...content };
+    return {
+      id,
+      time,
+      startsDay,
+      startsUnread,
+      startsRun: startsDay || startsUnread || !continuesRun,
+      ...content,
+    };
   });
 }

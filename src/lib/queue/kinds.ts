@@ -1,3 +1,4 @@
+import { messageQueueKind } from '@/lib/messages/queue-kind';
 import { workQueueKinds } from '@/lib/work/queue-kinds';
 
 import type { QueueEntry, QueueKind, StoredItem } from './types';
@@ -5,6 +6,7 @@ import type { QueueEntry, QueueKind, StoredItem } from './types';
 /** Every kind of queue item. A name is stored with its items, so it must not change. */
 const QUEUE_KINDS = {
   ...workQueueKinds,
+  message: messageQueueKind,
 };
 
 type KindName = keyof typeof QUEUE_KINDS;

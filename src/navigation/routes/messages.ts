@@ -9,7 +9,10 @@ export const messageRoutes = {
     screen: ConversationScreen,
     linking: { path: 'conversations/:conversationId', parse: { sequence: Number } },
   },
-  ConversationDetails: { screen: ConversationDetailsScreen, linking: 'conversations/:conversationId/details' },
+  ConversationDetails: {
+    screen: ConversationDetailsScreen,
+    linking: 'conversations/:conversationId/details',
+  },
   ConversationEditor: { screen: ConversationEditorScreen, linking: 'conversation-editor/:conversationId' },
   NewConversation: { screen: NewConversationScreen, linking: 'new-conversation' },
   ShareCard: { screen: ShareCardScreen, linking: 'share/:kind/:id' },

@@ -16,12 +16,18 @@ import { SwitchField } from '@/components/ui/switch-field';
 import { Text } from '@/components/ui/text';
 import { EMPLOYEE_ROLES } from '@/constants/roles';
 import { useGetConversationTitle } from '@/hooks/messages/use-conversation-title';
-import { useConversationMembers, useLeaveConversation, useMuteConversation } from '@/hooks/messages/use-conversations';
+import {
+  useConversationMembers,
+  useLeaveConversation,
+  useMuteConversation,
+} from '@/hooks/messages/use-conversations';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import type { Conversation } from '@/lib/messages/types';
 import { confirmAction } from '@/stores/confirmation-store';
 
-export function ConversationDetailsScreen({ route }: StaticScreenProps<{ conversationId: string }>): ReactNode {
+export function ConversationDetailsScreen({
+  route,
+}: StaticScreenProps<{ conversationId: string }>): ReactNode {
   const { t } = useTranslation();
   const { conversationId } = route.params;
   const membersQuery = useConversationMembers(conversationId);
@@ -67,7 +73,9 @@ function ConversationSettings({ conversation }: { conversation: Conversation }) 
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    leave.mutate(undefined, { onSuccess: () => navigation.navigate('Tabs', { screen: 'Messages' }, { pop: true }) });
+    leave.mutate(undefined, {
+      onSuccess: () => navigation.navigate('Tabs', { screen: 'Messages' }, { pop: true }),
+    });
   };
 
   return (
@@ -92,7 +100,14 @@ function ConversationSettings({ conversation }: { conversation: Conversation }) 
             onPress={() => navigation.navigate('ConversationEditor', { conversationId: conversation.id })}
           />
         )}
-        {isCustom && <MenuItem isDestructive icon="signOut" label={t('messages.details.leave')} onPress={confirmLeaving} />}
+        {isCustom && (
+          <MenuItem
+            isDestructive
+            icon="signOut"
+            label={t('messages.details.leave')}
+            onPress={confirmLeaving}
+          />
+        )}
       </Menu>
       <Notice icon="lock" text={t('messages.details.encryption')} />
       <Section title={t('team.members')}>

@@ -14,7 +14,9 @@ import type { Conversation } from '@/lib/messages/types';
 
 const conversationSchema = z.object({ title: z.string().trim(), member_ids: z.array(z.string()) });
 
-export function ConversationEditorScreen({ route }: StaticScreenProps<{ conversationId: string }>): ReactNode {
+export function ConversationEditorScreen({
+  route,
+}: StaticScreenProps<{ conversationId: string }>): ReactNode {
   return (
     <ConversationGate conversationId={route.params.conversationId} skeleton={<FormSkeleton />}>
       {(conversation) => <ConversationForm conversation={conversation} />}
@@ -41,7 +43,11 @@ function ConversationForm({ conversation }: { conversation: Conversation }) {
   return (
     <FormScreen title={t('messages.details.edit')} form={form} submitLabel={t('common.save')}>
       <TextField label={t('messages.details.name')} {...form.getFieldProps('title')} />
-      <PeopleField label={t('team.members')} hint={t('messages.details.editHint')} {...form.getFieldProps('member_ids')} />
+      <PeopleField
+        label={t('team.members')}
+        hint={t('messages.details.editHint')}
+        {...form.getFieldProps('member_ids')}
+      />
     </FormScreen>
   );
 }

@@ -79,14 +79,22 @@ function ThreadContent({ conversation, targetSequence }: ConversationViewProps) 
             <Notice icon="history" text={t('messages.offlineThread')} />
           </View>
         )}
-        <ThreadList thread={thread} isDirect={conversation.kind === 'direct'} targetSequence={targetSequence} />
+        <ThreadList
+          thread={thread}
+          isDirect={conversation.kind === 'direct'}
+          targetSequence={targetSequence}
+        />
       </>
     );
   }
   return (
     <ScrollContent>
       {isLoaded && !isSeeking ? (
-        <EmptyState icon="message" title={t('messages.threadEmptyTitle')} body={t('messages.threadEmptyBody')} />
+        <EmptyState
+          icon="message"
+          title={t('messages.threadEmptyTitle')}
+          body={t('messages.threadEmptyBody')}
+        />
       ) : (
         <QueryFallback query={query} skeleton={<ThreadSkeleton />} />
       )}

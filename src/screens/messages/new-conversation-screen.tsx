@@ -67,11 +67,15 @@ export function NewConversationScreen({ route }: StaticScreenProps<SharedCard | 
   return (
     <Screen
       title={t('messages.newConversation')}
-      toolbar={<SearchField label={t('messages.searchRecipients')} value={searchText} onChange={setSearchText} />}
+      toolbar={
+        <SearchField label={t('messages.searchRecipients')} value={searchText} onChange={setSearchText} />
+      }
       footer={
         <Button
           className="flex-1"
-          label={memberIds.length > 0 ? t('messages.startWith', { count: memberIds.length }) : t('messages.start')}
+          label={
+            memberIds.length > 0 ? t('messages.startWith', { count: memberIds.length }) : t('messages.start')
+          }
           isDisabled={memberIds.length === 0}
           isLoading={openConversation.isPending}
           onPress={() => startConversation({ id: newId, member_ids: memberIds })}
@@ -106,7 +110,11 @@ function useSharedAudiences(): { audience: Audience; title: string; subtitle: st
   const groups = useGroups().data ?? [];
   if (!isEmployee) return [];
   return [
-    { audience: { is_organization_wide: true }, title: t('messages.everyone'), subtitle: t('messages.everyoneBody') },
+    {
+      audience: { is_organization_wide: true },
+      title: t('messages.everyone'),
+      subtitle: t('messages.everyoneBody'),
+    },
     ...groups.map(({ id, name, member_ids }) => ({
       audience: { group_id: id },
       title: name,

@@ -60,7 +60,7 @@ export function DeleteAccountScreen(): ReactNode {
             subtitle={t('profile.deletion.keptBody')}
           />
         </Card>
-{unsentCount > 0 && <Notice tone="warning" icon="warning" text={t('profile.deletion.unsent')} />}
+        {unsentCount > 0 && <Notice tone="warning" icon="warning" text={t('profile.deletion.unsent')} />}
         <TextField kind="password" label={t('auth.password')} {...form.getFieldProps('password')} />
         {form.formError && <Notice tone="error" text={getErrorMessage(form.formError)} />}
       </ScrollContent>

@@ -33,7 +33,9 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <FormScreen title={t('profile.title')} form={form} submitLabel={t('common.save')}>
-      <PersonHeader user={user}><ProfilePhotoButtons /></PersonHeader>
+      <PersonHeader user={user}>
+        <ProfilePhotoButtons />
+      </PersonHeader>
       <TextField label={t('auth.yourName')} autoComplete="name" {...form.getFieldProps('display_name')} />
       <Menu>
         <MenuItem
