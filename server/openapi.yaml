@@ -10976,6 +10976,11 @@ components:
           format: date-time
           readOnly: true
           nullable: true
+        device:
+          allOf:
+          - $ref: '#/components/schemas/WorkOrderDevice'
+          readOnly: true
+          nullable: true
         steps:
           type: array
           items:
@@ -11000,6 +11005,7 @@ components:
       - completed_step_ids
       - created_by
       - description
+      - device
       - device_id
       - device_name
       - due_at
@@ -11110,6 +11116,60 @@ components:
       required:
       - completed_at
       - id
+    WorkOrderDevice:
+      type: object
+      description: Where the work is. A contractor has no other access to the device.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        x:
+          type: number
+          format: double
+          nullable: true
+        y:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - id
+      - name
+      - site_id
+      - x
+      - y
+    WorkOrderDeviceRequest:
+      type: object
+      description: Where the work is. A contractor has no other access to the device.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        site_id:
+          type: string
+          format: uuid
+          nullable: true
+        x:
+          type: number
+          format: double
+          nullable: true
+        y:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - name
+      - site_id
     WorkOrderRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.

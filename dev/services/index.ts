@@ -7,6 +7,7 @@ import type { Services } from '@/services/registry';
 import { standInAnnunciator } from './annunciator';
 import { standInAr } from './ar';
 import { standInCrashReporter } from './crash-reporter';
+import { standInDatePicker } from './date-picker';
 import { standInFiles } from './files';
 import { standInNotifications } from './notifications';
 import { StandInPdfView } from './pdf-view';
@@ -19,6 +20,7 @@ export const standInServices: Services = {
   ar: standInAr,
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: true },
   crashReporter: standInCrashReporter,
+  datePicker: standInDatePicker,
   files: Platform.OS === 'web' ? standInFiles : deviceFiles,
   // In a browser, Expo's pickers open the file chooser.
   mediaPicker: deviceMediaPicker,

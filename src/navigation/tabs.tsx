@@ -6,6 +6,7 @@ import { AlarmsScreen } from '@/screens/alarms/alarms-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { MapScreen } from '@/screens/map/map-screen';
 import { MessagesScreen } from '@/screens/messages/messages-screen';
+import { WorkScreen } from '@/screens/work/work-screen';
 
 import { TabBar } from './tab-bar';
 
@@ -18,6 +19,7 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Home: { screen: HomeScreen, linking: '' },
+    Work: { screen: WorkScreen, linking: 'work' },
     Alarms: { screen: AlarmsScreen, linking: 'alarms', if: useIsEmployee },
     Map: { screen: MapScreen, linking: 'map' },
     Messages: { screen: MessagesScreen, linking: 'messages' },

@@ -8,6 +8,8 @@ import { useEventInvalidation } from '@/hooks/realtime/use-event-invalidation';
 import { useProfileSync } from '@/hooks/session/use-profile-sync';
 import { useMapSync } from '@/hooks/map/use-map-sync';
 import { usePositionSharing } from '@/hooks/map/use-position-sharing';
+import { useOfflineWork } from '@/hooks/work/use-offline-work';
+import { usePhotoRecovery } from '@/hooks/work/use-photo-recovery';
 
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
 export function SessionTasks(): ReactNode {
@@ -15,6 +17,8 @@ export function SessionTasks(): ReactNode {
   useMapSync();
   usePositionSharing();
   useQueueDelivery();
+  usePhotoRecovery();
+  useOfflineWork();
   useMessageEvents();
   useNotificationDelivery();
   useSystemNotificationTaps();

@@ -1,6 +1,7 @@
 import type { Annunciator } from './annunciator';
 import type { ArService } from './ar';
 import type { CrashReporter } from './crash-reporter';
+import type { DatePickerService } from './date-picker';
 import type { FileService, PdfView } from './files';
 import type { MediaPicker } from './media-picker';
 import type { NotificationService } from './notifications';
@@ -14,6 +15,7 @@ export type Services = {
   ar: ArService;
   configuration: { defaultServerUrl: string | null; isHttpAllowed: boolean };
   crashReporter: CrashReporter;
+  datePicker: DatePickerService;
   files: FileService;
   mediaPicker: MediaPicker;
   PdfView: PdfView;

@@ -45,7 +45,11 @@ export function openQueue(accountId: string, queryClient: QueryClient): () => vo
 
 /** Resolves once `item` is on disk. If it rejects, nothing was queued: keep the user's input. */
 export async function enqueueItem(item: NewQueueItem): Promise<void> {
-  await getQueue().enqueue(item);
+  await getQueue()
+    .enqueue(item)
+    .catch((error: unknown) => {
+      throw new ApiError({ code: 'storage_failed', message: String(error) });
+    });
 }
 
 export async function flushQueue(): Promise<void> {

@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.db.models import Q
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -17,10 +18,21 @@ from gaugewalk.work_orders.models import Activity, StepResult, WorkOrder
 from gaugewalk.work_orders.selectors import get_visible_results
 
 
+def build_result_photo_filter(user: User) -> Q:
+    """Let a result that only changes a note keep the photo of a colleague's result."""
+    return Q(id__in=StepResult.objects.visible_to(user).values("photo_id"))
+
+
 class StepResultSerializer(ModelSerializer[StepResult]):
     id = serializers.UUIDField()
     step_id = serializers.UUIDField()
-    photo_id = MediaIdField(source="photo", kinds=[MediaKind.IMAGE], required=False, allow_null=True)
+    photo_id = MediaIdField(
+        source="photo",
+        kinds=[MediaKind.IMAGE],
+        build_shared_filter=build_result_photo_filter,
+        required=False,
+        allow_null=True,
+    )
     photo = MediaSerializer(read_only=True, allow_null=True)
     recorded_by = UserSummarySerializer(read_only=True)
     received_at = serializers.DateTimeField(source="created_at", read_only=True)
@@ -49,6 +61,16 @@ class WorkOrderActivitySerializer(ModelSerializer[Activity]):
         fields = ("id", "kind", "actor", "occurred_at", "note", "previous_times")
 
 
+class WorkOrderDeviceSerializer(ModelSerializer[Device]):
+    """Where the work is. A contractor has no other access to the device."""
+
+    site_id = serializers.UUIDField(allow_null=True)
+
+    class Meta:
+        model = Device
+        fields = ("id", "name", "site_id", "x", "y")
+
+
 class WorkOrderSummarySerializer(ModelSerializer[WorkOrder]):
     reference = serializers.CharField(read_only=True)
     title = serializers.CharField(read_only=True)
@@ -75,6 +97,7 @@ class WorkOrderSerializer(WorkOrderSummarySerializer):
     device_id = VisibleIdField(
         source="device", queryset=Device.objects.all(), required=False, allow_null=True
     )
+    device = WorkOrderDeviceSerializer(read_only=True, allow_null=True)
     is_draft = serializers.BooleanField(write_only=True, required=False, help_text="Applies on create.")
     created_by = UserSummarySerializer(read_only=True)
     completed_by = UserSummarySerializer(read_only=True, allow_null=True)
@@ -94,7 +117,7 @@ class WorkOrderSerializer(WorkOrderSummarySerializer):
             *WorkOrderSummarySerializer.Meta.fields,
             *("procedure_id", "assignee_ids", "device_id", "description", "rate_per_hour", "is_draft"),
             *("created_by", "completed_by", "labour_hours", "has_time_anomaly", "invoiced_at"),
-            *("steps", "results", "activities"),
+            *("device", "steps", "results", "activities"),
         )
 
     @extend_schema_field(StepResultSerializer(many=True))

@@ -39,7 +39,7 @@ class WorkOrderViewSet(CreateMixin[WorkOrder], ReadMixin[WorkOrder]):
         queryset = super().get_queryset()
         if self.action == "list":
             return queryset
-        return queryset.select_related("created_by", "completed_by").prefetch_related(
+        return queryset.select_related("device", "created_by", "completed_by").prefetch_related(
             "procedure_version__steps__attachments__media", "activities__actor"
         )
 

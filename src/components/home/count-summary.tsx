@@ -27,7 +27,11 @@ export function CountSummary({ home, onOpenAlarms }: CountSummaryProps): ReactNo
           onPress={onOpenAlarms}
         />
       )}
-      <Count label={t('home.myWorkOrders')} count={home.open_work_order_count} />
+      <Count
+        label={t('home.myWorkOrders')}
+        count={home.open_work_order_count}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Work' })}
+      />
       <Count
         label={t('home.unread')}
         count={home.unread_message_count}

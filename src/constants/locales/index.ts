@@ -10,6 +10,7 @@ import { inbox } from './inbox';
 import { invoices } from './invoices';
 import { media } from './media';
 import { messages } from './messages';
+import { procedures } from './procedures';
 import { profile } from './profile';
 import { organization } from './organization';
 import { records } from './records';
@@ -20,6 +21,7 @@ import { sources } from './sources';
 import { sync } from './sync';
 import { tags } from './tags';
 import { team } from './team';
+import { work } from './work';
 
 export const LANGUAGES = ['en', 'ar'] as const;
 
@@ -39,6 +41,7 @@ export const STRINGS = {
   invoices,
   media,
   messages,
+  procedures,
   profile,
   organization,
   records,
@@ -49,6 +52,7 @@ export const STRINGS = {
   sync,
   tags,
   team,
+  work,
 };
 
 export type Translations = { [Area in keyof typeof STRINGS]: (typeof STRINGS)[Area]['en'] };

@@ -17,6 +17,7 @@ export type ServerEvents = {
   'site:changed': (payload: object) => void;
   'source:status': (source: Pick<Schemas['DataSource'], 'id' | 'status'>) => void;
   'tag:update': (updates: TagUpdate[]) => void;
+  'work_order:update': (workOrder: { id: string }) => void;
 };
 
 export type ClientEvents = {

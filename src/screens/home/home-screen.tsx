@@ -11,6 +11,7 @@ import { SetupChecklist } from '@/components/home/setup-checklist';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { UserAvatar } from '@/components/team/user-avatar';
 import { BrandMark } from '@/components/ui/brand-mark';
+import { SyncBanner } from '@/components/sync/sync-banner';
 import { Button } from '@/components/ui/button';
 import { Card, CardHeader } from '@/components/ui/card';
 import { QueryFallback } from '@/components/ui/query-state';
@@ -19,6 +20,7 @@ import { Section } from '@/components/ui/section';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { IconTile } from '@/components/ui/status-pill';
 import { Touchable } from '@/components/ui/touchable';
+import { MyWorkCards } from '@/components/work/my-work-cards';
 import { useHome } from '@/hooks/home/use-home';
 import { useCurrentUser } from '@/hooks/session/use-current-user';
 import type { Schemas } from '@/lib/api/types';
@@ -28,7 +30,7 @@ export function HomeScreen(): ReactNode {
   const query = useHome();
 
   return (
-    <Screen title={t('common.tabs.Home')} header={<AccountBar />}>
+    <Screen title={t('common.tabs.Home')} header={<AccountBar />} banner={<SyncBanner />}>
       <ScrollContent>
         <Greeting home={query.data} />
         {query.data ? (
@@ -76,7 +78,8 @@ function HomeContent({ home }: { home: Schemas['Home'] }) {
         {home.alarm_events.map((event) => (
           <AlarmEventCard key={event.id} event={event} />
         ))}
-        {!hasAlarms && (
+        <MyWorkCards />
+        {!hasAlarms && home.open_work_order_count === 0 && (
           <Card>
             <CardHeader
               leading={<IconTile icon="checkCircle" />}

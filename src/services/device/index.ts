@@ -3,6 +3,7 @@ import type { Services } from '@/services/registry';
 import { deviceAnnunciator } from './annunciator';
 import { deviceAr } from './ar';
 import { deviceCrashReporter } from './crash-reporter';
+import { deviceDatePicker } from './date-picker';
 import { deviceFiles } from './files';
 import { deviceMediaPicker } from './media-picker';
 import { deviceNotifications } from './notifications';
@@ -16,6 +17,7 @@ export const deviceServices: Services = {
   ar: deviceAr,
   configuration: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null, isHttpAllowed: __DEV__ },
   crashReporter: deviceCrashReporter,
+  datePicker: deviceDatePicker,
   files: deviceFiles,
   mediaPicker: deviceMediaPicker,
   PdfView: DevicePdfView,

@@ -95,6 +95,13 @@ def test_manager_can_download_the_photo_of_a_result(create_client, tech, manager
     assert client.get(result["photo"]["url"]).status_code == 200
 
 
+def test_note_can_be_added_to_a_colleagues_photo(create_client, tech, manager, photo_order):
+    photo_id = MediaFactory(uploaded_by=manager).id
+    post_result(create_client(manager), photo_order, photo_id=photo_id)
+
+    assert post_result(create_client(tech), photo_order, photo_id=photo_id, note="Dry").status_code == 201
+
+
 def test_later_of_two_results_counts_whichever_arrives_first(create_client, manager, tech, work_order):
     post_result(create_client(manager), work_order, value="7")
     post_result(create_client(tech), work_order, value="6", recorded_at=timezone.now() - timedelta(hours=1))
