@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import * as Clipboard from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,10 @@ import { MenuItem } from '@/components/ui/menu';
 import { Sheet } from '@/components/ui/sheet';
 import { IconTile } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
+import { MANAGEMENT_ROLES } from '@/constants/roles';
+import { useTargetActions } from '@/hooks/map/use-target-actions';
 import { useLocationLabel } from '@/hooks/messages/use-location-label';
+import { useHasRole } from '@/hooks/session/use-current-user';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { Message } from '@/lib/messages/types';
 import { showToast } from '@/lib/toast';
@@ -22,11 +26,31 @@ export function MessageActionsSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormat();
-  const { text, location } = message;
+  const { text, location, card } = message;
   const locationLabel = useLocationLabel(location);
 
-  const copyText = async () => {
+  const navigation = useNavigation();
+  const { navigateTo, showOnMap } = useTargetActions();
+  const canCreateWork = useHasRole(MANAGEMENT_ROLES);
+  const target =
+    location && locationLabel
+      ? { siteId: location.site_id, x: location.x, y: location.y, label: locationLabel }
+      : null;
+
+  const closeAndRun = (action: () => unknown) => () => {
     onClose();
+    action();
+  };
+  const createWorkOrder = () => {
+    const deviceId = card?.kind === 'device' ? card.id : location?.nearby_device?.id;
+    const parameters = {
+      description: text,
+      deviceId: deviceId ?? undefined,
+      conversationId: message.conversation_id,
+    };
+    navigation.dispatch(CommonActions.navigate('WorkOrderEditor', parameters));
+  };
+  const copyText = async () => {
     await Clipboard.setStringAsync(text);
     showToast({ title: t('messages.copied') });
   };
@@ -42,22 +66,39 @@ export function MessageActionsSheet({
           {text}
         </Text>
       ) : null}
-      {location && locationLabel ? (
-        <>
-          <CardHeader
-            leading={<IconTile icon="location" />}
-            title={locationLabel}
-            subtitle={
-              location.custom
-                ? t('messages.location.picked')
-                : t('messages.location.sender', {
-                    time: formatTimestamp(location.recorded_at ?? message.sent_at),
-                  })
-            }
+      {location && target && (
+        <CardHeader
+          leading={<IconTile icon="location" />}
+          title={target.label}
+          subtitle={
+            location.custom
+              ? t('messages.location.picked')
+              : t('messages.location.sender', {
+                  time: formatTimestamp(location.recorded_at ?? message.sent_at),
+                })
+          }
+        />
+      )}
+      <View>
+        {target && (
+          <MenuItem icon="map" label={t('map.showOnMap')} onPress={closeAndRun(() => showOnMap(target))} />
+        )}
+        {target && (
+          <MenuItem
+            icon="navigate"
+            label={t('map.navigate')}
+            onPress={closeAndRun(() => navigateTo(target))}
           />
-        </>
-      ) : null}
-      <View>{text ? <MenuItem icon="copy" label={t('messages.copy')} onPress={copyText} /> : null}</View>
+        )}
+        {text ? <MenuItem icon="copy" label={t('messages.copy')} onPress={closeAndRun(copyText)} /> : null}
+        {canCreateWork && (
+          <MenuItem
+            icon="work"
+            label={t('messages.createWorkOrder')}
+            onPress={closeAndRun(createWorkOrder)}
+          />
+        )}
+      </View>
     </Sheet>
   );
 }

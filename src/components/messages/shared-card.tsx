@@ -12,7 +12,7 @@ import type { Schemas } from '@/lib/api/types';
 type Card = Schemas['MessageCard'];
 
 export const CARD_KINDS = {
-  alarm_event: { icon: 'alarm', path: '/alarm-events', statePrefix: 'alarms.states' },
+  alarm_event: { icon: 'alarm', path: '/alarm-events', statePrefix: 'messages.alarmStates' },
   device: { icon: 'device', path: '/devices', statePrefix: null },
   work_order: { icon: 'work', path: '/work-orders', statePrefix: 'work.states' },
 } as const;

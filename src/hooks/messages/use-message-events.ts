@@ -18,7 +18,7 @@ export function useMessageEvents(): void {
       });
     }
   });
-  useEventInvalidation('message:new', ['conversations', 'home']);
+  useEventInvalidation('message:new', ['conversations', 'home', 'map']);
   useEventInvalidation('conversation:read', ['conversations', 'home']);
-  useEventInvalidation('conversation:change', ['conversations', 'conversation-members', 'home']);
+  useEventInvalidation('conversation:change', ['conversations', 'conversation-members', 'home', 'map']);
 }

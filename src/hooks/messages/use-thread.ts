@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useIsOffline } from '@/hooks/realtime/use-socket';
 import { useCurrentUser } from '@/hooks/session/use-current-user';
+import { useIsAppActive } from '@/hooks/use-is-app-active';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
 import { callApi } from '@/lib/api/client';
 import { getReceivedMessagesKey, hasSequenceGap, mergeMessages } from '@/lib/messages/received-messages';
@@ -69,13 +69,9 @@ function useReadMarker(conversation: Conversation, newestSequence: number): void
   const { mutate: markRead } = useMarkConversationRead(conversation.id);
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  const [isAppActive, setIsAppActive] = useState(AppState.currentState !== 'background');
+  const isAppActive = useIsAppActive();
   const shouldMark = isFocused && isAppActive && !isOffline && newestSequence > conversation.read_sequence;
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => setIsAppActive(state === 'active'));
-    return () => subscription.remove();
-  }, []);
   useEffect(() => {
     if (shouldMark) markRead(newestSequence);
   }, [shouldMark, newestSequence, markRead]);

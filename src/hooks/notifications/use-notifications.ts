@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { useIsAppActive } from '@/hooks/use-is-app-active';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
@@ -31,13 +31,13 @@ export function useMarkAllNotificationsRead(): UseMutationResult<unknown, Error,
 
 /** Checks again whenever the app becomes active, as it does after the system's prompt or settings. */
 export function useIsNotificationPermissionDenied(): boolean {
+  const isAppActive = useIsAppActive();
   const { data: isPermitted, refetch } = useQuery({
     queryKey: ['notification-permission'],
     queryFn: () => getServices().notifications.isPermitted(),
   });
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && void refetch());
-    return () => subscription.remove();
-  }, [refetch]);
+    if (isAppActive) void refetch();
+  }, [isAppActive, refetch]);
   return isPermitted === false;
 }
