@@ -1,4 +1,4 @@
-import { use, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,7 +15,6 @@ import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { useCurrentSite } from '@/hooks/sites/use-current-site';
 import { useSites } from '@/hooks/sites/use-sites';
-import { ColorSchemeContext } from '@/hooks/use-colors';
 import type { SitePoint } from '@/lib/map/geometry';
 
 type LocationPickerProps = {
@@ -38,7 +37,7 @@ export function LocationPicker({ initialPoint, onPick, onClose }: LocationPicker
   return (
     <Modal animationType="slide" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <ThemeScope scheme={use(ColorSchemeContext)} style={{ flex: 1 }}>
+        <ThemeScope style={{ flex: 1 }}>
           <View
             className="flex-1 gap-3 bg-background px-5"
             style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 16 }}
