@@ -9,5 +9,11 @@ import type { SharedCard } from '@/lib/messages/types';
 export function ShareButton({ card }: { card: SharedCard }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon="message" label={t('messages.share')} onPress={() => navigation.navigate('ShareCard', card)} />;
+  return (
+    <IconButton
+      icon="message"
+      label={t('messages.share')}
+      onPress={() => navigation.navigate('ShareCard', card)}
+    />
+  );
 }

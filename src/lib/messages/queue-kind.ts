@@ -46,7 +46,7 @@ export const messageQueueKind: QueueKind<OutgoingMessage> = {
 
   describe: ({ conversationTitle, text, media, card }) => ({
     icon: 'message',
-    title: t('messages.queueTitle', { name: conversationTitle }),
+    title: conversationTitle ? t('messages.queueTitle', { name: conversationTitle }) : t('messages.input'),
     subtitle:
       text ||
       t(`messages.contentKinds.${media[0] ? getAttachmentKind(media[0]) : (card?.kind ?? 'location')}`),

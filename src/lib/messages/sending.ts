@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { enqueueItem } from '@/stores/queue-store';
 
-import type { OutgoingMessage } from './types';
+import { EMPTY_DRAFT, type OutgoingMessage, type SharedCard } from './types';
 
 /** Resolves once the message is on disk. A conversation's messages are sent in order. */
 export function enqueueMessage(message: OutgoingMessage): Promise<void> {
@@ -12,4 +12,8 @@ export function enqueueMessage(message: OutgoingMessage): Promise<void> {
     lane: `conversation:${message.conversationId}`,
     payload: { ...message, text: message.text.trim() },
   });
+}
+
+export function enqueueCard(conversationId: string, card: SharedCard): Promise<void> {
+  return enqueueMessage({ ...EMPTY_DRAFT, card, conversationId, conversationTitle: null });
 }

@@ -14,7 +14,7 @@ export type Draft = {
   card: SharedCard | null;
 };
 
-export type OutgoingMessage = Draft & { conversationId: string; conversationTitle: string };
+export type OutgoingMessage = Draft & { conversationId: string; conversationTitle: string | null };
 
 export const EMPTY_DRAFT: Draft = { text: '', media: [], location: null, card: null };
 

@@ -9,6 +9,7 @@ import { ShelvingDetails } from '@/components/alarms/alarm-rule-card';
 import { PriorityBadge } from '@/components/alarms/priority-badge';
 import { ShelveButton } from '@/components/alarms/shelve-button';
 import { TagTrend } from '@/components/charts/tag-trend';
+import { ShareButton } from '@/components/messages/share-button';
 import { LiveValue } from '@/components/tags/live-value';
 import { ActionSheetButton } from '@/components/ui/action-sheet';
 import { Card, CardHeader } from '@/components/ui/card';
@@ -60,22 +61,25 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
     <Screen
       title={t('alarms.alarm')}
       actions={
-        <ActionSheetButton
-          title={event.alarm_name}
-          actions={[
-            {
-              icon: 'sensor',
-              label: t('alarms.openTag'),
-              onPress: () => navigation.navigate('Tag', { tagId: tag.id }),
-            },
-            canEdit &&
-              Boolean(alarm) && {
-                icon: 'edit',
-                label: t('alarms.editAlarm'),
-                onPress: () => navigation.navigate('AlarmEditor', { alarmId: event.alarm_id }),
+        <>
+          <ShareButton card={{ kind: 'alarm_event', id: event.id, title: event.alarm_name }} />
+          <ActionSheetButton
+            title={event.alarm_name}
+            actions={[
+              {
+                icon: 'sensor',
+                label: t('alarms.openTag'),
+                onPress: () => navigation.navigate('Tag', { tagId: tag.id }),
               },
-          ]}
-        />
+              canEdit &&
+                Boolean(alarm) && {
+                  icon: 'edit',
+                  label: t('alarms.editAlarm'),
+                  onPress: () => navigation.navigate('AlarmEditor', { alarmId: event.alarm_id }),
+                },
+            ]}
+          />
+        </>
       }
       footer={
         (canShelve || canAcknowledge) && (

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventHistoryList } from '@/components/alarms/alarm-lists';
+import { ShareButton } from '@/components/messages/share-button';
 import { TagCard } from '@/components/tags/tag-card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -46,13 +47,16 @@ function DeviceDetail({ device }: { device: Schemas['Device'] }) {
       title={device.name}
       subtitle={device.description}
       actions={
-        canEdit && (
-          <IconButton
-            icon="edit"
-            label={t('tags.editDevice')}
-            onPress={() => navigation.navigate('DeviceEditor', { deviceId: device.id })}
-          />
-        )
+        <>
+          <ShareButton card={{ kind: 'device', id: device.id, title: device.name }} />
+          {canEdit && (
+            <IconButton
+              icon="edit"
+              label={t('tags.editDevice')}
+              onPress={() => navigation.navigate('DeviceEditor', { deviceId: device.id })}
+            />
+          )}
+        </>
       }
       toolbar={<SegmentedControl options={listOptions} value={listName} onChange={setListName} />}
     >

@@ -21,6 +21,7 @@ import { useNewId } from '@/hooks/use-new-id';
 import { RateField } from '@/components/work/rate-field';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useCreateWorkOrder, useUpdateWorkOrder, useWorkOrder } from '@/hooks/work/use-work-orders';
+import { enqueueCard } from '@/lib/messages/sending';
 import type { WorkOrder } from '@/lib/work/queries';
 import { rateText } from '@/lib/work/rates';
 
@@ -43,7 +44,14 @@ const workOrderSchema = z
   });
 
 /** Without `workOrderId`, the other parameters prefill a new order. */
-type EditorParams = { workOrderId?: string; procedureId?: string; deviceId?: string; description?: string };
+type EditorParams = {
+  workOrderId?: string;
+  procedureId?: string;
+  deviceId?: string;
+  description?: string;
+  /** The conversation that the order came from, which receives its card. */
+  conversationId?: string;
+};
 
 export function WorkOrderEditorScreen({ route }: StaticScreenProps<EditorParams>): ReactNode {
   const workOrderId = route.params?.workOrderId;
@@ -84,7 +92,9 @@ function WorkOrderForm({ workOrder, params }: { workOrder?: WorkOrder; params?: 
     defaultValues: initialValues,
     onSubmit: async (values) => {
       if (!workOrder) {
-        await createWorkOrder.mutateAsync({ id: newId, ...values });
+        const { title } = await createWorkOrder.mutateAsync({ id: newId, ...values });
+        if (params?.conversationId)
+          await enqueueCard(params.conversationId, { kind: 'work_order', id: newId, title });
         return navigation.dispatch(StackActions.replace('WorkOrder', { workOrderId: newId }));
       }
       // Unchanged fields are left out: their procedure or device may have been archived since.

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationActions } from '@/components/map/location-actions';
+import { ShareButton } from '@/components/messages/share-button';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -63,7 +64,12 @@ function WorkOrderDetails({ view }: { view: WorkOrderView }) {
   return (
     <Screen
       title={t(workOrder.is_training_run ? 'procedures.training' : 'work.workOrder')}
-      actions={isManagement && <WorkOrderMenu workOrder={workOrder} />}
+      actions={
+        <>
+          <ShareButton card={{ kind: 'work_order', id: workOrder.id, title: workOrder.title }} />
+          {isManagement && <WorkOrderMenu workOrder={workOrder} />}
+        </>
+      }
       banner={<SyncBanner />}
       footer={renderMainAction()}
     >
