@@ -10,4 +10,7 @@ export function useMapSync(): void {
   useDeviceDirectory();
   useEventInvalidation('site:changed', SITE_RESOURCES);
   useEventInvalidation('alarm:event', ['map']);
+  useEventInvalidation('alarm:shelving', ['map']);
+  useEventInvalidation('work_order:update', ['map']);
+  useEventInvalidation('message:new', ['map']);
 }
