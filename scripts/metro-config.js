@@ -4,7 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
-const IGNORED_DIRECTORIES = ['server', 'build', 'dev/build'];
+// Not all of server/: the AR stand-in reads the demo plant's geometry from it.
+const IGNORED_DIRECTORIES = ['server/.venv', 'server/.mypy_cache', 'server/var', 'build', 'dev/build'];
 
 /** Returns the Metro configuration of the production project or the development project. */
 function createMetroConfig(projectDirectory) {
