@@ -40,5 +40,6 @@ class EmailDelivery(BaseModel):
         indexes = [
             models.Index(
                 fields=["next_attempt_at"], condition=models.Q(state="pending"), name="email_pending_due"
-            )
+            ),
+            models.Index(fields=["id"], condition=models.Q(state="failed"), name="email_failed"),
         ]

@@ -1,6 +1,8 @@
 from datetime import date
 
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
+from django.db.models.functions import Upper
 
 from gaugewalk.accounts.models import ScopedModel, User
 from gaugewalk.accounts.roles import MANAGEMENT_ROLES
@@ -34,7 +36,14 @@ class Invoice(ScopedModel):
         constraints = [
             models.UniqueConstraint(fields=["organization", "number"], name="one_invoice_per_number")
         ]
-        indexes = [models.Index(fields=["organization", "-created_at"], name="invoice_by_time")]
+        indexes = [
+            models.Index(fields=["organization", "-created_at"], name="invoice_by_time"),
+            GinIndex(
+                OpClass(Upper("number"), "gin_trgm_ops"),
+                OpClass(Upper("bill_to"), "gin_trgm_ops"),
+                name="invoice_search_trigrams",
+            ),
+        ]
 
 
 class InvoiceLine(BaseModel):

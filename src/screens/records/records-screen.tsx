@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,21 +13,17 @@ import { QueryScreen } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useEmailDeliveries, useSendRecords } from '@/hooks/records/use-email-deliveries';
-import { callApi } from '@/lib/api/client';
+import { useWorkOrder } from '@/hooks/work/use-work-orders';
 
 export function RecordsScreen({ route }: StaticScreenProps<{ workOrderId: string }>): ReactNode {
   const { t } = useTranslation();
   const { workOrderId } = route.params;
   const deliveries = useEmailDeliveries({ work_order_id: workOrderId });
-  const workOrderQuery = useQuery({
-    queryKey: ['work-orders', workOrderId],
-    queryFn: () => callApi((api) => api.GET('/work-orders/{id}', { params: { path: { id: workOrderId } } })),
-  });
   const sendRecords = useSendRecords();
 
   return (
-    <QueryScreen title={t('records.title')} query={workOrderQuery}>
-      {(workOrder) => (
+    <QueryScreen title={t('records.title')} query={useWorkOrder(workOrderId)}>
+      {({ workOrder }) => (
         <Screen
           title={t('records.title')}
           subtitle={`${workOrder.reference} · ${workOrder.title}`}
