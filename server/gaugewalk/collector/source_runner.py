@@ -2,6 +2,7 @@ import asyncio
 import logging
 import time
 from collections.abc import Callable
+from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
@@ -64,6 +65,8 @@ class SourceRunner:
         settings = configuration.connection_settings
         # A driver outlives its connections, so that it can clean up after a dropped one.
         if self._driver is None or self._driver[0] != settings:
+            if self._driver is not None and self._driver[0].endpoint != settings.endpoint:
+                self._pipeline.mark_tags_bad()  # Their values came from another machine.
             self._driver = settings, create_driver(settings)
         self._sink.error_codes.clear()
         async with open_connection(self._driver[1]) as driver:
@@ -75,7 +78,8 @@ class SourceRunner:
                 await driver.maintain_connection()
                 await self._record_healthy_state(driver.server_info)
                 await asyncio.sleep(CHECK_INTERVAL_SECONDS)
-                configuration = await self._get_current_configuration()
+                with suppress(DatabaseError):  # The next pass tries again.
+                    configuration = await self._get_current_configuration()
 
     async def _get_current_configuration(self) -> SourceConfiguration:
         if self._configuration is None or self._has_new_revision():

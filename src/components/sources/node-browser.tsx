@@ -14,6 +14,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { CardsSkeleton } from '@/components/ui/skeleton';
 import { useBrowsedNodes, useImportTags } from '@/hooks/sources/use-browsing';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDiscardConfirmation } from '@/hooks/use-discard-confirmation';
 import type { Schemas } from '@/lib/api/types';
 import { showToast } from '@/lib/toast';
 
@@ -51,6 +52,7 @@ export function NodeBrowser({ source }: { source: Schemas['DataSource'] }): Reac
   const selectedIds = new Set(selectedTags.map((tag) => tag.node_id));
   const listedTags = listImportableTags(query.data ?? []);
   const areAllSelected = listedTags.every((tag) => selectedIds.has(tag.node_id));
+  useDiscardConfirmation(selectedTags.length > 0 && (importTags.isIdle || importTags.isError));
 
   const toggleTags = (tags: TagDefinition[]) => {
     const toggledIds = new Set(tags.map((tag) => tag.node_id));

@@ -37,7 +37,7 @@ export function NodeCard({ node, hasNodeId, isSelected, onToggle, onOpen }: Node
     );
   }
   const value = isolateLeftToRight(formatSampleValue(node));
-  const description = `${value} · ${t(`tags.dataTypes.${node.data_type}`)}${nodeIdLine}`;
+  const description = (node.value === null ? t(`tags.dataTypes.${node.data_type}`) : value) + nodeIdLine;
   return node.tag_id ? (
     <Card className="!py-3">
       <CardHeader

@@ -8,8 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Card, CardHeader } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import type { Schemas } from '@/lib/api/types';
-import { isolateLeftToRight } from '@/lib/numbers';
-import { translateReason } from '@/lib/sources/formatting';
+import { describeAddress, translateReason } from '@/lib/sources/formatting';
 
 export function SourceTagCard({ tag }: { tag: Schemas['Tag'] }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ export function SourceTagCard({ tag }: { tag: Schemas['Tag'] }): ReactNode {
     <Card className="!py-3">
       <CardHeader
         title={tag.name}
-        subtitle={isolateLeftToRight(tag.node_id)}
+        subtitle={describeAddress(tag)}
         trailing={<LiveValue tag={tag} />}
         onPress={() => navigation.navigate('Tag', { tagId: tag.id })}
       />

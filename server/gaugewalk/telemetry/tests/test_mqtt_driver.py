@@ -1,8 +1,13 @@
+from dataclasses import replace
+from uuid import uuid4
+
 import pytest
 
-from gaugewalk.telemetry.drivers.base import SourceError
+from gaugewalk.telemetry.drivers.base import MonitoredTag, ReadingSink, SourceError
 from gaugewalk.telemetry.drivers.certificates import generate_key_pair, summarize_certificate
 from gaugewalk.telemetry.drivers.mqtt import driver as mqtt_driver
+from gaugewalk.telemetry.drivers.mqtt.connection import Message
+from gaugewalk.telemetry.drivers.mqtt.router import MessageRouter
 from gaugewalk.telemetry.tests.factories import DataSourceFactory
 
 LOGIN = {"username": "gaugewalk", "password": "secret"}
@@ -103,6 +108,18 @@ def test_silent_tag_turns_bad_after_its_timeout(driver, topic):
     driver.monitor_tags(topic, stale_after_seconds=1)
 
     assert (driver.wait_for_readings(topic), driver.get_error_code(topic)) == ([BAD], "stale")
+
+
+def test_tag_moved_to_another_topic_loses_its_value():
+    readings = []
+    router = MessageRouter(ReadingSink(readings.extend))
+    tag = MonitoredTag(uuid4(), "old", "number")
+    router.replace_tags([tag])
+    router.handle_messages([Message("old", b"85", is_retained=False)])
+
+    router.replace_tags([replace(tag, node_id="new")])
+
+    assert [reading[2:] for reading in readings] == [(85, "good"), BAD]
 
 
 def test_denied_topic_is_bad_with_the_reason(driver):

@@ -6,8 +6,9 @@ import pytest
 from cryptography.hazmat.primitives.serialization import Encoding
 
 from gaugewalk.telemetry.drivers.base import SourceError
-from gaugewalk.telemetry.drivers.certificates import generate_key_pair
-from gaugewalk.telemetry.models import DataSource
+from gaugewalk.telemetry.drivers.certificates import KeyPair, generate_key_pair
+from gaugewalk.telemetry.models import ClientCertificate, DataSource
+from gaugewalk.telemetry.services.connections import get_client_key_pair
 from gaugewalk.telemetry.tests.factories import DataSourceFactory
 from testing.waiting import wait_until
 
@@ -134,6 +135,12 @@ def test_entered_address_is_used_instead_of_the_advertised_one(
         driver.wait_until(lambda: False)
     driver.disconnect()
     driver.connect()  # Closes the orphaned session on the shared server.
+
+
+def test_client_certificate_is_the_same_in_every_process(organization):
+    assert get_client_key_pair(organization.id) == KeyPair(
+        *ClientCertificate.objects.values_list("certificate_pem", "private_key_pem").get()
+    )
 
 
 def test_tags_beyond_the_servers_limit_are_bad_with_the_reason(connect, secure_plc):

@@ -26,6 +26,8 @@ from gaugewalk.telemetry.models import SecurityMode
 
 # paho notices a silent link after two of these periods.
 KEEP_ALIVE_SECONDS = 4
+# The longest that a packet queued by the event loop waits for the client's thread.
+WRITE_DELAY_SECONDS = 0.05
 MAX_FILTERS_PER_PACKET = 100
 LOGIN_REASONS = ("Bad user name or password", "Not authorized")
 
@@ -66,7 +68,7 @@ class MqttConnection:
 
     async def open(self) -> None:
         threading.Thread(target=self._run_client, name="mqtt", daemon=True).start()
-        await self._wait_for_answer(self._acceptance, timeout=2 * CONNECT_TIMEOUT_SECONDS)
+        await self._wait_for_answer(self._acceptance, 2 * CONNECT_TIMEOUT_SECONDS)
 
     def close(self) -> None:
         self._is_closed = True
@@ -79,23 +81,26 @@ class MqttConnection:
 
     async def subscribe(self, topic_filters: Sequence[str]) -> set[str]:
         """Return those of `topic_filters` that the broker denies."""
-        denied_filters = set()
+        results = []
         for index in range(0, len(topic_filters), MAX_FILTERS_PER_PACKET):
             chunk = topic_filters[index : index + MAX_FILTERS_PER_PACKET]
             _, message_id = self._get_client().subscribe([(topic_filter, 1) for topic_filter in chunk])
-            result = self._subscription_results[message_id or 0] = self._loop.create_future()
-            await self._wait_for_answer(result, timeout=CONNECT_TIMEOUT_SECONDS)
-            denied_filters |= {
-                name for name, code in zip(chunk, result.result(), strict=False) if code.is_failure
-            }
-        return denied_filters
+            results.append(self._loop.create_future())
+            self._subscription_results[message_id or 0] = results[-1]
+        codes = []
+        for result in results:
+            await self._wait_for_answer(result, CONNECT_TIMEOUT_SECONDS)
+            codes += result.result()
+        return {name for name, code in zip(topic_filters, codes, strict=False) if code.is_failure}
 
     def unsubscribe(self, topic_filters: Sequence[str]) -> None:
         for index in range(0, len(topic_filters), MAX_FILTERS_PER_PACKET):
             self._get_client().unsubscribe(list(topic_filters[index : index + MAX_FILTERS_PER_PACKET]))
 
-    async def _wait_for_answer(self, answer: asyncio.Future[Any], timeout: float) -> None:  # noqa: ASYNC109
-        await asyncio.wait([answer, self._failure], timeout=timeout, return_when=asyncio.FIRST_COMPLETED)
+    async def _wait_for_answer(self, answer: asyncio.Future[Any], timeout_seconds: float) -> None:
+        await asyncio.wait(
+            [answer, self._failure], timeout=timeout_seconds, return_when=asyncio.FIRST_COMPLETED
+        )
         self.check_connection()
         if not answer.done():
             raise translate_network_error(TimeoutError())
@@ -121,7 +126,7 @@ class MqttConnection:
             client = self._connect_client()
             if self._is_closed:
                 client.disconnect()
-            client.loop_forever()
+            client.loop_forever(WRITE_DELAY_SECONDS)
             if self._acceptance.done():
                 error = SourceError("connection_lost", "The connection was lost.")
         except SourceError as source_error:
@@ -158,6 +163,8 @@ class MqttConnection:
         client.on_connect = self._handle_connack
         client.on_subscribe = self._handle_suback
         client.on_message = self._queue_message
+        # Without this callback paho writes from the calling thread, and two threads share a TLS socket.
+        client.on_socket_register_write = lambda *arguments: None
         if self._settings.username:
             client.username_pw_set(self._settings.username, self._settings.password or None)
         if context is not None:

@@ -31,11 +31,16 @@ class MessageRouter:
 
     def replace_tags(self, tags: Sequence[MonitoredTag]) -> set[str]:
         """Return the topics that have a tag without a reading."""
-        current_states = {(state.tag.id, state.tag.node_id): state for state in self._list_states()}
+        current_states = {state.tag.id: state for state in self._list_states()}
         states_by_topic = defaultdict(list)
         for tag in tags:
             field = parse_topic_field(tag.node_id)
-            state = current_states.get((tag.id, tag.node_id)) or TagState(tag, field.keys, time.monotonic())
+            state = current_states.get(tag.id)
+            if state is not None and state.tag.node_id != tag.node_id:
+                # The last value came from another topic, and the new one may stay silent.
+                self._sink.add_readings([(tag.id, None, None, BAD)])
+                state = None
+            state = state or TagState(tag, field.keys, time.monotonic())
             state.tag = tag
             states_by_topic[field.topic].append(state)
         self._states_by_topic = dict(states_by_topic)
