@@ -1,6 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { expect } from '@playwright/test';
+
 import { E2E_DATABASE_NAME, E2E_PORTS } from '../../scripts/e2e-stack';
 import { SERVER_DIRECTORY } from '../../scripts/environment';
 
@@ -10,6 +12,8 @@ export const OPCUA_ENDPOINT = `opc.tcp://127.0.0.1:${E2E_PORTS.opcua}`;
 
 export async function setSignal(name, value, quality = 'good') {
   const url = `http://127.0.0.1:${E2E_PORTS.simulatorControl}/signals/${name}`;
+  // The simulator can start later than the API, which is all that Playwright waits for.
+  await expect(() => fetch(url)).toPass({ timeout: 60_000 });
   const response = await fetch(url, { method: 'PUT', body: JSON.stringify({ values: [value], quality }) });
   if (!response.ok) throw new Error(await response.text());
 }
