@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 
 import { E2E_PORTS } from '../scripts/e2e-stack';
-
 import { createAdmin } from './support/api';
 import { expect, findButton, findInput, findText, openApp, test } from './support/fixtures';
 import { setSignal } from './support/plant';

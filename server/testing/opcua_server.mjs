@@ -1,5 +1,6 @@
 // A node-opcua server that behaves like a locked-down PLC: security on, few sessions, few monitored items.
 // The argument is JSON: { port, pkiDirectory }. Each line on standard input is a JSON command.
+import { Buffer } from 'node:buffer';
 import { createInterface } from 'node:readline';
 
 import {
