@@ -17,6 +17,15 @@ Config = dict[str, Any]
 MAX_TITLE_LENGTH = 100
 SCALED_KINDS = (WidgetKind.GAUGE, WidgetKind.METER, WidgetKind.TREND, WidgetKind.MODEL_3D)
 
+# What a tag can drive on each asset. The first is the default.
+ASSET_BINDINGS = {
+    "tank": ("fill", "color"),
+    "fan": ("rotation", "color"),
+    "valve": ("rotation", "color"),
+    "lamp": ("color",),
+    "upload": ("fill", "rotation", "color"),
+}
+
 KIND_DEFAULTS: dict[str, Config] = {
     WidgetKind.TREND: {"duration_hours": 24},
     WidgetKind.MODEL_3D: {"asset": "tank", "binding": "fill"},
@@ -54,7 +63,7 @@ class TrendConfigSerializer(ScaleConfigSerializer):
 
 class ModelConfigSerializer(ScaleConfigSerializer):
     asset = serializers.ChoiceField(
-        ("tank", "fan", "valve", "lamp", "upload"),
+        tuple(ASSET_BINDINGS),
         required=False,
         help_text="`upload` shows the widget's `media`.",
     )
@@ -80,7 +89,20 @@ def build_default_config(kind: str, tag: Tag | None) -> Config:
     return config
 
 
-def check_ranges(config: Config) -> None:
+def merge_config(current: Config, changes: Config) -> Config:
+    """Return `current` with `changes`. Raise if the result contradicts itself."""
+    config = {**current, **changes}
+    _check_ranges(config)
+    bindings = ASSET_BINDINGS.get(config.get("asset", ""))
+    if bindings and config["binding"] not in bindings:
+        if "binding" in changes:
+            message = f"binding must be one of {', '.join(bindings)} for asset {config['asset']}."
+            raise InvalidInputError("invalid_choice", message, field="config.binding")
+        config["binding"] = bindings[0]
+    return config
+
+
+def _check_ranges(config: Config) -> None:
     for low_name, high_name in (("min", "max"), ("normal_min", "normal_max")):
         low, high = config.get(low_name), config.get(high_name)
         if low is not None and high is not None and low >= high:

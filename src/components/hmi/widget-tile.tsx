@@ -19,10 +19,10 @@ import {
   type ValueWidget,
   type Widget,
 } from '@/lib/hmi/widgets';
+import { HOUR_MS } from '@/lib/time-range';
 
 import { GaugeFace, InlineValue, MeterFace, ModelFace } from './widget-faces';
 
-const HOUR_MS = 3_600_000;
 const TREND_HEIGHT = 64;
 
 type WidgetTileProps = { widget: Widget; onPress?: (widget: Widget) => void };

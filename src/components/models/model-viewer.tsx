@@ -42,10 +42,10 @@ export function ModelViewer({ scene, label }: { scene: ModelScene; label: string
     .runOnJS(true)
     .onChange(({ scaleChange }) => changeOrbit({ zoom: scaleChange }));
   const controls = [
-    { icon: 'turnLeft', change: { yaw: -YAW_STEP } },
-    { icon: 'zoomOut', change: { zoom: 1 / ZOOM_STEP } },
-    { icon: 'zoomIn', change: { zoom: ZOOM_STEP } },
-    { icon: 'turnRight', change: { yaw: YAW_STEP } },
+    { icon: 'rotateLeft', name: 'turnLeft', change: { yaw: -YAW_STEP } },
+    { icon: 'remove', name: 'zoomOut', change: { zoom: 1 / ZOOM_STEP } },
+    { icon: 'add', name: 'zoomIn', change: { zoom: ZOOM_STEP } },
+    { icon: 'rotateRight', name: 'turnRight', change: { yaw: YAW_STEP } },
   ] as const;
 
   if (hasFailed) {
@@ -68,8 +68,8 @@ export function ModelViewer({ scene, label }: { scene: ModelScene; label: string
         </GestureDetector>
       </View>
       <View className="flex-row justify-center gap-3 p-3" style={{ direction: 'ltr' }}>
-        {controls.map(({ icon, change }) => (
-          <IconButton key={icon} icon={icon} variant="fill" label={t(`hmi.${icon}`)} onPress={() => changeOrbit(change)} />
+        {controls.map(({ icon, name, change }) => (
+          <IconButton key={icon} icon={icon} variant="fill" label={t(`hmi.${name}`)} onPress={() => changeOrbit(change)} />
         ))}
       </View>
     </View>

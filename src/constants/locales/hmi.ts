@@ -1,5 +1,13 @@
 export const hmi = {
   "en": {
+attachmentKinds: { image: 'Image', video: 'Video', pdf: 'PDF', model: '3D model' },
+addOnSite: "Add something on site",
+openMap: "Open the map",
+viewAsGrid: "View as a grid",
+roomHint: "Tap a widget for its history.",
+page: "Page {{number}} of {{total}}",
+modelNotDisplayable: "This model can’t be shown. Export it again as a GLB, without mesh compression.",
+tapToEdit: "Tap to edit",
     "title": "HMI",
     "hub": "Hub",
     "newHub": "New hub",
@@ -95,6 +103,7 @@ export const hmi = {
     "noSitesTitle": "No site yet",
     "noSitesBody": "An admin scans the floor or uploads its plan first.",
     "anchor": {
+noSurface: "No surface there. Move the phone slowly and aim again.",
       "label": "Place on site",
       "hint": "Every employee sees it there, in AR and on the map.",
       "stepHint": "The step appears there in AR, and the app leads the way.",
@@ -118,6 +127,9 @@ export const hmi = {
       "decrease": "Decrease {{name}}"
     },
     "step": {
+untitled: "New step",
+pause: "Tap to pause",
+play: "Tap to play",
       "show": "Show this step in AR",
       "number": "Step {{number}} of {{total}}",
       "noAnchor": "This step has no place on site.",
@@ -137,6 +149,14 @@ export const hmi = {
     }
   },
   "ar": {
+attachmentKinds: { image: 'صورة', video: 'فيديو', pdf: 'PDF', model: 'مجسّم' },
+addOnSite: "إضافة عنصر في الموقع",
+openMap: "فتح الخريطة",
+viewAsGrid: "العرض كشبكة",
+roomHint: "المس عنصرًا لعرض سجله.",
+page: "الصفحة {{number}} من {{total}}",
+modelNotDisplayable: "يتعذر عرض هذا المجسّم. صدّره مجددًا بصيغة GLB دون ضغط.",
+tapToEdit: "المس للتعديل",
     "title": "الشاشات",
     "hub": "لوحة",
     "newHub": "لوحة جديدة",
@@ -236,6 +256,7 @@ export const hmi = {
     "noSitesTitle": "لا موقع بعد",
     "noSitesBody": "يمسح المسؤول الأرضية أو يرفع مخططها أولًا.",
     "anchor": {
+noSurface: "لا سطح هناك. حرّك الهاتف ببطء ووجّهه مجددًا.",
       "label": "المكان في الموقع",
       "hint": "يراه هناك كل الموظفين، بالواقع المعزز وعلى الخريطة.",
       "stepHint": "تظهر الخطوة هناك بالواقع المعزز، ويرشد التطبيق إليها.",
@@ -259,6 +280,9 @@ export const hmi = {
       "decrease": "إنقاص {{name}}"
     },
     "step": {
+untitled: "خطوة جديدة",
+pause: "المس للإيقاف",
+play: "المس للتشغيل",
       "show": "عرض هذه الخطوة بالواقع المعزز",
       "number": "الخطوة {{number}} من {{total}}",
       "noAnchor": "ليس لهذه الخطوة مكان في الموقع.",

@@ -5,7 +5,7 @@ import { fetchAllPages } from '@/lib/api/paging';
 import type { Schemas } from '@/lib/api/types';
 import type { Widget } from '@/lib/hmi/widgets';
 
-const invalidates = ['hubs', 'widgets', 'site-map'];
+const invalidates = ['hubs', 'widgets', 'map'];
 
 export function useAnchoredWidgets(filter: { site_id: string } | { device_id: string }): UseQueryResult<Widget[]> {
   return useQuery({

@@ -3,9 +3,7 @@ import { t } from 'i18next';
 
 import type { ColorName } from '@/constants/colors';
 import type { Schemas } from '@/lib/api/types';
-import { formatBareValue } from '@/lib/tag-values';
-
-import type { ValueWidget } from './widgets';
+import { formatBareValue, type TagFormat } from '@/lib/tag-values';
 
 type Scale = Schemas['Scale'];
 
@@ -26,11 +24,13 @@ export type Reading = {
 };
 
 export type ReadingInput = {
-  sample: Schemas['Sample'] | undefined;
+  sample: Pick<Schemas['Sample'], 'value' | 'quality'> | undefined;
   isOffline: boolean;
   /** When the connection was lost, formatted. */
   lastSeenText: string | null;
 };
+
+export const DEFAULT_SCALE: Scale = { min: 0, max: 100, normal_min: null, normal_max: null, unit: '', precision: 1 };
 
 const NO_VALUE = '—';
 const PRIORITY_COLORS: ColorName[] = ['priority-1', 'priority-2', 'priority-3', 'priority-4'];
@@ -40,7 +40,7 @@ export function getPriorityColor(priority: number): ColorName {
 }
 
 export function computeReading(
-  { config, tag, alarm_priority }: Pick<ValueWidget, 'config' | 'tag' | 'alarm_priority'>,
+  { config, tag, alarm_priority }: { config: Scale; tag: TagFormat | null; alarm_priority: number | null },
   input: ReadingInput,
 ): Reading {
   const { sample } = input;
@@ -73,6 +73,14 @@ export function computeReading(
     isLive: caveat === null,
     note: caveat ?? (alarm_priority === null ? deviation : null),
   };
+}
+
+/** An alarm has no scale or precision of its own. */
+export function computeAlarmReading(alarm: Schemas['MapAlarm'], input: ReadingInput): Reading {
+  const config = { ...DEFAULT_SCALE, unit: alarm.unit };
+  const reading = computeReading({ config, tag: alarm, alarm_priority: alarm.priority }, input);
+  const value = input.sample?.value ?? null;
+  return reading.fraction === null || value === null ? reading : { ...reading, text: formatBareValue(value, alarm) };
 }
 
 export function formatReading({ text, unit }: Reading): string {

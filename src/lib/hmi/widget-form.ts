@@ -4,6 +4,7 @@ import type { Schemas } from '@/lib/api/types';
 import { isWebLink } from '@/lib/links';
 import { parseDecimal } from '@/lib/numbers';
 
+import { DEFAULT_SCALE } from './reading';
 import { isValueKind, type Widget, type WidgetKind } from './widgets';
 
 type ModelConfig = Schemas['ModelConfig'];
@@ -22,7 +23,6 @@ export type WidgetValues = Record<keyof Schemas['ScaleConfig'], string> & {
 };
 
 const MAX_PRECISION = 6;
-const DEFAULT_SCALE = { min: 0, max: 100, normal_min: null, normal_max: null, unit: '', precision: 1 };
 
 export function formatScale(scale: Schemas['Scale']): Record<keyof Schemas['Scale'], string> {
   return {

@@ -75,3 +75,24 @@ export function createBox([x0, y0, z0]: Vector, [x1, y1, z1]: Vector): Face[] {
     [[x0, y0, z0], [x1, y0, z0], [x1, y0, z1], [x0, y0, z1]],
   ];
 }
+
+type Triangles = { vertices: Vector[]; normals: Vector[]; triangleIndices: Vector[] };
+
+const trianglesByFaces = new WeakMap<Face[], Triangles>();
+
+/** The result is cached, so that a renderer sees the same arrays and uploads the mesh once. */
+export function triangulateFaces(faces: Face[]): Triangles {
+  const cachedTriangles = trianglesByFaces.get(faces);
+  if (cachedTriangles) return cachedTriangles;
+  const triangles: Triangles = { vertices: [], normals: [], triangleIndices: [] };
+  for (const face of faces) {
+    const firstIndex = triangles.vertices.length;
+    const normal = computeNormal(face);
+    triangles.vertices.push(...face);
+    triangles.normals.push(...face.map(() => normal));
+    for (let corner = 2; corner < face.length; corner++)
+      triangles.triangleIndices.push([firstIndex, firstIndex + corner - 1, firstIndex + corner]);
+  }
+  trianglesByFaces.set(faces, triangles);
+  return triangles;
+}

@@ -83,6 +83,9 @@ function HubActions({ hub, isOwner, canReorder }: HubActionsProps) {
 
   return (
     <>
+      {hub && (
+        <IconButton icon="arView" label={t('hmi.viewInRoom')} onPress={() => navigation.navigate('HubRoom', { hubId: hub.id })} />
+      )}
       {ownHubId && (
         <IconButton
           icon="share"
@@ -98,6 +101,7 @@ function HubActions({ hub, isOwner, canReorder }: HubActionsProps) {
             label: t('hmi.editHub'),
             onPress: () => navigation.navigate('HubEditor', { hubId: ownHubId }),
           },
+          { icon: 'arView', label: t('hmi.siteAr'), onPress: () => navigation.navigate('SiteAr') },
           canReorder && { icon: 'list', label: t('hmi.orderHubs'), onPress: () => navigation.navigate('HubOrder') },
         ]}
       />

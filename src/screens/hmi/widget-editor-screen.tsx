@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { AnchorField } from '@/components/hmi/anchor-field';
 import {
   AssetFields,
   FileField,
@@ -18,7 +19,10 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { QueryScreen } from '@/components/ui/query-state';
 import { FormSkeleton } from '@/components/ui/skeleton';
 import { TextField } from '@/components/ui/text-field';
+import { RESPONDER_ROLES } from '@/constants/roles';
+import { useWidgetPanels } from '@/hooks/hmi/use-panels';
 import { useDeleteWidget, useFetchDefaultScale, useSaveWidget, useWidget } from '@/hooks/hmi/use-widgets';
+import { useHasRole } from '@/hooks/session/use-current-user';
 import { useTag } from '@/hooks/tags/use-tags';
 import { useNewId } from '@/hooks/use-new-id';
 import { useValidatedForm } from '@/hooks/use-validated-form';
@@ -53,6 +57,7 @@ export function WidgetEditorScreen({
 function WidgetForm({ title, widget, hubId }: { title: string; widget: Widget | null; hubId?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canAnchor = useHasRole(RESPONDER_ROLES);
   const newId = useNewId();
   const saveWidget = useSaveWidget(widget?.id);
   const deleteWidget = useDeleteWidget();
@@ -65,7 +70,8 @@ function WidgetForm({ title, widget, hubId }: { title: string; widget: Widget | 
     defaultValues: getWidgetValues(widget),
     onSubmit: async (values) => {
       const identity = widget ? {} : { id: newId, hub_id: hubId };
-      await saveWidget.mutateAsync({ ...buildWidgetRequest(values), ...identity });
+      const anchor = canAnchor ? values.anchor : undefined;
+      await saveWidget.mutateAsync({ ...buildWidgetRequest(values), ...identity, anchor });
       navigation.goBack();
     },
   });
@@ -73,6 +79,7 @@ function WidgetForm({ title, widget, hubId }: { title: string; widget: Widget | 
   const tagField = form.getFieldProps('tag_id');
   const { data: tag = null } = useTag(tagField.value);
   const previewWidget = buildPreviewWidget(form.values, tag);
+  const [previewItem] = useWidgetPanels([previewWidget]);
   const hasScale = isValueKind(kind) && tag?.data_type === 'number';
 
   const applyScale = (scale: Schemas['Scale']) => {
@@ -126,6 +133,7 @@ function WidgetForm({ title, widget, hubId }: { title: string; widget: Widget | 
         {...form.getFieldProps('title')}
       />
       {hasScale && <ScaleFields form={form} />}
+      {canAnchor && previewItem && (<AnchorField name={getWidgetTitle(previewWidget)} panel={previewItem.panel} hint={t('hmi.anchor.hint')} {...form.getFieldProps('anchor')} />)}
     </FormScreen>
   );
 }

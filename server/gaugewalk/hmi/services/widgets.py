@@ -8,7 +8,7 @@ from gaugewalk.accounts.models import User
 from gaugewalk.accounts.roles import RESPONDER_ROLES
 from gaugewalk.accounts.scoping import require_role
 from gaugewalk.common.errors import ConflictError, ForbiddenError, InvalidInputError
-from gaugewalk.hmi.configs import build_default_config, check_ranges
+from gaugewalk.hmi.configs import build_default_config, merge_config
 from gaugewalk.hmi.events import emit_anchor_change, emit_hub_change
 from gaugewalk.hmi.models import MAX_HUB_WIDGET_COUNT, Hub, Widget, WidgetKind
 from gaugewalk.hmi.selectors import get_viewer_ids
@@ -61,10 +61,9 @@ def _apply_changes(widget: Widget, actor: User, changes: Mapping[str, Any]) -> N
     if changes.get("hub") not in (None, widget.hub):
         widget.index = _reserve_index(changes["hub"], actor)
         widget.owner = actor
-    config = {**widget.config, **changes.get("config", {})}
+    config = merge_config(widget.config, changes.get("config", {}))
     for name, value in {**changes, "config": config}.items():
         setattr(widget, name, value)
-    check_ranges(config)
     if widget.media is not None and widget.media.kind != MEDIA_KINDS.get(widget.kind):
         message = f"A widget of kind {widget.kind} cannot show a file of kind {widget.media.kind}."
         raise InvalidInputError("invalid", message, field="media_id")

@@ -41,6 +41,7 @@ def test_patch_changes_only_the_given_config_fields(tech_client, organization, h
         ("trend", {"duration_hours": 0}, "config.duration_hours"),
         ("model3d", {"asset": "boiler"}, "config.asset"),
         ("model3d", {"asset": "upload"}, "media_id"),
+        ("model3d", {"asset": "lamp", "binding": "fill"}, "config.binding"),
         ("link", {"url": "javascript:alert(1)"}, "config.url"),
     ],
 )
