@@ -6885,6 +6885,15 @@ components:
         tag_id:
           type: string
           format: uuid
+        unit:
+          type: string
+        data_type:
+          enum:
+          - number
+          - bool
+          - string
+          type: string
+          x-spec-enum-id: e5f087a82166e63b
         device_id:
           type: string
           format: uuid
@@ -6892,6 +6901,7 @@ components:
           type: string
       required:
       - alarm_id
+      - data_type
       - device_id
       - device_name
       - id
@@ -6900,6 +6910,7 @@ components:
       - priority
       - tag_id
       - triggered_at
+      - unit
       - x
       - y
     MapDevice:

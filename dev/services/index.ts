@@ -9,6 +9,7 @@ import { standInAr } from './ar';
 import { standInCrashReporter } from './crash-reporter';
 import { standInDatePicker } from './date-picker';
 import { standInFiles } from './files';
+import { StandInModelView } from './model-view';
 import { standInNotifications } from './notifications';
 import { StandInPdfView } from './pdf-view';
 import { standInSecureStorage } from './secure-storage';
@@ -24,6 +25,7 @@ export const standInServices: Services = {
   files: Platform.OS === 'web' ? standInFiles : deviceFiles,
   // In a browser, Expo's pickers open the file chooser.
   mediaPicker: deviceMediaPicker,
+  ModelView: StandInModelView,
   PdfView: StandInPdfView,
   notifications: standInNotifications,
   location: standInLocation,

@@ -22,7 +22,9 @@ function readTriangles(node: Node, { scale, position }: ModelFit): Face[] {
       return position.map((offset, row) => getCoordinate(row) * scale + offset) as Vector;
     };
     const triangleCount = Math.min(((indexes ?? positions)?.getCount() ?? 0) / 3, MAX_TRIANGLE_COUNT);
-    return Array.from({ length: triangleCount }, (_, index) => [0, 1, 2].map((corner) => getVertex(3 * index + corner)));
+    return Array.from({ length: triangleCount }, (_, index) =>
+      [0, 1, 2].map((corner) => getVertex(3 * index + corner)),
+    );
   });
 }
 
@@ -37,7 +39,11 @@ async function loadFaces(uri: string, fit: ModelFit): Promise<Face[]> {
 }
 
 /** Draws a file's geometry in one colour, without its textures. */
-export function StandInModelView({ scene, orbit, onError }: Omit<ModelViewProps, 'backgroundColor'>): ReactNode {
+export function StandInModelView({
+  scene,
+  orbit,
+  onError,
+}: Omit<ModelViewProps, 'backgroundColor'>): ReactNode {
   const { parts, file } = scene;
   const { data: faces, isError } = useQuery({
     queryKey: ['stand-in-model', file?.uri],

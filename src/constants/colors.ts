@@ -50,5 +50,15 @@ const DARK_COLORS: Colors = {
 
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
+/** The materials of the 3D assets, the same in both themes. */
+export const MODEL_COLORS = {
+  steel: '#C3C8D0',
+  darkSteel: '#6F7682',
+  glass: '#AEB8C6',
+  active: '#6FA3D8',
+  inactive: '#9A9AA2',
+  warning: '#C98A3B',
+};
+
 export const CARD_SHADOW = { boxShadow: '0 2px 10px rgba(24, 24, 27, 0.05)' };
 export const FLOATING_SHADOW = { boxShadow: '0 6px 20px rgba(24, 24, 27, 0.14)' };

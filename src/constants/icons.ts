@@ -57,6 +57,7 @@ export const ICONS = {
   mail: ['envelope', 'mail'],
   map: ['map', 'map'],
   message: ['bubble.left', 'chat_bubble'],
+  meter: ['thermometer.medium', 'thermometer'],
   model: ['cube', 'deployed_code'],
   more: ['ellipsis', 'more_horiz'],
   myPosition: ['scope', 'my_location'],

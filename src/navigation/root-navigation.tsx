@@ -11,6 +11,7 @@ import { NavigationLayout } from './navigation-layout';
 import { alarmRoutes } from './routes/alarms';
 import { authRoutes } from './routes/auth';
 import { recordRoutes } from './routes/records';
+import { hmiRoutes } from './routes/hmi';
 import { mapRoutes } from './routes/map';
 import { messageRoutes } from './routes/messages';
 import { settingsRoutes } from './routes/settings';
@@ -39,6 +40,7 @@ const RootStack = createNativeStackNavigator({
         Tabs,
         ...alarmRoutes,
         ...recordRoutes,
+        ...hmiRoutes,
         ...mapRoutes,
         ...messageRoutes,
         ...settingsRoutes,

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { EMPLOYEE_ROLES } from '@/constants/roles';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { AlarmsScreen } from '@/screens/alarms/alarms-screen';
+import { HmiScreen } from '@/screens/hmi/hmi-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { MapScreen } from '@/screens/map/map-screen';
 import { MessagesScreen } from '@/screens/messages/messages-screen';
@@ -22,6 +23,7 @@ export const Tabs = createBottomTabNavigator({
     Work: { screen: WorkScreen, linking: 'work' },
     Alarms: { screen: AlarmsScreen, linking: 'alarms', if: useIsEmployee },
     Map: { screen: MapScreen, linking: 'map' },
+    Hmi: { screen: HmiScreen, linking: 'hmi', if: useIsEmployee },
     Messages: { screen: MessagesScreen, linking: 'messages' },
   },
 });

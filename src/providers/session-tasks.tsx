@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useMessageEvents } from '@/hooks/messages/use-message-events';
+import { useHmiInvalidation } from '@/hooks/hmi/use-hmi-invalidation';
 import { useNotificationDelivery } from '@/hooks/notifications/use-notification-delivery';
 import { useQueueDelivery } from '@/hooks/queue/use-queue-delivery';
 import { useSystemNotificationTaps } from '@/hooks/notifications/use-notification-opening';
@@ -15,6 +16,7 @@ import { usePhotoRecovery } from '@/hooks/work/use-photo-recovery';
 export function SessionTasks(): ReactNode {
   useProfileSync();
   useMapSync();
+  useHmiInvalidation();
   usePositionSharing();
   useQueueDelivery();
   usePhotoRecovery();

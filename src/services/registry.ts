@@ -4,6 +4,7 @@ import type { CrashReporter } from './crash-reporter';
 import type { DatePickerService } from './date-picker';
 import type { FileService, PdfView } from './files';
 import type { MediaPicker } from './media-picker';
+import type { ModelView } from './model-view';
 import type { NotificationService } from './notifications';
 import type { SecureStorage } from './secure-storage';
 import type { LocationService } from './location';
@@ -18,6 +19,7 @@ export type Services = {
   datePicker: DatePickerService;
   files: FileService;
   mediaPicker: MediaPicker;
+  ModelView: ModelView;
   PdfView: PdfView;
   notifications: NotificationService;
   location: LocationService;

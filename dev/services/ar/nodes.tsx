@@ -7,6 +7,7 @@ import { LIGHT_COLORS } from '@/constants/colors';
 import { transformPoint } from '@/lib/ar/geometry';
 import { ARROW_OUTLINE, ARROW_THICKNESS_M, type ArNodeKinds } from '@/lib/ar/nodes';
 
+import { PanelNode } from './panel-node';
 import { Sprite, type StandInNodeProps } from './sprite';
 
 function ArrowNode({ node, pose, camera }: StandInNodeProps<'arrow'>) {
@@ -50,6 +51,7 @@ function LabelNode(props: StandInNodeProps<'label'>) {
 const RENDERERS: { [Kind in keyof ArNodeKinds]: ComponentType<StandInNodeProps<Kind>> } = {
   arrow: ArrowNode,
   label: LabelNode,
+  panel: PanelNode,
 };
 
 export function StandInNode(props: StandInNodeProps): ReactNode {

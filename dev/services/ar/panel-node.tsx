@@ -21,7 +21,12 @@ function BoxContent({ shape }: { shape: Exclude<PanelShape, { type: 'line' }> })
     case 'text': {
       const fontWeight = shape.isBold ? 'bold' : 'normal';
       const lineCount = Math.round(shape.height / shape.fontSize / 1.4);
-      const style = { color: shape.color, fontSize: toPixels(shape.fontSize), fontWeight, textAlign: 'center' } as const;
+      const style = {
+        color: shape.color,
+        fontSize: toPixels(shape.fontSize),
+        fontWeight,
+        textAlign: 'center',
+      } as const;
       return (
         <Text numberOfLines={lineCount} allowFontScaling={false} style={style}>
           {shape.text}
@@ -37,7 +42,9 @@ function BoxContent({ shape }: { shape: Exclude<PanelShape, { type: 'line' }> })
         </View>
       );
     case 'model':
-      return <StandInModelView scene={shape.scene} orbit={{ ...DEFAULT_ORBIT, zoom: 1.15 }} onError={() => {}} />;
+      return (
+        <StandInModelView scene={shape.scene} orbit={{ ...DEFAULT_ORBIT, zoom: 1.15 }} onError={() => {}} />
+      );
   }
 }
 
@@ -59,7 +66,12 @@ function Shape({ shape, panel }: { shape: PanelShape; panel: Panel }) {
     );
   }
   const { x, y, width, height } = shape;
-  const box = { left: getLeft(x - width / 2), top: getTop(y + height / 2), width: toPixels(width), height: toPixels(height) };
+  const box = {
+    left: getLeft(x - width / 2),
+    top: getTop(y + height / 2),
+    width: toPixels(width),
+    height: toPixels(height),
+  };
   return (
     <View className="absolute justify-center" style={box}>
       <BoxContent shape={shape} />

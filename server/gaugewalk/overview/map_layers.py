@@ -55,6 +55,8 @@ class MapAlarmSerializer(MapItemSerializer):
     triggered_at = serializers.DateTimeField()
     is_acknowledged = serializers.BooleanField()
     tag_id = serializers.UUIDField()
+    unit = serializers.CharField()
+    data_type = serializers.ChoiceField(DataType.choices)
     device_id = serializers.UUIDField()
     device_name = serializers.CharField()
 
@@ -67,6 +69,8 @@ def get_alarms(user: User, site: Site) -> LayerRows:
         *("id", "alarm_id", "priority", "triggered_at", "tag_id"),
         name=F("alarm__name"),
         is_acknowledged=IsNull(F("ack_at"), False),
+        unit=F("tag__unit"),
+        data_type=F("tag__data_type"),
         device_id=F("tag__device_id"),
         device_name=F("tag__device__name"),
         x=F("tag__device__x"),

@@ -21,9 +21,17 @@ export function AnchorControls({ anchor, onChange }: AnchorControlsProps): React
   const { t } = useTranslation();
   const degrees = ((Math.round(toDegrees(anchor.yaw)) % 360) + 360) % 360;
   const rows = [
-    { field: 'z', name: t('hmi.anchor.height'), text: t('hmi.anchor.metres', { value: anchor.z.toFixed(1) }) },
+    {
+      field: 'z',
+      name: t('hmi.anchor.height'),
+      text: t('hmi.anchor.metres', { value: anchor.z.toFixed(1) }),
+    },
     { field: 'yaw', name: t('hmi.anchor.facing'), text: isolateLeftToRight(`${degrees}°`) },
-    { field: 'scale', name: t('hmi.anchor.size'), text: isolateLeftToRight(`${Math.round(anchor.scale * 100)}%`) },
+    {
+      field: 'scale',
+      name: t('hmi.anchor.size'),
+      text: isolateLeftToRight(`${Math.round(anchor.scale * 100)}%`),
+    },
   ] as const;
 
   return (

@@ -21,7 +21,9 @@ export function AnchorField({ value, onChange, error, name, panel, hint }: Ancho
   const navigation = useNavigation();
   const { data: sites } = useSites();
   const siteName = sites?.find(({ id }) => id === value?.site_id)?.name ?? t('hmi.onSite');
-  const summary = value ? t('hmi.anchor.summary', { site: siteName, height: value.z.toFixed(1) }) : t('hmi.anchor.none');
+  const summary = value
+    ? t('hmi.anchor.summary', { site: siteName, height: value.z.toFixed(1) })
+    : t('hmi.anchor.none');
 
   const openPlacement = () => {
     useAnchorRequestStore.setState({ request: { name, anchor: value, panel, onChange } });
@@ -49,5 +51,7 @@ export function StepAnchorField({ text, ...props }: FieldProps<Anchor | null> & 
   const { t } = useTranslation();
   const stepText = text.trim() || t('hmi.step.untitled');
   const [name = ''] = stepText.split('\n');
-  return <AnchorField {...props} name={name} panel={buildStepPanel(stepText)} hint={t('hmi.anchor.stepHint')} />;
+  return (
+    <AnchorField {...props} name={name} panel={buildStepPanel(stepText)} hint={t('hmi.anchor.stepHint')} />
+  );
 }

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { QueryFallback } from '@/components/ui/query-state';
-import { Section } from '@/components/ui/section';
 import { CardsSkeleton } from '@/components/ui/skeleton';
 import { useCreateHub } from '@/hooks/hmi/use-hubs';
 import { useAnchoredWidgets, useWidget } from '@/hooks/hmi/use-widgets';
+import { useNewId } from '@/hooks/use-new-id';
 import type { Schemas } from '@/lib/api/types';
 
 import { WidgetDetails } from './widget-details';
@@ -22,34 +23,46 @@ export function AnchoredWidgetSheetContent({ widgetId, onClose }: SheetContentPr
   return <WidgetDetails widget={query.data} onClose={onClose} />;
 }
 
-/** The content anchored on or beside a device, for a phone without AR. Hidden when there is none. */
-export function DeviceWidgetsSection({ deviceId }: { deviceId: string }): ReactNode {
+type DeviceProps = { device: Pick<Schemas['Device'], 'id' | 'name'> };
+
+/** The content anchored on or beside a device, for a phone without AR, and a shortcut to a hub of its tags. */
+export function DeviceHmiHeader({ device }: DeviceProps): ReactNode {
   const { t } = useTranslation();
-  const { data: widgets } = useAnchoredWidgets({ device_id: deviceId });
-  if (!widgets?.length) return null;
+  const { data: widgets = [] } = useAnchoredWidgets({ device_id: device.id });
+  const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <Section title={t('hmi.onSite')}>
-      <WidgetGrid widgets={widgets} />
-    </Section>
+    <View className="gap-3">
+      <View className="flex-row flex-wrap gap-2">
+        {widgets.length > 0 && (
+          <Chip
+            icon="arView"
+            label={`${t('hmi.onSite')} ${widgets.length}`}
+            isSelected={isOpen}
+            onPress={() => setIsOpen(!isOpen)}
+          />
+        )}
+        <DeviceHubChip device={device} />
+      </View>
+      {isOpen && <WidgetGrid widgets={widgets} />}
+    </View>
   );
 }
 
-export function DeviceHubButton({ device }: { device: Pick<Schemas['Device'], 'id' | 'name'> }): ReactNode {
+function DeviceHubChip({ device }: DeviceProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const id = useNewId();
   const createHub = useCreateHub({ isErrorInline: false });
-  const openHub = ({ id }: Schemas['Hub']) =>
-    navigation.navigate('Tabs', { screen: 'Hmi', params: { hubId: id } }, { pop: true });
+  const openHub = () => navigation.navigate('Tabs', { screen: 'Hmi', params: { hubId: id } }, { pop: true });
 
   return (
-    <Button
-      isCompact
-      variant="secondary"
+    <Chip
       icon="gauge"
-      label={t('hmi.makeHub')}
-      isLoading={createHub.isPending}
-      onPress={() => createHub.mutate({ name: device.name, device_id: device.id }, { onSuccess: openHub })}
+      label={createHub.isPending ? t('common.loading') : t('hmi.makeHub')}
+      onPress={() =>
+        createHub.mutate({ id, name: device.name, device_id: device.id }, { onSuccess: openHub })
+      }
     />
   );
 }

@@ -10,7 +10,11 @@ import type { FieldProps } from '@/hooks/use-validated-form';
 export type OrderItem = { id: string; title: string; subtitle?: string; onPress?: () => void };
 
 /** Rows with move buttons. `value` is the order of ids; items that it lacks come last. */
-export function OrderList({ items, value, onChange }: FieldProps<string[]> & { items: OrderItem[] }): ReactNode {
+export function OrderList({
+  items,
+  value,
+  onChange,
+}: FieldProps<string[]> & { items: OrderItem[] }): ReactNode {
   const { t } = useTranslation();
   const getRank = ({ id }: OrderItem) => (value.includes(id) ? value.indexOf(id) : value.length);
   const orderedItems = [...items].sort((first, second) => getRank(first) - getRank(second));

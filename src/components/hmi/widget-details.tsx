@@ -26,7 +26,13 @@ import { describeTag } from '@/lib/tag-values';
 type WidgetDetailsProps = { widget: Widget; /** Called before another screen opens. */ onClose?: () => void };
 
 /** Open while `widget` is defined. */
-export function WidgetSheet({ widget, onClose }: { widget: Widget | undefined; onClose: () => void }): ReactNode {
+export function WidgetSheet({
+  widget,
+  onClose,
+}: {
+  widget: Widget | undefined;
+  onClose: () => void;
+}): ReactNode {
   if (!widget) return null;
   return (
     <Sheet isOpen onClose={onClose} title={getWidgetTitle(widget)}>

@@ -59,8 +59,16 @@ export function GaugeFace({ reading }: FaceProps): ReactNode {
   );
 
   return (
-    <View className="items-center justify-center self-center pt-6" style={{ width: 128, minHeight: FACE_HEIGHT }}>
-      <Svg width={128} height={FACE_HEIGHT} viewBox="-64 -64 128 100" style={{ position: 'absolute', top: 0 }}>
+    <View
+      className="items-center justify-center self-center pt-6"
+      style={{ width: 128, minHeight: FACE_HEIGHT }}
+    >
+      <Svg
+        width={128}
+        height={FACE_HEIGHT}
+        viewBox="-64 -64 128 100"
+        style={{ position: 'absolute', top: 0 }}
+      >
         {renderArc([0, 1], GAUGE_RADIUS, colors.fill, 10)}
         {normalBand && fraction !== null && renderArc(normalBand, GAUGE_RADIUS + 10, colors.muted, 2)}
         {fraction !== null && renderArc([0, fraction], GAUGE_RADIUS, colors[reading.color], 10)}

@@ -30,7 +30,12 @@ export function KindField({ form }: FieldsProps): ReactNode {
     <Field label={t('hmi.kind')}>
       <View className="flex-row flex-wrap gap-2">
         {(Object.keys(WIDGET_ICONS) as WidgetKind[]).map((kind) => (
-          <Chip key={kind} label={t(`hmi.kinds.${kind}`)} isSelected={kind === value} onPress={() => onChange(kind)} />
+          <Chip
+            key={kind}
+            label={t(`hmi.kinds.${kind}`)}
+            isSelected={kind === value}
+            onPress={() => onChange(kind)}
+          />
         ))}
       </View>
     </Field>
@@ -117,7 +122,12 @@ export function LinkFields({ form }: FieldsProps): ReactNode {
     <>
       <SegmentedControl options={options} {...form.getFieldProps('linkTarget')} />
       {form.values.linkTarget === 'website' && (
-        <TextField kind="url" label={t('hmi.address')} placeholder="https://" {...form.getFieldProps('url')} />
+        <TextField
+          kind="url"
+          label={t('hmi.address')}
+          placeholder="https://"
+          {...form.getFieldProps('url')}
+        />
       )}
     </>
   );

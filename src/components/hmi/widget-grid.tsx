@@ -29,9 +29,16 @@ export function WidgetGrid({ widgets }: { widgets: Widget[] }): ReactNode {
     kind === 'trend' || kind === 'link' ? Math.min(2, columnCount) : 1;
 
   return (
-    <View className="-m-1.5 flex-row flex-wrap" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      className="-m-1.5 flex-row flex-wrap"
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {widgets.map((widget) => (
-        <View key={widget.id} className="p-1.5" style={{ width: `${(100 * getColumnSpan(widget)) / columnCount}%` }}>
+        <View
+          key={widget.id}
+          className="p-1.5"
+          style={{ width: `${(100 * getColumnSpan(widget)) / columnCount}%` }}
+        >
           <WidgetTile widget={widget} onPress={openWidget} />
         </View>
       ))}

@@ -46,7 +46,8 @@ function ValueTile({ widget }: { widget: ValueWidget }) {
   const getTrendTitle = (hours: number) =>
     t('hmi.trendTitle', {
       name,
-      duration: hours > 48 ? t('common.duration.days', { days: Math.round(hours / 24) }) : t('hmi.hours', { hours }),
+      duration:
+        hours > 48 ? t('common.duration.days', { days: Math.round(hours / 24) }) : t('hmi.hours', { hours }),
     });
 
   return (

@@ -5,13 +5,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { ModelViewer } from '@/components/models/model-viewer';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useMediaUri } from '@/hooks/media/use-media-uri';
 import { useColors } from '@/hooks/use-colors';
 import { getErrorMessage } from '@/lib/api/errors';
-import type { LocalMedia, Media } from '@/lib/files/local-media';
+import { isLocalMedia, type LocalMedia, type Media } from '@/lib/files/local-media';
+import { computeModelFit } from '@/lib/models/scene';
 import { getServices } from '@/services/registry';
 
 import { MEDIA_ICONS } from './media-thumbnail';
@@ -22,7 +24,7 @@ const FILL = { width: '100%', height: '100%' } as const;
 type MediaContentProps = { media: Media | LocalMedia; isAutoplaying?: boolean };
 type PlayerProps = MediaContentProps & { uri: string; onError: () => void };
 
-/** Fills its parent with an image, a video player or a PDF. It works offline if the file is on the phone. */
+/** Fills its parent with an image, a video player, a PDF or a model. It works offline if the file is on the phone. */
 export function MediaContent(props: MediaContentProps): ReactNode {
   return <LoadedContent key={props.media.id} {...props} />;
 }
@@ -75,7 +77,14 @@ function LoadedContent({ media, isAutoplaying }: MediaContentProps) {
     case 'pdf':
       return <PdfView uri={uri} title={media.name} onError={playerProps.onError} />;
     case 'model':
-      return <Placeholder media={media} text={media.name} />;
+      // The server measures a model, so one that awaits upload cannot be fitted yet.
+      if (isLocalMedia(media)) return <Placeholder media={media} text={media.name} />;
+      return (
+        <ModelViewer
+          label={media.name}
+          scene={{ parts: [], file: { uri, fit: computeModelFit(media), yaw: 0 } }}
+        />
+      );
   }
 }
 

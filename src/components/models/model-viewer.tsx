@@ -59,17 +59,34 @@ export function ModelViewer({ scene, label }: { scene: ModelScene; label: string
     <View className="flex-1">
       <View className="flex-1">
         {scene.file ? (
-          <ModelView scene={scene} orbit={orbit} backgroundColor={colors.card} onError={() => setHasFailed(true)} />
+          <ModelView
+            scene={scene}
+            orbit={orbit}
+            backgroundColor={colors.card}
+            onError={() => setHasFailed(true)}
+          />
         ) : (
           <MeshView parts={scene.parts} orbit={orbit} />
         )}
         <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
-          <View accessible role="img" aria-label={label} collapsable={false} style={StyleSheet.absoluteFill} />
+          <View
+            accessible
+            role="img"
+            aria-label={label}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+          />
         </GestureDetector>
       </View>
       <View className="flex-row justify-center gap-3 p-3" style={{ direction: 'ltr' }}>
         {controls.map(({ icon, name, change }) => (
-          <IconButton key={icon} icon={icon} variant="fill" label={t(`hmi.${name}`)} onPress={() => changeOrbit(change)} />
+          <IconButton
+            key={icon}
+            icon={icon}
+            variant="fill"
+            label={t(`hmi.${name}`)}
+            onPress={() => changeOrbit(change)}
+          />
         ))}
       </View>
     </View>

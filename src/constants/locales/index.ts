@@ -5,6 +5,7 @@ import { ar } from './ar';
 import { auth } from './auth';
 import { common } from './common';
 import { csv } from './csv';
+import { hmi } from './hmi';
 import { home } from './home';
 import { inbox } from './inbox';
 import { invoices } from './invoices';
@@ -36,6 +37,7 @@ export const STRINGS = {
   auth,
   common,
   csv,
+  hmi,
   home,
   inbox,
   invoices,

@@ -18,8 +18,12 @@ import { useReadingInputs } from './use-reading';
 const POSITION_STEP_M = 0.5;
 
 /** Returns, by media id, what AR can load each file from. A PDF shows as a card, so it needs none. */
-export function useMediaUris(items: (Schemas['Media'] | null)[]): Map<string | undefined, string | undefined> {
-  const mediaById = new Map(items.flatMap((media) => (media && media.kind !== 'pdf' ? [[media.id, media]] : [])));
+export function useMediaUris(
+  items: (Schemas['Media'] | null)[],
+): Map<string | undefined, string | undefined> {
+  const mediaById = new Map(
+    items.flatMap((media) => (media && media.kind !== 'pdf' ? [[media.id, media]] : [])),
+  );
   const results = useQueries({ queries: [...mediaById.values()].map((media) => createMediaUriQuery(media)) });
   return new Map([...mediaById.keys()].map((id, index) => [id, results[index]?.data?.uri]));
 }

@@ -7,7 +7,9 @@ import type { Widget } from '@/lib/hmi/widgets';
 
 const invalidates = ['hubs', 'widgets', 'map'];
 
-export function useAnchoredWidgets(filter: { site_id: string } | { device_id: string }): UseQueryResult<Widget[]> {
+export function useAnchoredWidgets(
+  filter: { site_id: string } | { device_id: string },
+): UseQueryResult<Widget[]> {
   return useQuery({
     queryKey: ['widgets', filter],
     queryFn: () =>

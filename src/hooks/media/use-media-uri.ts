@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { isLocalMedia, type LocalMedia, type Media } from '@/lib/files/local-media';
@@ -15,17 +15,17 @@ export type MediaUri = {
 };
 
 /** Prefers the copy on this phone. Otherwise an image or a video streams, and a PDF or a model downloads. */
-export function useMediaUri(media: Media | LocalMedia): MediaUri {
-  const queryClient = useQueryClient();
-  const [progress, setProgress] = useState(0);
+export function createMediaUriQuery(
+  media: Media | LocalMedia,
+  onProgress?: (progress: number) => void,
+): UseQueryOptions<Pick<MediaUri, 'uri' | 'isRemote'>> {
   const isStreamable = !isLocalMedia(media) && (media.kind === 'image' || media.kind === 'video');
-
-  const query = useQuery({
+  return {
     queryKey: ['media-uri', media.id, isLocalMedia(media)],
     queryFn: async ({ signal }) => {
       const copy = isStreamable
         ? await findStoredCopy(media)
-        : await ensureStoredCopy(media, { signal, onProgress: setProgress });
+        : await ensureStoredCopy(media, { signal, onProgress });
       if (copy) return { uri: copy.uri, isRemote: false };
       return { uri: isLocalMedia(media) ? undefined : resolveServerUrl(media.url), isRemote: true };
     },
@@ -33,7 +33,13 @@ export function useMediaUri(media: Media | LocalMedia): MediaUri {
     staleTime: Infinity,
     gcTime: 0,
     retry: false,
-  });
+  };
+}
+
+export function useMediaUri(media: Media | LocalMedia): MediaUri {
+  const queryClient = useQueryClient();
+  const [progress, setProgress] = useState(0);
+  const query = useQuery(createMediaUriQuery(media, setProgress));
 
   return {
     uri: query.data?.uri,

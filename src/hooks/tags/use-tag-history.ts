@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
 import { callApi } from '@/lib/api/client';
@@ -11,8 +11,8 @@ const REFETCH_INTERVAL_MS = 20_000;
 const SAMPLE_PAGE_SIZE = 10;
 
 /** A range that ends now is refetched while it is on screen. */
-export function useTagHistory(id: string, range: TimeRange): UseQueryResult<Trend> {
-  return useQuery({
+export function createTagHistoryQuery(id: string, range: TimeRange): UseQueryOptions<Trend> {
+  return {
     queryKey: ['tag-history', id, range],
     queryFn: async () => {
       const interval = resolveRange(range);
@@ -23,7 +23,11 @@ export function useTagHistory(id: string, range: TimeRange): UseQueryResult<Tren
       return { ...history, ...interval };
     },
     refetchInterval: typeof range === 'number' && REFETCH_INTERVAL_MS,
-  });
+  };
+}
+
+export function useTagHistory(id: string, range: TimeRange): UseQueryResult<Trend> {
+  return useQuery(createTagHistoryQuery(id, range));
 }
 
 /** Every change of a tag in `range`, newest first. */

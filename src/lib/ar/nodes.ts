@@ -1,10 +1,12 @@
 import type { Point3 } from './geometry';
+import type { Panel } from './panels';
 
 /** The data of each kind of scene content. Each kind has a renderer in the Viro adapter and in the stand-in. */
 export type ArNodeKinds = {
   /** A chevron that lies on the floor and points along `yaw`. */
   arrow: { opacity: number };
   label: { text: string };
+  panel: Panel;
 };
 
 export type ArNode<Kind extends keyof ArNodeKinds = keyof ArNodeKinds> = {

@@ -24,12 +24,18 @@ const MAX_STEP_LINE_COUNT = 8;
 
 type TextOptions = Partial<PanelBox> & { fontSize?: number; color?: ColorName; isBold?: boolean };
 
-function createText(text: string, { fontSize = 0.04, color = 'foreground', ...box }: TextOptions): PanelShape {
+function createText(
+  text: string,
+  { fontSize = 0.04, color = 'foreground', ...box }: TextOptions,
+): PanelShape {
   const defaultBox = { x: 0, y: 0, width: PANEL_SIZE - 2 * PADDING, height: fontSize * LINE_HEIGHT_RATIO };
   return { type: 'text', text, fontSize, color: colors[color], ...defaultBox, ...box };
 }
 
-function createRectangle(color: ColorName, box: Partial<PanelBox> & Pick<PanelBox, 'width' | 'height'>): PanelShape {
+function createRectangle(
+  color: ColorName,
+  box: Partial<PanelBox> & Pick<PanelBox, 'width' | 'height'>,
+): PanelShape {
   return { type: 'rectangle', color: colors[color], x: 0, y: 0, ...box };
 }
 
@@ -40,14 +46,24 @@ function createCard(width: number, height: number, shapes: PanelShape[]): Panel 
 function createValueTexts(reading: Reading, box: Partial<PanelBox> & { y: number }): PanelShape[] {
   const fontSize = reading.text.length > 5 ? 0.05 : 0.08;
   return [
-    createText(reading.text, { ...box, fontSize, isBold: true, color: reading.isLive ? 'foreground' : 'muted' }),
+    createText(reading.text, {
+      ...box,
+      fontSize,
+      isBold: true,
+      color: reading.isLive ? 'foreground' : 'muted',
+    }),
     createText(reading.unit, { ...box, y: box.y - 0.07, fontSize: 0.035, color: 'muted' }),
   ];
 }
 
 function createGaugeShapes(reading: Reading): PanelShape[] {
   const { fraction, normalBand } = reading;
-  const createArc = (range: [number, number], radius: number, color: ColorName, thickness: number): PanelShape => ({
+  const createArc = (
+    range: [number, number],
+    radius: number,
+    color: ColorName,
+    thickness: number,
+  ): PanelShape => ({
     type: 'line',
     points: computeGaugeArc(...range, radius).map(([x, y]) => [x, y - 0.05]),
     color: colors[color],
@@ -98,11 +114,21 @@ type ValueContent = { reading: Reading; trend?: Trend; uri?: string };
 
 export function buildValuePanel(widget: ValueWidget, { reading, trend, uri }: ValueContent): Panel {
   const title = createText(getWidgetTitle(widget), { y: 0.2, isBold: true });
-  const note = createText(reading.note ?? '', { y: -0.21, fontSize: 0.035, color: reading.isLive ? 'warning' : 'muted' });
+  const note = createText(reading.note ?? '', {
+    y: -0.21,
+    fontSize: 0.035,
+    color: reading.isLive ? 'warning' : 'muted',
+  });
   const strip = createPriorityStrip(widget.alarm_priority, PANEL_SIZE, PANEL_SIZE);
   const createValue = (y: number) =>
-    createText(formatReading(reading), { y, fontSize: 0.055, isBold: true, color: reading.isLive ? 'foreground' : 'muted' });
-  const createFrame = (shapes: PanelShape[]) => createCard(PANEL_SIZE, PANEL_SIZE, [title, ...shapes, note, ...strip]);
+    createText(formatReading(reading), {
+      y,
+      fontSize: 0.055,
+      isBold: true,
+      color: reading.isLive ? 'foreground' : 'muted',
+    });
+  const createFrame = (shapes: PanelShape[]) =>
+    createCard(PANEL_SIZE, PANEL_SIZE, [title, ...shapes, note, ...strip]);
 
   switch (widget.kind) {
     case 'gauge':
@@ -157,7 +183,12 @@ export function buildAlarmPanel(alarm: Schemas['MapAlarm'], reading: Reading): P
   return createCard(width, height, [
     createText(alarm.name, { y: 0.08, width: width - PADDING, isBold: true }),
     createText(formatReading(reading), { y: 0, fontSize: 0.07, isBold: true, color }),
-    createText(reading.note ?? alarm.device_name, { y: -0.085, width: width - PADDING, fontSize: 0.035, color: 'muted' }),
+    createText(reading.note ?? alarm.device_name, {
+      y: -0.085,
+      width: width - PADDING,
+      fontSize: 0.035,
+      color: 'muted',
+    }),
     ...createPriorityStrip(alarm.priority, width, height),
   ]);
 }
@@ -176,7 +207,9 @@ export function buildStepPanel(text: string): Panel {
   return createCard(STEP_WIDTH, height, [
     createRectangle('primary', { y: height / 2, width: STEP_WIDTH, height: 0.016 }),
     createText(heading, { y: bodyHeight / 2, width, height: headingHeight, fontSize: 0.052, isBold: true }),
-    ...(bodyHeight ? [createText(bodyLines.join('\n'), { y: -headingHeight / 2, width, height: bodyHeight })] : []),
+    ...(bodyHeight
+      ? [createText(bodyLines.join('\n'), { y: -headingHeight / 2, width, height: bodyHeight })]
+      : []),
   ]);
 }
 
@@ -191,7 +224,11 @@ export function buildAttachmentPanel(
   if (uri && kind === 'video') {
     const box = { ...MEDIA_BOX, height: (MEDIA_BOX.width * 9) / 16 };
     const panel = buildMediaPanel(title, { type: 'video', uri, isPlaying, ...box });
-    const hint = createText(t(isPlaying ? 'hmi.step.pause' : 'hmi.step.play'), { y: -0.21, fontSize: 0.032, color: 'muted' });
+    const hint = createText(t(isPlaying ? 'hmi.step.pause' : 'hmi.step.play'), {
+      y: -0.21,
+      fontSize: 0.032,
+      color: 'muted',
+    });
     return { ...panel, shapes: [...panel.shapes, hint] };
   }
   if (uri && media && kind === 'model') {

@@ -27,7 +27,11 @@ const SURFACE_CLEARANCE_M = 0.1;
 const MIN_HEIGHT_M = 0.4;
 const EYE_HEIGHT_M = 1.5;
 
-export function createPanelNode(id: string, panel: Panel, { x, y, z, yaw, scale }: Placement): ArNode<'panel'> {
+export function createPanelNode(
+  id: string,
+  panel: Panel,
+  { x, y, z, yaw, scale }: Placement,
+): ArNode<'panel'> {
   return { kind: 'panel', id, position: { x, y, z }, yaw, scale, ...panel };
 }
 
@@ -63,7 +67,12 @@ export function placeInRoom(viewer: Pose, index: number, count: number): Placeme
 }
 
 /** Lays a step's `count` attachments out in rows above its card, and returns the pose of one. */
-export function placeAttachment(step: Placement, stepHeight: number, index: number, count: number): Placement {
+export function placeAttachment(
+  step: Placement,
+  stepHeight: number,
+  index: number,
+  count: number,
+): Placement {
   const columnCount = Math.min(count, ATTACHMENT_COLUMN_COUNT);
   const row = Math.floor(index / columnCount);
   const offset = {

@@ -30,7 +30,14 @@ export type ReadingInput = {
   lastSeenText: string | null;
 };
 
-export const DEFAULT_SCALE: Scale = { min: 0, max: 100, normal_min: null, normal_max: null, unit: '', precision: 1 };
+export const DEFAULT_SCALE: Scale = {
+  min: 0,
+  max: 100,
+  normal_min: null,
+  normal_max: null,
+  unit: '',
+  precision: 1,
+};
 
 const NO_VALUE = '—';
 const PRIORITY_COLORS: ColorName[] = ['priority-1', 'priority-2', 'priority-3', 'priority-4'];
@@ -80,7 +87,9 @@ export function computeAlarmReading(alarm: Schemas['MapAlarm'], input: ReadingIn
   const config = { ...DEFAULT_SCALE, unit: alarm.unit };
   const reading = computeReading({ config, tag: alarm, alarm_priority: alarm.priority }, input);
   const value = input.sample?.value ?? null;
-  return reading.fraction === null || value === null ? reading : { ...reading, text: formatBareValue(value, alarm) };
+  return reading.fraction === null || value === null
+    ? reading
+    : { ...reading, text: formatBareValue(value, alarm) };
 }
 
 export function formatReading({ text, unit }: Reading): string {

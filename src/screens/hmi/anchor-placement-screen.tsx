@@ -18,7 +18,13 @@ import { useArSession } from '@/hooks/ar/use-ar-session';
 import { useViewerPoint } from '@/hooks/hmi/use-panels';
 import type { Schemas } from '@/lib/api/types';
 import { getSitePose } from '@/lib/ar/session-state';
-import { createAnchor, createPanelNode, placeAtSurface, turnToViewer, type Anchor } from '@/lib/hmi/placement';
+import {
+  createAnchor,
+  createPanelNode,
+  placeAtSurface,
+  turnToViewer,
+  type Anchor,
+} from '@/lib/hmi/placement';
 import { showToast } from '@/lib/toast';
 import { useAnchorRequestStore, type AnchorRequest } from '@/stores/anchor-request-store';
 
@@ -86,13 +92,22 @@ function MapPlacement({
     <Screen
       title={t('hmi.anchor.label')}
       subtitle={request.name}
-      actions={request.anchor && <IconButton icon="delete" label={t('hmi.anchor.remove')} onPress={() => onFinish(null)} />}
+      actions={
+        request.anchor && (
+          <IconButton icon="delete" label={t('hmi.anchor.remove')} onPress={() => onFinish(null)} />
+        )
+      }
       footer={
         <View className="flex-1 gap-3">
           {anchor && <AnchorControls anchor={anchor} onChange={onChange} />}
           <View className="flex-row gap-3">
             <Button variant="secondary" icon="arView" label={t('hmi.anchor.inAr')} onPress={onSwitchView} />
-            <Button label={t('hmi.anchor.use')} isDisabled={!anchor} onPress={() => onFinish(anchor)} className="flex-1" />
+            <Button
+              label={t('hmi.anchor.use')}
+              isDisabled={!anchor}
+              onPress={() => onFinish(anchor)}
+              className="flex-1"
+            />
           </View>
         </View>
       }

@@ -84,7 +84,11 @@ function HubActions({ hub, isOwner, canReorder }: HubActionsProps) {
   return (
     <>
       {hub && (
-        <IconButton icon="arView" label={t('hmi.viewInRoom')} onPress={() => navigation.navigate('HubRoom', { hubId: hub.id })} />
+        <IconButton
+          icon="arView"
+          label={t('hmi.viewInRoom')}
+          onPress={() => navigation.navigate('HubRoom', { hubId: hub.id })}
+        />
       )}
       {ownHubId && (
         <IconButton
@@ -102,7 +106,11 @@ function HubActions({ hub, isOwner, canReorder }: HubActionsProps) {
             onPress: () => navigation.navigate('HubEditor', { hubId: ownHubId }),
           },
           { icon: 'arView', label: t('hmi.siteAr'), onPress: () => navigation.navigate('SiteAr') },
-          canReorder && { icon: 'list', label: t('hmi.orderHubs'), onPress: () => navigation.navigate('HubOrder') },
+          canReorder && {
+            icon: 'list',
+            label: t('hmi.orderHubs'),
+            onPress: () => navigation.navigate('HubOrder'),
+          },
         ]}
       />
     </>

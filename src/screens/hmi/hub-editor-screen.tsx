@@ -54,7 +54,9 @@ function HubForm({ hub }: { hub: Schemas['Hub'] }) {
       form={form}
       submitLabel={t('common.save')}
       isDeleting={deleteHub.isPending}
-      actions={<DeleteButton id={hub.id} name={hub.name} consequence={t('hmi.deleteHubBody')} mutation={deleteHub} />}
+      actions={
+        <DeleteButton id={hub.id} name={hub.name} consequence={t('hmi.deleteHubBody')} mutation={deleteHub} />
+      }
     >
       <TextField label={t('common.name')} {...form.getFieldProps('name')} />
       {items.length > 0 && (

@@ -45,13 +45,17 @@ function HubRoom({ hub }: { hub: Schemas['Hub'] }) {
   useEffect(
     () =>
       session.store.subscribe((state) =>
-        setOrigin((current) => state.camera && (current ?? (getIsTracking(state) ? state.camera.pose : null))),
+        setOrigin(
+          (current) => state.camera && (current ?? (getIsTracking(state) ? state.camera.pose : null)),
+        ),
       ),
     [session],
   );
 
   const nodes = origin
-    ? items.map(({ widget, panel }, index) => createPanelNode(widget.id, panel, placeInRoom(origin, index, items.length)))
+    ? items.map(({ widget, panel }, index) =>
+        createPanelNode(widget.id, panel, placeInRoom(origin, index, items.length)),
+      )
     : [];
   const hint = pageCount > 1 ? t('hmi.page', { number: pageIndex + 1, total: pageCount }) : t('hmi.roomHint');
   const renderPageButton = (icon: 'back' | 'forward', targetIndex: number) =>
@@ -78,7 +82,12 @@ function HubRoom({ hub }: { hub: Schemas['Hub'] }) {
         <OfflineBanner />
         <View className="flex-row items-center gap-3">
           {renderPageButton('back', pageIndex - 1)}
-          <Button icon="arView" label={t('hmi.placeHere')} onPress={() => setOrigin(null)} className="flex-1" />
+          <Button
+            icon="arView"
+            label={t('hmi.placeHere')}
+            onPress={() => setOrigin(null)}
+            className="flex-1"
+          />
           {renderPageButton('forward', pageIndex + 1)}
         </View>
       </ArView>

@@ -15,7 +15,10 @@ import { useValidatedForm } from '@/hooks/use-validated-form';
 import type { Schemas } from '@/lib/api/types';
 import { confirmAction } from '@/stores/confirmation-store';
 
-const sharingSchema = z.object({ shared_user_ids: z.array(z.string()), shared_group_ids: z.array(z.string()) });
+const sharingSchema = z.object({
+  shared_user_ids: z.array(z.string()),
+  shared_group_ids: z.array(z.string()),
+});
 
 export function HubSharingScreen({ route }: StaticScreenProps<{ hubId: string }>): ReactNode {
   const { t } = useTranslation();

@@ -29,7 +29,11 @@ export function NewHubScreen(): ReactNode {
 
   return (
     <FormScreen title={t('hmi.newHub')} form={form} submitLabel={t('hmi.createHub')}>
-      <TextField label={t('common.name')} placeholder={t('hmi.hubPlaceholder')} {...form.getFieldProps('name')} />
+      <TextField
+        label={t('common.name')}
+        placeholder={t('hmi.hubPlaceholder')}
+        {...form.getFieldProps('name')}
+      />
       <DeviceField
         label={t('hmi.startFromDevice')}
         hint={t('hmi.startFromDeviceHint')}

@@ -72,14 +72,19 @@ function SiteArView({ site }: { site: Schemas['Site'] }) {
   });
   const items = [
     ...alarms.map(({ id, name }) => ({ id, label: name, icon: 'alarm' as const })),
-    ...widgets.map((widget) => ({ id: widget.id, label: getWidgetTitle(widget), icon: WIDGET_ICONS[widget.kind] })),
+    ...widgets.map((widget) => ({
+      id: widget.id,
+      label: getWidgetTitle(widget),
+      icon: WIDGET_ICONS[widget.kind],
+    })),
   ];
 
   const openItem = (id: string) => {
     if (alarms.some((alarm) => alarm.id === id)) navigation.navigate('AlarmEvent', { eventId: id });
     else setOpenId(id);
   };
-  const showMap = () => navigation.navigate('Tabs', { screen: 'Map', params: { siteId: site.id } }, { pop: true });
+  const showMap = () =>
+    navigation.navigate('Tabs', { screen: 'Map', params: { siteId: site.id } }, { pop: true });
 
   return (
     <>

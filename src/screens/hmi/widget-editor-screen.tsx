@@ -133,7 +133,14 @@ function WidgetForm({ title, widget, hubId }: { title: string; widget: Widget | 
         {...form.getFieldProps('title')}
       />
       {hasScale && <ScaleFields form={form} />}
-      {canAnchor && previewItem && (<AnchorField name={getWidgetTitle(previewWidget)} panel={previewItem.panel} hint={t('hmi.anchor.hint')} {...form.getFieldProps('anchor')} />)}
+      {canAnchor && previewItem && (
+        <AnchorField
+          name={getWidgetTitle(previewWidget)}
+          panel={previewItem.panel}
+          hint={t('hmi.anchor.hint')}
+          {...form.getFieldProps('anchor')}
+        />
+      )}
     </FormScreen>
   );
 }

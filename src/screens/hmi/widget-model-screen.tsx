@@ -32,7 +32,11 @@ export function WidgetModelScreen({ route }: StaticScreenProps<{ widgetId: strin
       {(widget) => (
         <Screen title={widget ? getWidgetTitle(widget) : t('hmi.kinds.model3d')}>
           {widget?.kind === 'model3d' &&
-            (widget.media ? <UploadedModel widget={widget} media={widget.media} /> : <LiveModel widget={widget} />)}
+            (widget.media ? (
+              <UploadedModel widget={widget} media={widget.media} />
+            ) : (
+              <LiveModel widget={widget} />
+            ))}
         </Screen>
       )}
     </QueryScreen>
@@ -46,7 +50,10 @@ function UploadedModel({ widget, media }: { widget: ModelWidget; media: Schemas[
   return (
     <LiveModel widget={widget} uri={uri}>
       {!uri && (
-        <Notice tone={error ? 'error' : 'neutral'} text={error ? getErrorMessage(error) : t('common.loading')}>
+        <Notice
+          tone={error ? 'error' : 'neutral'}
+          text={error ? getErrorMessage(error) : t('common.loading')}
+        >
           {error && <Button isCompact variant="secondary" label={t('common.retry')} onPress={retry} />}
         </Notice>
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EventHistoryList } from '@/components/alarms/alarm-lists';
 import { ShareButton } from '@/components/messages/share-button';
+import { DeviceHmiHeader } from '@/components/hmi/anchored-content';
 import { TagCard } from '@/components/tags/tag-card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -60,17 +61,18 @@ function DeviceDetail({ device }: { device: Schemas['Device'] }) {
       }
       toolbar={<SegmentedControl options={listOptions} value={listName} onChange={setListName} />}
     >
-      {listName === 'tags' && <DeviceTagList deviceId={device.id} />}
+      {listName === 'tags' && <DeviceTagList device={device} />}
       {listName === 'alarms' && <EventHistoryList filter={{ device_id: device.id }} isFiltered={false} />}
     </Screen>
   );
 }
 
-function DeviceTagList({ deviceId }: { deviceId: string }) {
+function DeviceTagList({ device }: { device: Schemas['Device'] }) {
   const { t } = useTranslation();
   return (
     <ItemList
-      query={useTags({ device_id: deviceId })}
+      query={useTags({ device_id: device.id })}
+      header={<DeviceHmiHeader device={device} />}
       renderItem={(tag) => <TagCard tag={tag} hasDeviceName={false} hasSparkline />}
       emptyState={
         <EmptyState icon="sensor" title={t('tags.emptyTagsTitle')} body={t('tags.emptyDeviceTagsBody')} />

@@ -6,6 +6,7 @@ import { deviceCrashReporter } from './crash-reporter';
 import { deviceDatePicker } from './date-picker';
 import { deviceFiles } from './files';
 import { deviceMediaPicker } from './media-picker';
+import { DeviceModelView } from './model-view';
 import { deviceNotifications } from './notifications';
 import { DevicePdfView } from './pdf-view';
 import { deviceSecureStorage } from './secure-storage';
@@ -20,6 +21,7 @@ export const deviceServices: Services = {
   datePicker: deviceDatePicker,
   files: deviceFiles,
   mediaPicker: deviceMediaPicker,
+  ModelView: DeviceModelView,
   PdfView: DevicePdfView,
   notifications: deviceNotifications,
   location: deviceLocation,

@@ -18,7 +18,9 @@ ViroAnimations.registerAnimations(
 
 function ViroPart({ part }: { part: ModelPart }) {
   const { faces, position, color, opacity = 1, heightScale = 1, rotation, spinRate = 0 } = part;
-  const angles = (['x', 'y', 'z'] as const).map((axis) => (rotation?.axis === axis ? toDegrees(rotation.angle) : 0));
+  const angles = (['x', 'y', 'z'] as const).map((axis) =>
+    rotation?.axis === axis ? toDegrees(rotation.angle) : 0,
+  );
   const animatedRate = SPIN_RATES.find((rate) => rate >= spinRate) ?? SPIN_RATES.at(-1);
 
   return (
@@ -29,7 +31,11 @@ function ViroPart({ part }: { part: ModelPart }) {
         opacity={opacity}
         // Translucent parts are drawn last, so that what they enclose shows through.
         renderingOrder={opacity < 1 ? 1 : 0}
-        animation={spinRate > 0 ? { name: `spin${animatedRate}`, run: true, loop: true, interruptible: true } : undefined}
+        animation={
+          spinRate > 0
+            ? { name: `spin${animatedRate}`, run: true, loop: true, interruptible: true }
+            : undefined
+        }
       />
     </ViroNode>
   );

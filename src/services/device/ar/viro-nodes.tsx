@@ -5,6 +5,8 @@ import { LIGHT_COLORS } from '@/constants/colors';
 import { toViroFacing, toViroPoint } from '@/lib/ar/coordinates';
 import { ARROW_OUTLINE, ARROW_THICKNESS_M, type ArNode, type ArNodeKinds } from '@/lib/ar/nodes';
 
+import { PanelNode } from './viro-panel';
+
 // ViroText lays out at about 100 points a metre; it is drawn large and scaled down to stay sharp.
 const TEXT_SCALE = 0.25;
 const LABEL_HEIGHT_M = 0.2;
@@ -48,6 +50,7 @@ function LabelNode({ node }: { node: ArNode<'label'> }) {
 const RENDERERS: { [Kind in keyof ArNodeKinds]: ComponentType<{ node: ArNode<Kind> }> } = {
   arrow: ArrowNode,
   label: LabelNode,
+  panel: PanelNode,
 };
 
 type ViroSceneNodeProps = { node: ArNode; onPress?: (nodeId: string) => void };

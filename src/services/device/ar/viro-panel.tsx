@@ -24,7 +24,9 @@ function ShapeContent({ shape }: { shape: PanelShape }) {
         />
       );
     case 'rectangle':
-      return <ViroQuad width={shape.width} height={shape.height} materials={getMaterial(shape.color, 'flat')} />;
+      return (
+        <ViroQuad width={shape.width} height={shape.height} materials={getMaterial(shape.color, 'flat')} />
+      );
     case 'text':
       return (
         <ViroText
@@ -43,9 +45,24 @@ function ShapeContent({ shape }: { shape: PanelShape }) {
         />
       );
     case 'image':
-      return <ViroImage source={{ uri: shape.uri }} width={shape.width} height={shape.height} resizeMode="ScaleToFit" />;
+      return (
+        <ViroImage
+          source={{ uri: shape.uri }}
+          width={shape.width}
+          height={shape.height}
+          resizeMode="ScaleToFit"
+        />
+      );
     case 'video':
-      return <ViroVideo source={{ uri: shape.uri }} width={shape.width} height={shape.height} paused={!shape.isPlaying} loop />;
+      return (
+        <ViroVideo
+          source={{ uri: shape.uri }}
+          width={shape.width}
+          height={shape.height}
+          paused={!shape.isPlaying}
+          loop
+        />
+      );
     case 'model':
       return (
         <ViroNode scale={[shape.width, shape.width, shape.width]}>
