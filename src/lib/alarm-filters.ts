@@ -36,6 +36,6 @@ export function buildEventQuery(
   return { ...query, start_time: startOfDay(subDays(currentTime, dayCount - 1)).toISOString() };
 }
 
-export function hasFilters(query: QueryOf<'/alarm-events'>): boolean {
-  return Object.values(query).some((value) => value !== undefined && value !== 'open');
+export function hasFilters({ state = 'open', ...query }: QueryOf<'/alarm-events'>): boolean {
+  return state !== 'open' || Object.values(query).some((value) => value !== undefined);
 }

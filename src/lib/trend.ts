@@ -18,6 +18,13 @@ export function splitIntoRuns({ buckets, bucket_seconds }: Schemas['History']): 
   return runs;
 }
 
+/** Ends `trend` with the live `value`, which the last bucket's mean trails. */
+export function appendLiveValue(trend: Trend, value: number): Trend {
+  const ts = new Date(trend.endTime - (trend.bucket_seconds * 1000) / 2).toISOString();
+  const bucket = { ts, min: value, max: value, mean: value, sample_count: 1, has_gap: false };
+  return { ...trend, buckets: [...trend.buckets, bucket] };
+}
+
 /** Buckets are of equal duration, so `mean` weights a steady hour like a busy one. */
 export function summarizeTrend({ buckets }: Schemas['History']): Omit<TrendPoint, 'time'> | undefined {
   if (buckets.length === 0) return undefined;

@@ -29,6 +29,19 @@ test('a bad value has no number', () => {
   expect(screen.queryByText(/85/)).toBeNull();
 });
 
+test('a stale value has no number, and says since when', () => {
+  receiveSample(85.2, 'good');
+
+  act(() =>
+    applyTagUpdates([
+      { tag_id: 'tag-1', ts: new Date().toISOString(), value: null, quality: 'bad', is_stale: true },
+    ]),
+  );
+
+  expect(screen.getByText(/^Stale since \d\d:\d\d$/)).toBeOnTheScreen();
+  expect(screen.queryByText(/85/)).toBeNull();
+});
+
 test('offline, the last value is shown with the time it was seen', () => {
   receiveSample(85.2, 'good');
   act(recordDisconnection);

@@ -1,11 +1,11 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from django.utils import timezone
 
 from dev.ports import MODBUS_PORT, MQTT_PORT, OPCUA_PORT
 from dev.simulator import modbus_server, mqtt_server
 from dev.simulator.opcua_server import get_node_id
-from dev.simulator.plant import MODBUS_SIGNALS, MQTT_SIGNALS, SIGNALS, Signal
+from dev.simulator.plant import MODBUS_SIGNALS, MQTT_SIGNALS, SIGNALS, Signal, SignalValue
 from gaugewalk.accounts.models import Organization
 from gaugewalk.sites.models import Device
 from gaugewalk.telemetry.models import DataSource, SourceKind, Tag
@@ -55,4 +55,18 @@ def _seed_tags(source: DataSource, node_ids: dict[Signal, str]) -> None:
             unit=signal.unit,
             data_type=signal.data_type,
         )
-        store_samples([Sample(tag.id, ts, signal.compute_value(ts.timestamp()), GOOD) for ts in timestamps])
+        if signal.data_type == "number":
+            values = {ts: signal.compute_value(ts.timestamp()) for ts in timestamps}
+        else:
+            values = _build_state_changes(signal.nominal_value, start_time)
+        store_samples([Sample(tag.id, ts, value, GOOD) for ts, value in values.items()])
+
+
+def _build_state_changes(nominal_value: SignalValue, start_time: datetime) -> dict[datetime, SignalValue]:
+    """Return the changes of a state that leaves `nominal_value` for 90 minutes a day."""
+    other_value = not nominal_value if isinstance(nominal_value, bool) else "Manual"
+    values = {start_time: nominal_value}
+    for day_index in range(HISTORY_DURATION.days):
+        change_time = start_time + timedelta(days=day_index, hours=15)
+        values |= {change_time: other_value, change_time + timedelta(minutes=90): nominal_value}
+    return values

@@ -3,6 +3,8 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from itertools import groupby
+from typing import NamedTuple
 
 from gaugewalk.alarms.evaluator import AlarmEvaluator, AlarmPhase, PhaseChange
 from gaugewalk.alarms.rules import AlarmRule
@@ -14,6 +16,15 @@ from gaugewalk.telemetry.selectors import iterate_samples
 REPLAY_DURATION = timedelta(days=7)
 # Excursions that a chart cannot draw apart are returned as one period.
 MAX_PERIOD_COUNT = 200
+# Skipping samples costs one more query, which takes as long as evaluating about this many.
+MIN_SKIPPED_SAMPLE_COUNT = 300
+
+
+class Minute(NamedTuple):
+    ts: datetime
+    row_count: int
+    # Its samples and those of the minute before are all good and in one zone, so they change no phase.
+    is_redundant: bool
 
 
 @dataclass
@@ -72,26 +83,28 @@ def _evaluate_history(
 def _find_relevant_ranges(
     tag: Tag, rule: AlarmRule, start_time: datetime, end_time: datetime
 ) -> Iterator[tuple[datetime, datetime]]:
-    """Yield the time ranges whose samples can change the alarm's phase.
+    """Yield the range from `start_time` to `end_time`, without its long runs of redundant minutes."""
+    range_start = start_time
+    minutes = _classify_minutes(tag, rule, start_time, end_time)
+    for is_redundant, group in groupby(minutes, key=lambda minute: minute.is_redundant):
+        run = list(group)
+        if is_redundant and sum(minute.row_count for minute in run) >= MIN_SKIPPED_SAMPLE_COUNT:
+            yield range_start, run[0].ts
+            range_start = run[-1].ts + MINUTE
+    yield range_start, end_time
 
-    A minute cannot if its samples and those of the minute before are all good and all in one zone.
-    """
-    rollups = Rollup.objects.filter(
+
+def _classify_minutes(
+    tag: Tag, rule: AlarmRule, start_time: datetime, end_time: datetime
+) -> Iterator[Minute]:
+    rows = Rollup.objects.filter(
         tag_id=tag.id,
         period_seconds=MINUTE.seconds,
         ts__gte=ceil_time(start_time, MINUTE),
         ts__lte=min(end_time, get_rolled_up_until(tag)) - MINUTE,
-    )
-    rows = rollups.order_by("ts").values_list("ts", "min_value", "max_value", "bad_count", "uncertain_count")
-    range_start, previous_zone = start_time, None
-    is_range_relevant = True
-    for ts, min_value, max_value, bad_count, uncertain_count in rows:
+    ).values_list("ts", "row_count", "min_value", "max_value", "bad_count", "uncertain_count")
+    previous_zone = None
+    for ts, row_count, min_value, max_value, bad_count, uncertain_count in rows.order_by("ts"):
         zone = None if bad_count or uncertain_count else rule.get_common_zone(min_value, max_value)
-        if zone is not None and zone == previous_zone:
-            if is_range_relevant:
-                yield range_start, ts
-            range_start, is_range_relevant = ts + MINUTE, False
-        else:
-            is_range_relevant = True
+        yield Minute(ts, row_count, is_redundant=zone is not None and zone == previous_zone)
         previous_zone = zone
-    yield range_start, end_time

@@ -5,10 +5,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { useLiveSample } from '@/hooks/realtime/use-live-sample';
+import { useIsOffline } from '@/hooks/realtime/use-socket';
 import { useTagHistory } from '@/hooks/tags/use-tag-history';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { TagFormat } from '@/lib/tag-values';
 import type { Interval, TimeRange } from '@/lib/time-range';
+import { appendLiveValue } from '@/lib/trend';
 
 import { CHART_HEIGHT, TrendChart, type ChartLimit } from './trend-chart';
 
@@ -23,8 +26,13 @@ type RangeChartProps = {
 export function RangeChart({ tag, range, ...chartProps }: RangeChartProps): ReactNode {
   const { t } = useTranslation();
   const { data: trend, error, refetch } = useTagHistory(tag.id, range);
+  const liveValue = useLiveSample(tag.id)?.value ?? null;
+  const isLive = !useIsOffline() && typeof range === 'number' && liveValue !== null;
 
-  if (trend?.buckets.length) return <TrendChart trend={trend} tag={tag} {...chartProps} />;
+  if (trend?.buckets.length) {
+    const liveTrend = isLive ? appendLiveValue(trend, Number(liveValue)) : trend;
+    return <TrendChart trend={liveTrend} tag={tag} isLive={isLive} {...chartProps} />;
+  }
   return (
     <View className="justify-center" style={{ minHeight: CHART_HEIGHT }}>
       {trend || error ? (

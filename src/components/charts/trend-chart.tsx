@@ -8,6 +8,7 @@ import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { isolateLeftToRight } from '@/lib/numbers';
 import { formatBareValue, formatValue, type TagFormat } from '@/lib/tag-values';
 import { DAY_MS, type Interval } from '@/lib/time-range';
 import { findNearestPoint, getValueDomain, splitIntoRuns, type Trend, type TrendPoint } from '@/lib/trend';
@@ -24,12 +25,20 @@ type TrendChartProps = {
   trend: Trend;
   tag: TagFormat;
   limit?: ChartLimit;
+  /** Marks the last point as the current value. */
+  isLive?: boolean;
   /** Periods in alarm. */
   highlights?: Interval[];
 };
 
 /** The mean as a line over the min–max band. Touching it reads a value. It never mirrors. */
-export function TrendChart({ trend, tag, limit, highlights = [] }: TrendChartProps): ReactNode {
+export function TrendChart({
+  trend,
+  tag,
+  limit,
+  isLive = false,
+  highlights = [],
+}: TrendChartProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTimestamp } = useDateFormat();
   const colors = useColors();
@@ -62,7 +71,7 @@ export function TrendChart({ trend, tag, limit, highlights = [] }: TrendChartPro
     (point) => getY(point.max),
   ).curve(curve);
   const timePattern = trend.endTime - trend.startTime > 2 * DAY_MS ? 'd MMM' : 'HH:mm';
-  const markedPoint = touchedPoint ?? points.at(-1);
+  const markedPoint = touchedPoint ?? (isLive ? points.at(-1) : undefined);
   const describePoint = ({ min, max, time }: TrendPoint) => {
     const values = new Set([min, max].map((value) => formatValue(value, tag)));
     return `${[...values].join(' – ')} · ${formatTimestamp(time)}`;
@@ -153,9 +162,14 @@ export function TrendChart({ trend, tag, limit, highlights = [] }: TrendChartPro
               />
             )}
           </Svg>
-          <ChartLabel x={0} y={0} text={tag.unit} />
+          <ChartLabel x={0} y={0} text={isolateLeftToRight(tag.unit)} />
           {valueTicks.map((tick) => (
-            <ChartLabel key={tick} x={0} y={getY(tick) - 8} text={formatBareValue(tick, tag)} />
+            <ChartLabel
+              key={tick}
+              x={0}
+              y={getY(tick) - 8}
+              text={isolateLeftToRight(formatBareValue(tick, tag))}
+            />
           ))}
           {getX.ticks(4).map((tick) => (
             <ChartLabel

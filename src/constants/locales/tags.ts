@@ -33,6 +33,7 @@ export const tags = {
     badSignalNotice: 'The source isn’t sending a usable value, so limit alarms can’t trigger.',
     noData: 'No data',
     openDevice: 'Open device',
+    openSource: 'Open data source',
     exportRange: 'Export this period as CSV',
     customRange: {
       title: 'Choose a period',
@@ -58,6 +59,7 @@ export const tags = {
       alarms: 'Alarms',
       work: 'Work',
     },
+    newWorkOrder: 'Work order',
     noWorkTitle: 'No work orders',
     noWorkBody: 'Work orders for this device show up here.',
     storage: {
@@ -129,6 +131,7 @@ export const tags = {
     badSignalNotice: 'المصدر لا يرسل قيمة صالحة، فلا يمكن أن تنطلق إنذارات الحدود.',
     noData: 'لا توجد بيانات',
     openDevice: 'فتح المعدة',
+    openSource: 'فتح مصدر البيانات',
     exportRange: 'تصدير هذه الفترة بصيغة CSV',
     customRange: {
       title: 'اختر فترة',
@@ -154,6 +157,7 @@ export const tags = {
       alarms: 'الإنذارات',
       work: 'العمل',
     },
+    newWorkOrder: 'أمر عمل',
     noWorkTitle: 'لا توجد أوامر عمل',
     noWorkBody: 'تظهر هنا أوامر العمل الخاصة بهذه المعدة.',
     storage: {

@@ -10,7 +10,9 @@ import { PriorityBadge } from '@/components/alarms/priority-badge';
 import { ShelveButton } from '@/components/alarms/shelve-button';
 import { TagTrend } from '@/components/charts/tag-trend';
 import { ShareButton } from '@/components/messages/share-button';
+import { DeviceLocationActions } from '@/components/map/location-actions';
 import { LiveValue } from '@/components/tags/live-value';
+import { WorkOrderTile } from '@/components/tags/work-order-tile';
 import { ActionSheetButton } from '@/components/ui/action-sheet';
 import { Card, CardHeader } from '@/components/ui/card';
 import { QueryScreen } from '@/components/ui/query-state';
@@ -114,6 +116,9 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
           </View>
           <TagTrend tag={tag} limit={getAlarmLimit(event)} initialRange={getEventRange(event, currentTime)} />
         </Card>
+        <DeviceLocationActions deviceId={tag.device_id}>
+          {canEdit && <WorkOrderTile deviceId={tag.device_id ?? undefined} description={event.alarm_name} />}
+        </DeviceLocationActions>
         {event.corrective_action ? (
           <Card className="!gap-1">
             <Text role="heading" variant="strong">

@@ -1,11 +1,15 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EventHistoryList } from '@/components/alarms/alarm-lists';
 import { ShareButton } from '@/components/messages/share-button';
 import { DeviceHmiHeader } from '@/components/hmi/anchored-content';
+import { LocationActions } from '@/components/map/location-actions';
+import { DeviceWorkList } from '@/components/tags/device-work-list';
 import { TagCard } from '@/components/tags/tag-card';
+import { WorkOrderTile } from '@/components/tags/work-order-tile';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { ItemList } from '@/components/ui/item-list';
@@ -17,9 +21,10 @@ import { useAlarmEvents } from '@/hooks/alarms/use-alarm-events';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { useDevice } from '@/hooks/tags/use-devices';
 import { useTags } from '@/hooks/tags/use-tags';
+import { useWorkOrders } from '@/hooks/work/use-work-orders';
 import type { Schemas } from '@/lib/api/types';
 
-const LIST_NAMES = ['tags', 'alarms'] as const;
+const LIST_NAMES = ['tags', 'alarms', 'work'] as const;
 
 export function DeviceScreen({ route }: StaticScreenProps<{ deviceId: string }>): ReactNode {
   const { t } = useTranslation();
@@ -36,8 +41,9 @@ function DeviceDetail({ device }: { device: Schemas['Device'] }) {
   const canEdit = useHasRole(MANAGEMENT_ROLES);
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('tags');
   const { data: openEvents } = useAlarmEvents({ device_id: device.id, state: 'open' });
+  const { data: openWorkOrders } = useWorkOrders({ device_id: device.id, state: 'open' });
 
-  const counts = { tags: 0, alarms: openEvents?.length };
+  const counts = { tags: 0, alarms: openEvents?.length, work: openWorkOrders?.length };
   const listOptions = LIST_NAMES.map((value) => ({
     value,
     label: `${t(`tags.deviceLists.${value}`)} ${counts[value] || ''}`.trim(),
@@ -63,16 +69,25 @@ function DeviceDetail({ device }: { device: Schemas['Device'] }) {
     >
       {listName === 'tags' && <DeviceTagList device={device} />}
       {listName === 'alarms' && <EventHistoryList filter={{ device_id: device.id }} isFiltered={false} />}
+      {listName === 'work' && <DeviceWorkList deviceId={device.id} />}
     </Screen>
   );
 }
 
 function DeviceTagList({ device }: { device: Schemas['Device'] }) {
   const { t } = useTranslation();
+  const canEdit = useHasRole(MANAGEMENT_ROLES);
   return (
     <ItemList
       query={useTags({ device_id: device.id })}
-      header={<DeviceHmiHeader device={device} />}
+      header={
+        <View className="gap-3">
+          <LocationActions device={device}>
+            {canEdit && <WorkOrderTile deviceId={device.id} />}
+          </LocationActions>
+          <DeviceHmiHeader device={device} />
+        </View>
+      }
       renderItem={(tag) => <TagCard tag={tag} hasDeviceName={false} hasSparkline />}
       emptyState={
         <EmptyState icon="sensor" title={t('tags.emptyTagsTitle')} body={t('tags.emptyDeviceTagsBody')} />

@@ -33,11 +33,18 @@ export function EquipmentScreen(): ReactNode {
       title={t('tags.equipmentTitle')}
       actions={
         canEdit && (
-          <IconButton
-            icon="add"
-            label={t('tags.newDevice')}
-            onPress={() => navigation.navigate('DeviceEditor', {})}
-          />
+          <>
+            <IconButton
+              icon="upload"
+              label={t(`csv.titles.${listName}`)}
+              onPress={() => navigation.navigate('CsvTransfer', { resource: listName })}
+            />
+            <IconButton
+              icon="add"
+              label={t('tags.newDevice')}
+              onPress={() => navigation.navigate('DeviceEditor', {})}
+            />
+          </>
         )
       }
       toolbar={

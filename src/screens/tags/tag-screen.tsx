@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AlarmRuleCard } from '@/components/alarms/alarm-rule-card';
 import { RangeChart } from '@/components/charts/range-chart';
 import { RangeSelector } from '@/components/charts/range-selector';
+import { DeviceLocationActions } from '@/components/map/location-actions';
 import { DetailRow } from '@/components/tags/detail-row';
 import { LiveValue } from '@/components/tags/live-value';
 import { SampleList } from '@/components/tags/sample-list';
@@ -26,6 +27,7 @@ import { useTag } from '@/hooks/tags/use-tags';
 import { getAlarmLimit } from '@/lib/alarm-limits';
 import type { Schemas } from '@/lib/api/types';
 import { isolateLeftToRight } from '@/lib/numbers';
+import { translateReason } from '@/lib/sources/formatting';
 import { buildRangeQuery, DAY_MS, type TimeRange } from '@/lib/time-range';
 
 type Tag = Schemas['Tag'];
@@ -77,6 +79,16 @@ function TagDetail({ tag }: { tag: Tag }) {
               label: t('tags.editTag'),
               onPress: () => navigation.navigate('TagEditor', { tagId }),
             },
+            canEdit && {
+              icon: 'node',
+              label: t('addresses.editTitle'),
+              onPress: () => navigation.navigate('TagAddress', { tagId }),
+            },
+            canEdit && {
+              icon: 'source',
+              label: t('tags.openSource'),
+              onPress: () => navigation.navigate('Source', { sourceId: tag.source_id }),
+            },
           ]}
         />
       }
@@ -111,6 +123,7 @@ function TagDetail({ tag }: { tag: Tag }) {
             onPress={exportRange}
           />
         </Card>
+        <DeviceLocationActions deviceId={deviceId} />
         {alarms.length > 0 && (
           <Section title={t('alarms.rulesTitle')}>
             {alarms.map((alarm) => (
@@ -135,11 +148,7 @@ function SignalNotice({ tag }: { tag: Tag }) {
   const { t } = useTranslation();
   const sample = useLiveSample(tag.id);
   if (sample?.quality !== 'bad') return null;
-  return (
-    <Notice
-      tone="warning"
-      icon="badSignal"
-      text={t(sample.is_stale ? 'tags.staleNotice' : 'tags.badSignalNotice')}
-    />
-  );
+  const reason =
+    (tag.error_code && translateReason('sources.tagErrors', tag.error_code)) || t('tags.badSignalNotice');
+  return <Notice tone="warning" icon="badSignal" text={sample.is_stale ? t('tags.staleNotice') : reason} />;
 }

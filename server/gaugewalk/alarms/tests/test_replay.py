@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from gaugewalk.alarms import replay
 from gaugewalk.telemetry.rollups import update_rollups
 from gaugewalk.telemetry.sample_storage import store_samples
 from gaugewalk.telemetry.samples import Sample
@@ -70,7 +71,8 @@ def test_excursions_close_in_time_share_one_period(tag, get_replay):
 
 @pytest.mark.parametrize("condition", ["gt", "lt", "eq", "bad_quality"])
 @pytest.mark.parametrize("on_delay_seconds", [0, 95])
-def test_rollups_do_not_change_the_result(tag, get_replay, condition, on_delay_seconds):
+def test_rollups_do_not_change_the_result(tag, get_replay, condition, on_delay_seconds, monkeypatch):
+    monkeypatch.setattr(replay, "MIN_SKIPPED_SAMPLE_COUNT", 7)
     generator = random.Random(condition)
     runs = [
         [(generator.choice([70, 79, 80, 81, 90]), generator.choice(["good"] * 4 + ["bad", "uncertain"]))]
