@@ -7,7 +7,7 @@ const createProject = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   // The listed packages publish ES modules or untranspiled source.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@legendapp|@noble|nativewind|d3-|internmap|supercluster|kdbush|standard-navigation))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@legendapp|@noble|nativewind|d3-|internmap|supercluster|kdbush|flatqueue|standard-navigation))',
   ],
 });
 

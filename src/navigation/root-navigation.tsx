@@ -9,6 +9,7 @@ import { useSessionStore } from '@/stores/session-store';
 
 import { NavigationLayout } from './navigation-layout';
 import { alarmRoutes } from './routes/alarms';
+import { arRoutes } from './routes/ar';
 import { authRoutes } from './routes/auth';
 import { recordRoutes } from './routes/records';
 import { hmiRoutes } from './routes/hmi';
@@ -39,6 +40,7 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...alarmRoutes,
+        ...arRoutes,
         ...recordRoutes,
         ...hmiRoutes,
         ...mapRoutes,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useOfflineNavigation } from '@/hooks/ar/use-navigation-mesh';
 import { useMessageEvents } from '@/hooks/messages/use-message-events';
 import { useHmiInvalidation } from '@/hooks/hmi/use-hmi-invalidation';
 import { useNotificationDelivery } from '@/hooks/notifications/use-notification-delivery';
@@ -17,6 +18,7 @@ export function SessionTasks(): ReactNode {
   useProfileSync();
   useMapSync();
   useHmiInvalidation();
+  useOfflineNavigation();
   usePositionSharing();
   useQueueDelivery();
   usePhotoRecovery();

@@ -25,6 +25,7 @@ const STEP_DURATION_MS = 200;
 const STEP_LENGTH_M = 0.4;
 const MAX_TURN_PER_STEP = toRadians(25);
 const SENSOR_RANGE_M = 7;
+const MARKER_STEP_COUNT = 12;
 const RAY_COUNT = 24;
 
 type SimulatorState = {
@@ -60,6 +61,10 @@ function getHungMarkers({ markerTargets }: ArSceneProps) {
   });
 }
 
+function isMarkerVisible(marker: Pose, camera: Point2): boolean {
+  return Math.cos(getBearing(marker, camera) - marker.yaw) > 0 && getDistance(camera, marker) <= 2.2;
+}
+
 export function createSimulator(): Simulator {
   const store = createStore<SimulatorState>(() => ({
     pose: START_POSE,
@@ -72,6 +77,7 @@ export function createSimulator(): Simulator {
   let scanPathIndex = 1;
   let reportedTracking: TrackingState = 'starting';
   let hasFacedContent = false;
+  const markerStepCounts = new Map<string, number>();
   const reportedFaces = new Set<number>();
 
   const toSessionPoint = (point: Point3) => transformPoint(toSession, point);
@@ -96,8 +102,19 @@ export function createSimulator(): Simulator {
     return castRay(pose, pose.yaw).distance > 1.2 ? movePoint(pose, pose.yaw, 1) : undefined;
   }
 
+  /** A scan stops in front of each marker for `MARKER_STEP_COUNT` steps. */
+  function findMarkerToRecord(scene: ArSceneProps, pose: Pose): Point2 | undefined {
+    const marker = getHungMarkers(scene).find((candidate) => isMarkerVisible(candidate, pose));
+    const stepCount = marker ? (markerStepCounts.get(marker.id) ?? 0) : Infinity;
+    if (!marker || stepCount >= MARKER_STEP_COUNT) return undefined;
+    markerStepCounts.set(marker.id, stepCount + 1);
+    return marker;
+  }
+
   function walk(scene: ArSceneProps) {
     const { pose } = store.getState();
+    const marker = scene.isScanning && findMarkerToRecord(scene, pose);
+    if (marker) return setPose({ yaw: getBearing(pose, marker) });
     const waypoint = findWaypoint(scene, pose);
     if (!waypoint) return store.setState({ isWalking: false });
     const bearing = getBearing(pose, waypoint);
@@ -118,8 +135,7 @@ export function createSimulator(): Simulator {
 
   function reportMarkers(scene: ArSceneProps, camera: Pose) {
     for (const { id, x, y, z, yaw } of getHungMarkers(scene)) {
-      const isFacingCamera = Math.cos(getBearing({ x, y }, camera) - yaw) > 0;
-      if (!isFacingCamera || getDistance(camera, { x, y }) > 3) continue;
+      if (!isMarkerVisible({ x, y, z, yaw }, camera)) continue;
       const noisyPose = {
         x: x + createNoise(0.005),
         y: y + createNoise(0.005),

@@ -115,6 +115,7 @@ export const ar = {
           body: 'Hold the phone at chest height, tilted a little down.',
         },
       },
+      printMarkers: 'Print markers',
       start: 'Start scanning',
       openMap: 'Open the map',
       hints: {
@@ -264,6 +265,7 @@ export const ar = {
           body: 'أمسك الهاتف بارتفاع الصدر مائلًا قليلًا إلى الأسفل.',
         },
       },
+      printMarkers: 'طباعة العلامات',
       start: 'بدء المسح',
       openMap: 'فتح الخريطة',
       hints: {
