@@ -90,6 +90,9 @@ test('a message written offline is stored encrypted and sent once', async ({ pag
 test('a message counts on Home until its notification is opened', async ({ page }) => {
   const { admin, tech, path } = await createNightShift();
   await postMessage(admin, path, 'Handover at six');
+  const [notification] = (await tech.get('/notifications')).results;
+  // The receipt keeps the preview's banner from covering the bell.
+  await tech.post(`/notifications/${notification.id}/receipt`);
   await openApp(page, tech);
   await expect(findButton(page, 'Unread: 1')).toBeVisible();
 

@@ -97,6 +97,7 @@ export function Composer({ conversationId, conversationTitle }: ComposerProps): 
             maxLength={MAX_TEXT_LENGTH}
             value={draft.text}
             onChangeText={(text) => updateDraft(() => ({ text }))}
+            className="web:[field-sizing:content]"
             style={INPUT_STYLE}
           />
           <IconButton

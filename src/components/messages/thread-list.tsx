@@ -95,11 +95,7 @@ export function ThreadList({
         keyboardOffset={insets.bottom}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          query.hasNextPage ? (
-            <OlderMessagesStatus hasFailed={query.isError} onRetry={loadOlderMessages} />
-          ) : null
-        }
+        ListHeaderComponent={<HistoryStatus query={query} onRetry={loadOlderMessages} />}
       />
       {isFarFromEnd && (
         <View className="absolute bottom-2 end-5 rounded-full" style={FLOATING_SHADOW}>
@@ -118,12 +114,13 @@ export function ThreadList({
   );
 }
 
-function OlderMessagesStatus({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: () => void }) {
+/** Its height is the same in every state, so the messages below it do not move. */
+function HistoryStatus({ query, onRetry }: { query: Thread['query']; onRetry: () => void }) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View className="min-h-14 items-center justify-center">
-      {hasFailed ? (
+    <View className="h-14 items-center justify-center px-5">
+      {query.hasNextPage && query.isError && (
         <Button
           isCompact
           variant="secondary"
@@ -131,8 +128,14 @@ function OlderMessagesStatus({ hasFailed, onRetry }: { hasFailed: boolean; onRet
           label={t('messages.loadOlder')}
           onPress={onRetry}
         />
-      ) : (
+      )}
+      {query.hasNextPage && !query.isError && (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
+      )}
+      {query.data && !query.hasNextPage && (
+        <Text variant="caption" color="muted" isCentered>
+          {t('messages.threadStart')}
+        </Text>
       )}
     </View>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Card, CardHeader } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
 import { ItemList } from '@/components/ui/item-list';
 import { SearchField } from '@/components/ui/search-field';
 import { StatusPill } from '@/components/ui/status-pill';
@@ -39,10 +40,10 @@ export function PeopleList(): ReactNode {
             <CardHeader
               leading={<UserAvatar user={user} />}
               title={user.display_name}
-              subtitle={user.email}
+              subtitle={t(`common.roles.${user.role}`)}
               trailing={
                 user.active ? (
-                  <StatusPill label={t(`common.roles.${user.role}`)} />
+                  <Icon name="forward" size={18} color="muted" />
                 ) : (
                   <StatusPill tone="warning" label={t('team.deactivated')} />
                 )

@@ -12,7 +12,8 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactNode {
-  const tone = AVATAR_TONES[name.length % AVATAR_TONES.length] ?? TONES.info;
+  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const tone = AVATAR_TONES[checksum % AVATAR_TONES.length] ?? TONES.info;
   return (
     <View
       aria-hidden

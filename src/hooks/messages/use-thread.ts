@@ -55,14 +55,16 @@ export function useThread(conversation: Conversation, targetSequence: number | u
 
   const oldestSequence = messages[0]?.sequence ?? 0;
   const isSeeking =
-    targetSequence !== undefined && targetSequence < oldestSequence && hasNextPage && !isError;
+    targetSequence !== undefined && targetSequence <= oldestSequence && hasNextPage && !isError;
   useEffect(() => {
     if (isSeeking && !isFetching) void fetchNextPage();
   }, [isSeeking, isFetching, oldestSequence, fetchNextPage]);
 
   useReadMarker(conversation, query.data ? (messages.at(-1)?.sequence ?? 0) : 0);
 
-  return { query, isSeeking, rows: buildThreadRows({ messages, queuedMessages, userId, unreadRange }) };
+  const rows = buildThreadRows({ messages, queuedMessages, userId, unreadRange });
+  // The oldest row's separators depend on the next page, and changing them would move the rows below.
+  return { query, isSeeking, rows: hasNextPage ? rows.slice(1) : rows };
 }
 
 function useReadMarker(conversation: Conversation, newestSequence: number): void {
