@@ -40,7 +40,8 @@ test('generating an invoice gives a PDF with the next number, and only once', as
   const admin = await createAdmin();
   await admin.post(`/work-orders/${(await completeWorkOrder(admin)).id}/invoice`, { lines: [] });
   const workOrder = await completeWorkOrder(admin);
-  await openApp(page, admin, `/invoice/${workOrder.id}`);
+  await openApp(page, admin, `/work-orders/${workOrder.id}`);
+  await findButton(page, 'Invoice').click();
   await expect(findText(page, /1\.25 h × .\$80\.00/)).toBeVisible();
 
   await findButton(page, 'Add an item').click();

@@ -20,6 +20,13 @@ from gaugewalk.exports.tables import TableKind, build_table
 from gaugewalk.work_orders.models import WorkOrder
 from gaugewalk.work_orders.services.changes import require_completed
 
+LOG_COLUMNS = (
+    *("created_at", "requested_by__display_name"),
+    *("work_order__number", "work_order__procedure_version__title"),
+    *("email__state", "email__recipients", "email__refused_recipients", "email__attempt_count"),
+    *("email__next_attempt_at", "email__sent_at", "email__last_error"),
+)
+
 
 class EmailDeliveryFilter(filters.FilterSet):
     work_order_id = filters.UUIDFilter()
@@ -31,7 +38,7 @@ class EmailDeliveryViewSet(CreateMixin[CsvDelivery], ReadMixin[CsvDelivery]):
 
     queryset = CsvDelivery.objects.select_related(
         "email", "requested_by", "work_order__procedure_version"
-    ).defer("email__body")
+    ).only(*LOG_COLUMNS)
     serializer_class = EmailDeliverySerializer
     filterset_class = EmailDeliveryFilter
     writer_roles = MANAGEMENT_ROLES

@@ -96,3 +96,24 @@ class InvoiceSerializer(InvoicePreviewSerializer):
     class Meta:
         model = Invoice
         fields = ("id", *InvoicePreviewSerializer.Meta.fields, "pdf", "pdf_url", "created_by", "created_at")
+
+
+class InvoiceSummarySerializer(serializers.ModelSerializer[Invoice]):
+    work_order_id = serializers.UUIDField()
+    work_order_reference = serializers.CharField(source="work_order.reference")
+    work_order_title = serializers.CharField(source="work_order.title")
+    total = AmountField()
+
+    class Meta:
+        model = Invoice
+        fields = (
+            "id",
+            "number",
+            "issue_date",
+            "work_order_id",
+            "work_order_reference",
+            "work_order_title",
+            "bill_to",
+            "currency",
+            "total",
+        )

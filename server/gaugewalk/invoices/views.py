@@ -7,14 +7,25 @@ from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.serializers import BaseSerializer
 
 from gaugewalk.accounts.roles import MANAGEMENT_ROLES
 from gaugewalk.accounts.scoping import ReadMixin, ScopedViewSet
 from gaugewalk.common.serializers import validate_input
 from gaugewalk.invoices.models import Invoice
-from gaugewalk.invoices.serializers import InvoiceDraftSerializer, InvoicePreviewSerializer, InvoiceSerializer
+from gaugewalk.invoices.serializers import (
+    InvoiceDraftSerializer,
+    InvoicePreviewSerializer,
+    InvoiceSerializer,
+    InvoiceSummarySerializer,
+)
 from gaugewalk.invoices.services import InvoiceDraft, calculate_invoice, generate_invoice
 from gaugewalk.work_orders.models import WorkOrder
+
+SUMMARY_COLUMNS = (
+    *("number", "issue_date", "bill_to", "currency", "total", "created_at"),
+    *("work_order__number", "work_order__procedure_version__title"),
+)
 
 
 class InvoiceFilter(filters.FilterSet):
@@ -26,10 +37,15 @@ class InvoiceFilter(filters.FilterSet):
 
 
 class InvoiceViewSet(ReadMixin[Invoice]):
-    queryset = Invoice.objects.select_related("work_order__procedure_version", "pdf", "created_by")
-    queryset = queryset.defer("pdf__keyset").prefetch_related("lines")
-    serializer_class = InvoiceSerializer
+    queryset = Invoice.objects.select_related("work_order__procedure_version")
     filterset_class = InvoiceFilter
+
+    def get_queryset(self) -> QuerySet[Invoice]:
+        invoices = super().get_queryset()
+        return invoices.only(*SUMMARY_COLUMNS) if self.action == "list" else invoices
+
+    def get_serializer_class(self) -> type[BaseSerializer[Invoice]]:
+        return InvoiceSummarySerializer if self.action == "list" else InvoiceSerializer
 
 
 class WorkOrderInvoiceViewSet(ScopedViewSet[WorkOrder]):

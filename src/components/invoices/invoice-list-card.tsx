@@ -11,7 +11,7 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import type { Schemas } from '@/lib/api/types';
 import { formatMoney } from '@/lib/money';
 
-export function InvoiceListCard({ invoice }: { invoice: Schemas['Invoice'] }): ReactNode {
+export function InvoiceListCard({ invoice }: { invoice: Schemas['InvoiceSummary'] }): ReactNode {
   const navigation = useNavigation();
   const { formatDate } = useDateFormat();
   const customerName = invoice.bill_to.split('\n')[0];

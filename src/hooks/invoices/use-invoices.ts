@@ -17,7 +17,7 @@ export type InvoiceDraft = Schemas['InvoiceDraftRequest'];
 
 const getInvoiceKey = (workOrderId: string) => ['invoices', 'work-order', workOrderId];
 
-export function useInvoices(query: QueryOf<'/invoices'>): PagedQuery<Invoice> {
+export function useInvoices(query: QueryOf<'/invoices'>): PagedQuery<Schemas['InvoiceSummary']> {
   return usePagedQuery({
     queryKey: ['invoices', query],
     fetchPage: (cursor) =>
@@ -31,7 +31,8 @@ export function useWorkOrderInvoice(workOrderId: string): UseQueryResult<Invoice
     queryKey: getInvoiceKey(workOrderId),
     queryFn: async () => {
       const query = { work_order_id: workOrderId };
-      return (await callApi((api) => api.GET('/invoices', { params: { query } }))).results[0] ?? null;
+      const id = (await callApi((api) => api.GET('/invoices', { params: { query } }))).results[0]?.id;
+      return id ? callApi((api) => api.GET('/invoices/{id}', { params: { path: { id } } })) : null;
     },
   });
 }

@@ -202,3 +202,11 @@ def test_technician_sees_no_delivery(create_client, organization, tech):
     CsvDeliveryFactory(organization=organization)
 
     assert create_client(tech).get("/email-deliveries").json()["results"] == []
+
+
+def test_log_query_count_does_not_grow(create_client, organization, manager, django_assert_max_num_queries):
+    CsvDeliveryFactory.create_batch(5, organization=organization, requested_by=manager)
+    client = create_client(manager)
+
+    with django_assert_max_num_queries(2):
+        client.get("/email-deliveries")

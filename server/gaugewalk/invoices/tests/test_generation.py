@@ -116,5 +116,5 @@ def test_list_query_count_does_not_grow(create_client, organization, manager, dj
     InvoiceFactory.create_batch(5, organization=organization)
     client = create_client(manager)
 
-    with django_assert_max_num_queries(3):
+    with django_assert_max_num_queries(2):
         client.get("/invoices")
