@@ -108,7 +108,8 @@ function ImageContent({ media, uri, onError }: PlayerProps) {
       {!isLoaded && <ActivityIndicator aria-hidden color={colors.muted} style={StyleSheet.absoluteFill} />}
       <Image
         source={{ uri, cacheKey: media.id }}
-        alt={media.name}
+        accessible
+        accessibilityLabel={media.name}
         contentFit="contain"
         onLoad={() => setIsLoaded(true)}
         onError={onError}

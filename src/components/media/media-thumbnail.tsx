@@ -36,5 +36,7 @@ function ThumbnailImage({ media }: Pick<MediaThumbnailProps, 'media'>) {
   const source = thumbnailUrl
     ? { uri: resolveServerUrl(thumbnailUrl), cacheKey: `${media.id}.thumbnail` }
     : { uri };
-  return uri ? <Image source={source} alt="" transition={120} style={StyleSheet.absoluteFill} /> : null;
+  return uri ? (
+    <Image source={source} accessibilityLabel="" transition={120} style={StyleSheet.absoluteFill} />
+  ) : null;
 }
