@@ -2219,7 +2219,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedInvoiceList'
+                $ref: '#/components/schemas/PaginatedInvoiceSummaryList'
           description: ''
         default:
           content:
@@ -6688,6 +6688,46 @@ components:
       - work_order_id
       - work_order_reference
       - work_order_title
+    InvoiceSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: string
+          maxLength: 40
+        issue_date:
+          type: string
+          format: date
+          description: In the organization's time zone.
+        work_order_id:
+          type: string
+          format: uuid
+        work_order_reference:
+          type: string
+        work_order_title:
+          type: string
+        bill_to:
+          type: string
+          maxLength: 500
+        currency:
+          type: string
+          maxLength: 3
+        total:
+          type: string
+          readOnly: true
+      required:
+      - bill_to
+      - currency
+      - id
+      - issue_date
+      - number
+      - total
+      - work_order_id
+      - work_order_reference
+      - work_order_title
     JoinRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -8224,13 +8264,13 @@ components:
       required:
       - next
       - results
-    PaginatedInvoiceList:
+    PaginatedInvoiceSummaryList:
       type: object
       properties:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/Invoice'
+            $ref: '#/components/schemas/InvoiceSummary'
         next:
           type: string
           format: uri
