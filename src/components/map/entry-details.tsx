@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -91,7 +91,7 @@ export function WorkOrderDetails({
       {dueAt && <Text>{t('map.due', { time: formatTimestamp(dueAt) })}</Text>}
       <TargetButtons
         target={target}
-        onOpen={() => navigation.dispatch(CommonActions.navigate('WorkOrder', { workOrderId }))}
+        onOpen={() => navigation.navigate('WorkOrder', { workOrderId })}
       />
     </>
   );
@@ -106,7 +106,7 @@ export function MessageDetails({
   return (
     <TargetButtons
       target={target}
-      onOpen={() => navigation.dispatch(CommonActions.navigate('Conversation', params))}
+      onOpen={() => navigation.navigate('Conversation', params)}
     />
   );
 }
