@@ -18,7 +18,7 @@ test('zooming in separates them', () => {
 
 test('only items at one spot are a stack', () => {
   const [stack] = clusterItems([DEVICE, { ...MAJOR_ALARM, x: 10, y: 10 }], 160);
-  const [cluster] = clusterItems([DEVICE, MAJOR_ALARM], 10);
+  const [cluster] = clusterItems([DEVICE, { ...MAJOR_ALARM, x: 14, y: 10 }], 10);
 
   expect([stack?.isStack, cluster?.isStack]).toEqual([true, false]);
 });

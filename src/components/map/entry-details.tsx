@@ -39,11 +39,13 @@ export function TargetButtons({ target, onOpen }: TargetProps & { onOpen?: () =>
   );
 }
 
-export function DeviceDetails({ deviceId, target }: TargetProps & { deviceId: string }): ReactNode {
+type DeviceDetailsProps = TargetProps & { deviceId: string; initialTagId?: string };
+
+export function DeviceDetails({ deviceId, initialTagId, target }: DeviceDetailsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: tags, error } = useTags({ device_id: deviceId });
-  const [chosenTagId, setChosenTagId] = useState<string | null>(null);
+  const [chosenTagId, setChosenTagId] = useState(initialTagId);
   const tag = tags?.find(({ id }) => id === chosenTagId) ?? tags?.[0];
 
   return (
@@ -89,10 +91,7 @@ export function WorkOrderDetails({
   return (
     <>
       {dueAt && <Text>{t('map.due', { time: formatTimestamp(dueAt) })}</Text>}
-      <TargetButtons
-        target={target}
-        onOpen={() => navigation.navigate('WorkOrder', { workOrderId })}
-      />
+      <TargetButtons target={target} onOpen={() => navigation.navigate('WorkOrder', { workOrderId })} />
     </>
   );
 }
@@ -103,12 +102,7 @@ export function MessageDetails({
 }: TargetProps & { message: Schemas['MapMessage'] }): ReactNode {
   const navigation = useNavigation();
   const params = { conversationId: message.conversation_id, sequence: message.sequence };
-  return (
-    <TargetButtons
-      target={target}
-      onOpen={() => navigation.navigate('Conversation', params)}
-    />
-  );
+  return <TargetButtons target={target} onOpen={() => navigation.navigate('Conversation', params)} />;
 }
 
 function TagReading({ tag, limit }: { tag: TagFormat & { id: string; name: string }; limit?: ChartLimit }) {

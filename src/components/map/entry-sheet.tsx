@@ -48,7 +48,7 @@ export function EntrySheet({
       onHeightChange={onHeightChange}
     >
       <Fragment key={entry.id}>
-        {entry.renderDetails({ siteId, x: entry.x, y: entry.y, label: entry.title })}
+        {entry.renderDetails({ siteId, x: entry.x, y: entry.y, label: entry.title }, onClose)}
       </Fragment>
       {neighbours.length > 0 && (
         <View className="gap-1">

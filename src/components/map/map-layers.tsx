@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { PriorityBadge } from '@/components/alarms/priority-badge';
+import { AnchoredWidgetSheetContent } from '@/components/hmi/anchored-content';
 import { Avatar } from '@/components/ui/avatar';
 import { EMPLOYEE_ROLES, ROLES, type Role } from '@/constants/roles';
 import type { Schemas } from '@/lib/api/types';
@@ -19,7 +20,7 @@ import {
 import { DevicePin, PersonPin } from './entry-pins';
 import { IconPin } from './pins';
 
-export type LayerName = Exclude<keyof Schemas['SiteMap'], 'truncated_layers' | 'work_steps' | 'widgets'>;
+export type LayerName = Exclude<keyof Schemas['SiteMap'], 'truncated_layers' | 'work_steps'>;
 
 /** One thing on the map, whatever its layer. */
 export type MapEntry = RankedPoint & {
@@ -32,7 +33,7 @@ export type MapEntry = RankedPoint & {
   /** Replaces `pin` in a list. */
   icon?: ReactNode;
   /** The content of its sheet. */
-  renderDetails: (target: MapTarget) => ReactNode;
+  renderDetails: (target: MapTarget, closeSheet: () => void) => ReactNode;
 };
 
 export type LayerContext = { t: TFunction; currentTime: number; formatAge: (instant: string) => string };
@@ -121,6 +122,20 @@ export const MAP_LAYERS: MapLayer[] = [
         renderDetails: (target) => <MessageDetails message={message} target={target} />,
       })),
   },
+  {
+    name: 'widgets',
+    roles: EMPLOYEE_ROLES,
+    listEntries: (map, { t }) =>
+      map.widgets.map((widget) => ({
+        ...widget,
+        rank: RANKS.other,
+        title: widget.name || t('map.layers.widgets'),
+        pin: <IconPin icon="arView" />,
+        renderDetails: (_target, closeSheet) => (
+          <AnchoredWidgetSheetContent widgetId={widget.id} onClose={closeSheet} />
+        ),
+      })),
+  },
 ];
 
 export function createDeviceEntry(device: Schemas['MapDevice']): MapEntry {
@@ -131,7 +146,11 @@ export function createDeviceEntry(device: Schemas['MapDevice']): MapEntry {
     pin: device.tag ? <DevicePin tag={device.tag} /> : <IconPin icon="device" />,
     icon: <IconPin icon="device" />,
     renderDetails: (target) => (
-      <DeviceDetails deviceId={device.id} target={{ ...target, deviceId: device.id }} />
+      <DeviceDetails
+        deviceId={device.id}
+        initialTagId={device.tag?.id}
+        target={{ ...target, deviceId: device.id }}
+      />
     ),
   };
 }

@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW } from '@/constants/colors';
@@ -17,6 +17,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 
 const HANDLE_HEIGHT = 24;
+const NON_MODAL_HEIGHT_SHARE = 0.62;
 
 /** Inputs read it to use the sheet's own keyboard handling. */
 export const IsInSheetContext = createContext(false);
@@ -52,6 +53,7 @@ function OpenSheet({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * (isModal ? 1 : NON_MODAL_HEIGHT_SHARE);
   const modal = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
 
@@ -72,6 +74,7 @@ function OpenSheet({
       ref={modal}
       // The closing animation of an unmounted sheet must not close the one that replaced it.
       onDismiss={() => isMounted.current && onClose()}
+      maxDynamicContentSize={isModal ? undefined : maxHeight}
       stackBehavior="push"
       accessible={false}
       accessibilityRole="none"
@@ -87,7 +90,9 @@ function OpenSheet({
           role="dialog"
           aria-label={title}
           aria-modal={isModal}
-          onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height + HANDLE_HEIGHT)}
+          onLayout={({ nativeEvent }) =>
+            onHeightChange?.(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight))
+          }
           className="gap-3 px-5"
           style={{ paddingBottom: insets.bottom + 20 }}
         >

@@ -8,12 +8,13 @@ export type RankedPoint = Point & { rank: number };
 export type Cluster<Item> = Point & {
   /** The most important first. */
   items: [Item, ...Item[]];
-  /** The items are at one spot, so zooming in would not separate them. */
+  /** The items are at one spot, so a tap lists them instead of zooming in. */
   isStack: boolean;
 };
 
 const CLUSTER_RADIUS = 48;
-const STACK_RADIUS_M = 0.5;
+// About one machine, with the messages and steps placed around it.
+const STACK_RADIUS_M = 2.5;
 // Supercluster takes longitudes and latitudes. A site this small on the equator is not distorted.
 const DEGREES_PER_METRE = 0.001;
 
