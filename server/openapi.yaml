@@ -1370,6 +1370,34 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /device-notes:
+    post:
+      operationId: device_notes_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - device-notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceNoteRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceNote'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /devices:
     get:
       operationId: devices_list
@@ -1521,6 +1549,47 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /devices/{id}/timeline:
+    get:
+      operationId: devices_timeline_retrieve
+      description: Base of every resource. An `@action` overrides `writer_roles` by
+        keyword argument.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: page_size
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 30
+      tags:
+      - devices
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimelinePage'
+          description: ''
         default:
           content:
             application/json:
@@ -1820,6 +1889,33 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /handover:
+    get:
+      operationId: handover_retrieve
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - handover
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Handover'
+          description: ''
         default:
           content:
             application/json:
@@ -3082,6 +3178,74 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports:
+    get:
+      operationId: reports_retrieve
+      parameters:
+      - in: query
+        name: day_count
+        schema:
+          type: integer
+          maximum: 366
+          minimum: 1
+          default: 30
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/export:
+    get:
+      operationId: reports_export_retrieve
+      parameters:
+      - in: query
+        name: day_count
+        schema:
+          type: integer
+          maximum: 366
+          minimum: 1
+          default: 30
+      - in: query
+        name: table
+        schema:
+          enum:
+          - days
+          - alarms
+          - overdue
+          type: string
+          x-spec-enum-id: 853bc4f5b2cb35c3
+          default: days
+          minLength: 1
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
         default:
           content:
             application/json:
@@ -5837,6 +6001,53 @@ components:
       - site_id
       - x
       - y
+    DeviceNote:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        device_id:
+          type: string
+          format: uuid
+        device_name:
+          type: string
+          readOnly: true
+        author_name:
+          type: string
+          readOnly: true
+        text:
+          type: string
+          maxLength: 2000
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - author_name
+      - created_at
+      - device_id
+      - device_name
+      - id
+      - text
+    DeviceNoteRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        device_id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - device_id
+      - text
     DeviceRequest:
       type: object
       description: 'Keeps a position whole: its coordinates are all set or all null,
@@ -5983,6 +6194,37 @@ components:
       - code
       - field
       - message
+    Figures:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        date:
+          type: string
+          format: date
+          description: The first day that the figures cover.
+        event_count:
+          type: integer
+        completed_count:
+          type: integer
+        mean_acknowledgement_seconds:
+          type: number
+          format: double
+          nullable: true
+        mean_repair_seconds:
+          type: number
+          format: double
+          nullable: true
+        on_time_ratio:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - completed_count
+      - date
+      - event_count
+      - mean_acknowledgement_seconds
+      - mean_repair_seconds
+      - on_time_ratio
     GaugeWidget:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -6108,6 +6350,62 @@ components:
             format: uuid
       required:
       - name
+    Handover:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        counts:
+          allOf:
+          - $ref: '#/components/schemas/HandoverCounts'
+          description: Each list holds at most 30 of these.
+        open_events:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlarmEvent'
+        open_work_orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrderSummary'
+          description: Started, or due within 12 hours.
+        triggered_alarms:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriggeredAlarm'
+        completed_work_orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrderSummary'
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceNote'
+      required:
+      - completed_work_orders
+      - counts
+      - notes
+      - open_events
+      - open_work_orders
+      - triggered_alarms
+    HandoverCounts:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        open_events:
+          type: integer
+        open_work_orders:
+          type: integer
+        triggered_alarms:
+          type: integer
+        completed_work_orders:
+          type: integer
+        notes:
+          type: integer
+      required:
+      - completed_work_orders
+      - notes
+      - open_events
+      - open_work_orders
+      - triggered_alarms
     Health:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -9308,6 +9606,33 @@ components:
           maxLength: 1000
       required:
       - token
+    RankedAlarm:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        device_name:
+          type: string
+          nullable: true
+        priority:
+          type: integer
+        archived_at:
+          type: string
+          format: date-time
+          nullable: true
+        count:
+          type: integer
+      required:
+      - archived_at
+      - count
+      - device_name
+      - id
+      - name
+      - priority
     ReadMarkerRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -9393,6 +9718,50 @@ components:
       - end_time
       - start_time
       - trigger_count
+    Report:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        total:
+          $ref: '#/components/schemas/Figures'
+        spans:
+          type: array
+          items:
+            $ref: '#/components/schemas/Figures'
+          description: Oldest first, `span_day_count` days each; the last can be shorter.
+        span_day_count:
+          type: integer
+        alarms_per_10_minutes:
+          type: number
+          format: double
+        overdue_count:
+          type: integer
+        overdue_work_orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrderSummary'
+        frequent:
+          type: array
+          items:
+            $ref: '#/components/schemas/RankedAlarm'
+        chattering:
+          type: array
+          items:
+            $ref: '#/components/schemas/RankedAlarm'
+        stale:
+          type: array
+          items:
+            $ref: '#/components/schemas/RankedAlarm'
+      required:
+      - alarms_per_10_minutes
+      - chattering
+      - frequent
+      - overdue_count
+      - overdue_work_orders
+      - span_day_count
+      - spans
+      - stale
+      - total
     Sample:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -10488,6 +10857,82 @@ components:
             type: string
       required:
       - names
+    TimelineEntry:
+      type: object
+      description: Exactly one of the last four fields is set.
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurred_at:
+          type: string
+          format: date-time
+        alarm_event:
+          allOf:
+          - $ref: '#/components/schemas/AlarmEvent'
+          nullable: true
+        work_order:
+          allOf:
+          - $ref: '#/components/schemas/WorkOrderSummary'
+          nullable: true
+        reading:
+          allOf:
+          - $ref: '#/components/schemas/TimelineReading'
+          nullable: true
+        note:
+          allOf:
+          - $ref: '#/components/schemas/DeviceNote'
+          nullable: true
+      required:
+      - alarm_event
+      - id
+      - note
+      - occurred_at
+      - reading
+      - work_order
+    TimelinePage:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    TimelineReading:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        work_order_id:
+          type: string
+          format: uuid
+        step_text:
+          type: string
+        unit:
+          type: string
+        value:
+          type: string
+          nullable: true
+        note:
+          type: string
+        out_of_range:
+          type: boolean
+        recorded_by_name:
+          type: string
+      required:
+      - note
+      - out_of_range
+      - recorded_by_name
+      - step_text
+      - unit
+      - value
+      - work_order_id
     TitleConfig:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -10717,6 +11162,32 @@ components:
           nullable: true
       required:
       - kind
+    TriggeredAlarm:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        name:
+          type: string
+        device_name:
+          type: string
+          nullable: true
+        priority:
+          type: integer
+        event_count:
+          type: integer
+        last_triggered_at:
+          type: string
+          format: date-time
+        last_event_id:
+          type: string
+          format: uuid
+      required:
+      - device_name
+      - event_count
+      - last_event_id
+      - last_triggered_at
+      - name
+      - priority
     UnstaffedAlarm:
       type: object
       description: Base of the request and response bodies that map to no model.

@@ -131,3 +131,13 @@ class UserPosition(ScopedModel):
     def build_visibility_filter(cls, user: User) -> models.Q:
         is_current = models.Q(recorded_at__gt=timezone.now() - POSITION_LIFETIME)
         return is_current if user.role in EMPLOYEE_ROLES else is_current & models.Q(user=user)
+
+
+class DeviceNote(ScopedModel):
+    """An entry in a device's log. Like other records, it cannot be changed."""
+
+    reader_roles = EMPLOYEE_ROLES
+
+    device = models.ForeignKey(Device, on_delete=models.CASCADE, related_name="notes")
+    author = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    text = models.TextField(max_length=2000)

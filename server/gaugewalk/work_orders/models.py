@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from gaugewalk.accounts.models import ScopedModel, User
 from gaugewalk.accounts.roles import ALL_ROLES, MANAGEMENT_ROLES, Role
+from gaugewalk.alarms.models import AlarmEvent
 from gaugewalk.common.models import BaseModel
 from gaugewalk.media.models import Media
 from gaugewalk.procedures.models import Procedure, ProcedureVersion, Step
@@ -64,6 +65,9 @@ class WorkOrder(ScopedModel):
     # Their phones may still hold results, which the server accepts as late.
     former_assignees = models.ManyToManyField(User, related_name="former_work_orders")
     device = models.ForeignKey(Device, null=True, on_delete=models.PROTECT, related_name="work_orders")
+    alarm_event = models.ForeignKey(
+        AlarmEvent, null=True, on_delete=models.PROTECT, related_name="work_orders"
+    )
     due_at = models.DateTimeField()
     priority = models.PositiveSmallIntegerField(
         default=3, validators=[MinValueValidator(1), MaxValueValidator(4)]
@@ -91,6 +95,7 @@ class WorkOrder(ScopedModel):
         ]
         indexes = [
             models.Index(fields=["organization", "due_at", "id"], name="work_order_by_due_time"),
+            models.Index(fields=["organization", "completed_at"], name="work_order_by_completion"),
             models.Index(fields=["organization", "state", "due_at", "id"], name="work_order_by_state"),
             models.Index(
                 fields=["organization", "due_at", "id"],

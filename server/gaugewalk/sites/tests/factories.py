@@ -3,7 +3,7 @@ from django.utils import timezone
 
 from gaugewalk.accounts.tests.factories import ScopedFactory, UserFactory, create_related
 from gaugewalk.media.tests.factories import MediaFactory
-from gaugewalk.sites.models import Device, Marker, Site, UserPosition, Zone
+from gaugewalk.sites.models import Device, DeviceNote, Marker, Site, UserPosition, Zone
 
 
 class SiteFactory(ScopedFactory):
@@ -46,3 +46,12 @@ class UserPositionFactory(ScopedFactory):
     x = 3
     y = 4
     recorded_at = factory.LazyFunction(timezone.now)
+
+
+class DeviceNoteFactory(ScopedFactory):
+    class Meta:
+        model = DeviceNote
+
+    device = create_related(DeviceFactory)
+    author = create_related(UserFactory)
+    text = "The seal weeps."
