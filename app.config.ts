@@ -3,6 +3,9 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_COLOR = '#DBEE69';
 const APPLICATION_ID = 'app.gaugewalk';
 
+// The Meta Quest build requires headset features in its manifest, so no phone can install it.
+const isHeadset = process.env.APP_VARIANT === 'quest';
+
 const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
 const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
 const hasCrashReporting = Boolean(androidFirebaseFile && iosFirebaseFile);
@@ -19,7 +22,7 @@ const config: ExpoConfig = {
   slug: 'gaugewalk',
   scheme: 'gaugewalk',
   version: '0.1.0',
-  platforms: ['ios', 'android'],
+  platforms: isHeadset ? ['android'] : ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
@@ -61,7 +64,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-audio', { enableBackgroundPlayback: false }],
-    ['./plugins/with-viro', { android: { xRMode: ['AR'] } }],
+    ['./plugins/with-viro', { android: { xRMode: isHeadset ? ['AR', 'QUEST'] : ['AR'] } }],
+    ...(isHeadset ? ['./plugins/with-headset-window'] : []),
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ...(hasCrashReporting ? crashReportingPlugins : []),
   ],

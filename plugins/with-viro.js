@@ -15,7 +15,10 @@ module.exports = function withViro(config, options) {
     manifest.queries = [...new Map(queries.map((query) => [JSON.stringify(query), query])).values()];
     return modConfig;
   });
-  config = withViroPlugin(config, { ...options, provider: 'none' });
+  const viroOptions = { ...options, provider: 'none' };
+  // Viro reads `xRMode` from the entry that has its own name, not from its argument.
+  config.plugins = [...config.plugins, ['@reactvision/react-viro', viroOptions]];
+  config = withViroPlugin(config, viroOptions);
   return withAndroidManifest(config, (modConfig) => {
     originalQueries = modConfig.modResults.manifest.queries ?? [];
     return modConfig;

@@ -39,9 +39,27 @@ function checkPhoneProject() {
     /<queries>.*android:scheme="https".*<\/queries>/s,
     'The https query is missing.',
   );
+  assert.doesNotMatch(androidManifest, /vr\.headtracking/, 'The phone manifest requires a headset.');
+}
+
+function checkHeadsetProject() {
+  const { androidManifest, readFile } = prebuildCopy('quest', { APP_VARIANT: 'quest' });
+  for (const expectedText of [
+    'android.hardware.vr.headtracking',
+    'com.oculus.feature.PASSTHROUGH',
+    'com.oculus.intent.category.VR',
+    'com.oculus.supportedDevices',
+    'android:defaultWidth="1200dp"',
+    'android:scheme="https"',
+  ]) {
+    assert(androidManifest.includes(expectedText), `The headset manifest lacks ${expectedText}.`);
+  }
+  const application = readFile('android/app/src/main/java/app/gaugewalk/MainApplication.kt');
+  assert.match(application, /ViroPlatform\.QUEST/, 'The headset build does not register the Quest renderer.');
 }
 
 exportBundles();
 checkBundle('ios');
 checkBundle('android');
 checkPhoneProject();
+checkHeadsetProject();

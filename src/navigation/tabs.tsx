@@ -10,6 +10,7 @@ import { MessagesScreen } from '@/screens/messages/messages-screen';
 import { WorkScreen } from '@/screens/work/work-screen';
 
 import { TabBar } from './tab-bar';
+import { TwoPaneLayout } from './two-pane-layout';
 
 function useIsEmployee(): boolean {
   return useHasRole(EMPLOYEE_ROLES);
@@ -20,8 +21,17 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Home: { screen: HomeScreen, linking: '' },
-    Work: { screen: WorkScreen, linking: 'work' },
-    Alarms: { screen: AlarmsScreen, linking: 'alarms', if: useIsEmployee },
+    Work: {
+      screen: WorkScreen,
+      linking: 'work',
+      layout: ({ children }) => <TwoPaneLayout icon="work">{children}</TwoPaneLayout>,
+    },
+    Alarms: {
+      screen: AlarmsScreen,
+      linking: 'alarms',
+      if: useIsEmployee,
+      layout: ({ children }) => <TwoPaneLayout icon="alarm">{children}</TwoPaneLayout>,
+    },
     Map: { screen: MapScreen, linking: 'map' },
     Hmi: { screen: HmiScreen, linking: 'hmi', if: useIsEmployee },
     Messages: { screen: MessagesScreen, linking: 'messages' },

@@ -35,6 +35,8 @@ export type ArSceneProps = {
 };
 
 export type ArService = {
+  /** The scene is an activity of its own, which puts the app's window in the background. */
+  isHeadset?: boolean;
   isSupported(): Promise<boolean>;
   /** Prompts if the system still allows it. Returns whether the camera may be used. */
   requestCameraPermission(): Promise<boolean>;

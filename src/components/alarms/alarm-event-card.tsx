@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { RESPONDER_ROLES } from '@/constants/roles';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useDetailLink } from '@/hooks/use-detail-pane';
 import type { Schemas } from '@/lib/api/types';
 import { HOUR_MS } from '@/lib/time-range';
 
@@ -20,7 +20,7 @@ import { PriorityBadge } from './priority-badge';
 
 export function AlarmEventCard({ event }: { event: Schemas['AlarmEvent'] }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { openDetail, cardClassName } = useDetailLink({ name: 'AlarmEvent', params: { eventId: event.id } });
   const { formatDuration, formatTimestamp } = useDateFormat();
   const currentTime = useCurrentTime();
   const canAcknowledge = useHasRole(RESPONDER_ROLES) && !event.ack_at && !event.is_shelved;
@@ -41,7 +41,7 @@ export function AlarmEventCard({ event }: { event: Schemas['AlarmEvent'] }): Rea
   };
 
   return (
-    <Card className="!gap-1.5">
+    <Card className={`!gap-1.5 ${cardClassName}`}>
       <CardHeader
         leading={<PriorityBadge priority={event.priority} />}
         title={event.alarm_name}
@@ -49,7 +49,7 @@ export function AlarmEventCard({ event }: { event: Schemas['AlarmEvent'] }): Rea
         trailing={
           event.cleared_at ? <StatusPill label={t('alarms.cleared')} /> : <LiveValue tag={event.tag} />
         }
-        onPress={() => navigation.navigate('AlarmEvent', { eventId: event.id })}
+        onPress={openDetail}
       />
       <View className="flex-row flex-wrap items-center justify-end gap-3">
         <Text variant="caption" color="muted" className="min-w-28 flex-1">

@@ -10,7 +10,9 @@ import { ItemList } from '@/components/ui/item-list';
 import { IconTile, StatusPill } from '@/components/ui/status-pill';
 import { MANAGEMENT_ROLES } from '@/constants/roles';
 import { useHasRole } from '@/hooks/session/use-current-user';
+import { useDetailLink } from '@/hooks/use-detail-pane';
 import { useProcedures } from '@/hooks/work/use-procedures';
+import type { Schemas } from '@/lib/api/types';
 
 export function ProcedureList({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation();
@@ -21,23 +23,7 @@ export function ProcedureList({ searchText }: { searchText: string }): ReactNode
   return (
     <ItemList
       query={query}
-      renderItem={({ id, title, step_count, version, is_training }) => (
-        <Card>
-          <CardHeader
-            leading={<IconTile icon={is_training ? 'training' : 'list'} />}
-            title={title}
-            subtitle={`${t('procedures.stepCount', { count: step_count })} · ${t('procedures.version', { version })}`}
-            trailing={
-              is_training ? (
-                <StatusPill label={t('procedures.training')} tone="info" />
-              ) : (
-                <Icon name="forward" size={18} color="muted" />
-              )
-            }
-            onPress={() => navigation.navigate('Procedure', { procedureId: id })}
-          />
-        </Card>
-      )}
+      renderItem={(procedure) => <ProcedureCard procedure={procedure} />}
       emptyState={
         searchText ? (
           <EmptyState icon="search" title={t('common.noMatchesTitle')} body={t('common.noMatchesBody')} />
@@ -59,5 +45,29 @@ export function ProcedureList({ searchText }: { searchText: string }): ReactNode
         )
       }
     />
+  );
+}
+
+function ProcedureCard({ procedure }: { procedure: Schemas['ProcedureSummary'] }) {
+  const { t } = useTranslation();
+  const { id, title, step_count, version, is_training } = procedure;
+  const { openDetail, cardClassName } = useDetailLink({ name: 'Procedure', params: { procedureId: id } });
+
+  return (
+    <Card className={cardClassName}>
+      <CardHeader
+        leading={<IconTile icon={is_training ? 'training' : 'list'} />}
+        title={title}
+        subtitle={`${t('procedures.stepCount', { count: step_count })} · ${t('procedures.version', { version })}`}
+        trailing={
+          is_training ? (
+            <StatusPill label={t('procedures.training')} tone="info" />
+          ) : (
+            <Icon name="forward" size={18} color="muted" />
+          )
+        }
+        onPress={openDetail}
+      />
+    </Card>
   );
 }

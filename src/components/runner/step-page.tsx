@@ -22,7 +22,11 @@ import { AttachmentChips, InlineAttachments } from './step-attachments';
 
 type StepFormProps = { step: Step; form: StepForm };
 
-export function StepPage({ step, ...pageProps }: RunnerPageProps & { step: Step }): ReactNode {
+export function StepPage({
+  step,
+  onOpenAr,
+  ...pageProps
+}: RunnerPageProps & { step: Step; onOpenAr: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormat();
   const { view, pageIndex, onOpenPage } = pageProps;
@@ -62,6 +66,7 @@ export function StepPage({ step, ...pageProps }: RunnerPageProps & { step: Step 
         {details ? <Text color="muted">{details}</Text> : null}
       </View>
       <View className="flex-row flex-wrap gap-2">
+        {step.anchor && <Chip icon="arView" label={t('hmi.step.show')} onPress={onOpenAr} />}
         <AttachmentChips step={step} linksOnly={step.type === 'instruction'} />
         {step.type === 'photo' && entry && (
           <Chip icon="camera" label={t('work.runner.retakePhoto')} onPress={form.takePhoto} />
@@ -84,7 +89,7 @@ export function StepPage({ step, ...pageProps }: RunnerPageProps & { step: Step 
   );
 }
 
-function StepInput({ step, form }: StepFormProps) {
+export function StepInput({ step, form }: StepFormProps): ReactNode {
   const { t } = useTranslation();
   if (step.type === 'instruction') return <InlineAttachments step={step} />;
   if (step.is_numeric) return <Keypad step={step} text={form.value} onPressKey={form.pressKey} />;
@@ -114,7 +119,7 @@ function StepInput({ step, form }: StepFormProps) {
   );
 }
 
-function SaveButton({ step, form }: StepFormProps) {
+export function SaveButton({ step, form }: StepFormProps): ReactNode {
   const { t } = useTranslation();
   const buttonProps = { className: 'flex-1', isLoading: form.isBusy };
 

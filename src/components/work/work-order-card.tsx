@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { IconTile, StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from 'react-i18next';
+import { useDetailLink } from '@/hooks/use-detail-pane';
 import { useLatestSummary } from '@/hooks/work/use-work-orders';
 import { isOpen } from '@/lib/work/due-groups';
 import type { WorkOrderSummary } from '@/lib/work/queries';
@@ -29,16 +29,19 @@ type CardProps = { workOrder: WorkOrderSummary };
 
 /** A card that opens its work order. */
 export function WorkOrderCard({ workOrder }: CardProps): ReactNode {
-  const navigation = useNavigation();
+  const { openDetail, cardClassName } = useDetailLink({
+    name: 'WorkOrder',
+    params: { workOrderId: workOrder.id },
+  });
   const latestSummary = useLatestSummary(workOrder);
   return (
-    <Touchable onPress={() => navigation.navigate('WorkOrder', { workOrderId: workOrder.id })}>
-      <WorkOrderOverview workOrder={latestSummary} />
+    <Touchable onPress={openDetail}>
+      <WorkOrderOverview workOrder={latestSummary} className={cardClassName} />
     </Touchable>
   );
 }
 
-export function WorkOrderOverview({ workOrder }: CardProps): ReactNode {
+export function WorkOrderOverview({ workOrder, className }: CardProps & { className?: string }): ReactNode {
   const { t } = useTranslation();
   const { tone, icon } = STATE_APPEARANCES[workOrder.state];
   const doneCount = workOrder.completed_step_ids.length;
@@ -46,7 +49,7 @@ export function WorkOrderOverview({ workOrder }: CardProps): ReactNode {
   const subject = workOrder.is_training_run ? t('procedures.training') : workOrder.device_name;
 
   return (
-    <Card>
+    <Card className={className}>
       <CardHeader
         leading={<IconTile icon={workOrder.is_training_run ? 'training' : icon} tone={tone} />}
         title={workOrder.title}

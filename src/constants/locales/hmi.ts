@@ -1,5 +1,6 @@
 export const hmi = {
   en: {
+    headset: { enter: 'Look around', target: 'Use this view' },
     attachmentKinds: { image: 'Image', video: 'Video', pdf: 'PDF', model: '3D model' },
     addOnSite: 'Add something on site',
     openMap: 'Open the map',
@@ -128,10 +129,12 @@ export const hmi = {
       decrease: 'Decrease {{name}}',
     },
     step: {
+      goToPhoto: 'Leave AR to take the photo',
+      enterValue: 'Enter the value',
       untitled: 'New step',
       pause: 'Tap to pause',
       play: 'Tap to play',
-      show: 'Show this step in AR',
+      show: 'Show in AR',
       number: 'Step {{number}} of {{total}}',
       noAnchor: 'This step has no place on site.',
       arrived: 'You are at the step.',
@@ -150,6 +153,7 @@ export const hmi = {
     },
   },
   ar: {
+    headset: { enter: 'انظر حولك', target: 'اعتماد هذا المشهد' },
     attachmentKinds: { image: 'صورة', video: 'فيديو', pdf: 'PDF', model: 'مجسّم' },
     addOnSite: 'إضافة عنصر في الموقع',
     openMap: 'فتح الخريطة',
@@ -282,10 +286,12 @@ export const hmi = {
       decrease: 'إنقاص {{name}}',
     },
     step: {
+      goToPhoto: 'غادر الواقع المعزز لالتقاط الصورة',
+      enterValue: 'إدخال القيمة',
       untitled: 'خطوة جديدة',
       pause: 'المس للإيقاف',
       play: 'المس للتشغيل',
-      show: 'عرض هذه الخطوة بالواقع المعزز',
+      show: 'عرض بالواقع المعزز',
       number: 'الخطوة {{number}} من {{total}}',
       noAnchor: 'ليس لهذه الخطوة مكان في الموقع.',
       arrived: 'وصلت إلى مكان الخطوة.',

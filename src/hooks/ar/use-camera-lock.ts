@@ -3,6 +3,8 @@ import { useEffect, useId, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
+import { getServices } from '@/services/registry';
+
 const useRequestStore = create<{ requestIds: string[] }>(() => ({ requestIds: [] }));
 
 function subscribeToAppState(listener: () => void) {
@@ -21,7 +23,7 @@ export function useCameraLock(): boolean {
     subscribeToAppState,
     () => AppState.currentState === 'background',
   );
-  const isRequested = isFocused && !isInBackground;
+  const isRequested = isFocused && (!isInBackground || Boolean(getServices().ar.isHeadset));
 
   useEffect(() => {
     if (!isRequested) return;

@@ -20,6 +20,7 @@ import { StepRow } from '@/components/work/step-row';
 import { MANAGEMENT_ROLES } from '@/constants/roles';
 import { useCurrentUser, useHasRole } from '@/hooks/session/use-current-user';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useCloseDetail } from '@/hooks/use-detail-pane';
 import { useArchiveProcedure, useProcedure } from '@/hooks/work/use-procedures';
 import type { Schemas } from '@/lib/api/types';
 import { startTraining } from '@/lib/work/actions';
@@ -127,6 +128,7 @@ function StepPreview({ step, index }: { step: Step; index: number }) {
 function ProcedureMenu({ procedure, onStartTraining }: ProcedureProps & { onStartTraining: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeDetail = useCloseDetail();
   const archiveProcedure = useArchiveProcedure();
 
   const confirmArchiving = async () => {
@@ -136,7 +138,7 @@ function ProcedureMenu({ procedure, onStartTraining }: ProcedureProps & { onStar
       confirmLabel: t('procedures.archive'),
       isDestructive: true,
     });
-    if (isConfirmed) archiveProcedure.mutate(procedure.id, { onSuccess: () => navigation.goBack() });
+    if (isConfirmed) archiveProcedure.mutate(procedure.id, { onSuccess: closeDetail });
   };
 
   return (

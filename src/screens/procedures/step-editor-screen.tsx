@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StepAnchorField } from '@/components/hmi/anchor-field';
 import { AttachmentsField } from '@/components/procedures/attachments-field';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -137,6 +138,7 @@ function StepForm({ title, step, onChange, onDelete }: StepFormProps) {
           hint={t('procedures.requiredHint')}
           {...getFieldProps('required')}
         />
+        <StepAnchorField text={step.text} {...getFieldProps('anchor')} />
         <AttachmentsField
           attachments={step.attachments}
           upload={upload}

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReviewPage } from '@/components/runner/review-page';
+import { StepArView } from '@/components/runner/step-ar-view';
 import { StepPage } from '@/components/runner/step-page';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -42,6 +43,8 @@ function Runner({ view, initialStepId }: { view: WorkOrderView; initialStepId?: 
   const navigation = useNavigation();
   const { workOrder, canRun } = view;
   const [pageIndex, setPageIndex] = useState(() => getInitialPageIndex(workOrder, initialStepId));
+  // The site that AR is open on. It stays open through the steps that have no anchor.
+  const [arSiteId, setArSiteId] = useState<string | null>(null);
   const complete = useMutation({
     mutationFn: () => completeWorkOrder(workOrder),
     onSuccess: () => {
@@ -65,8 +68,19 @@ function Runner({ view, initialStepId }: { view: WorkOrderView; initialStepId?: 
   }
   const step = workOrder.steps[pageIndex];
   const pageProps = { view, pageIndex, onOpenPage: setPageIndex };
+  if (step && arSiteId) {
+    const siteId = step.anchor?.site_id ?? arSiteId;
+    return (
+      <StepArView key={siteId} step={step} siteId={siteId} {...pageProps} onClose={() => setArSiteId(null)} />
+    );
+  }
   return step ? (
-    <StepPage key={step.id} step={step} {...pageProps} />
+    <StepPage
+      key={step.id}
+      step={step}
+      {...pageProps}
+      onOpenAr={() => setArSiteId(step.anchor?.site_id ?? null)}
+    />
   ) : (
     <ReviewPage {...pageProps} isCompleting={isCompleting} onComplete={() => complete.mutate()} />
   );
