@@ -15,6 +15,7 @@ import { recordRoutes } from './routes/records';
 import { hmiRoutes } from './routes/hmi';
 import { mapRoutes } from './routes/map';
 import { messageRoutes } from './routes/messages';
+import { reportRoutes } from './routes/reports';
 import { settingsRoutes } from './routes/settings';
 import { siteRoutes } from './routes/sites';
 import { sourceRoutes } from './routes/sources';
@@ -45,6 +46,7 @@ const RootStack = createNativeStackNavigator({
         ...hmiRoutes,
         ...mapRoutes,
         ...messageRoutes,
+        ...reportRoutes,
         ...settingsRoutes,
         ...siteRoutes,
         ...sourceRoutes,

@@ -28,7 +28,7 @@ export function SessionTasks(): ReactNode {
   useSystemNotificationTaps();
   useEventInvalidation('notification:new', ['notifications', 'home']);
   useEventInvalidation('notification:read', ['notifications', 'home']);
-  useEventInvalidation('alarm:event', ['alarm-events', 'home']);
+  useEventInvalidation('alarm:event', ['alarm-events', 'device-timeline', 'handover', 'home']);
   useEventInvalidation('alarm:shelving', ['alarms']);
   useEventInvalidation('source:status', ['sources', 'home']);
   return null;

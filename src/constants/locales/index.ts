@@ -5,6 +5,7 @@ import { ar } from './ar';
 import { auth } from './auth';
 import { common } from './common';
 import { csv } from './csv';
+import { handover } from './handover';
 import { hmi } from './hmi';
 import { home } from './home';
 import { inbox } from './inbox';
@@ -16,12 +17,14 @@ import { profile } from './profile';
 import { organization } from './organization';
 import { records } from './records';
 import { map } from './map';
+import { reports } from './reports';
 import { settings } from './settings';
 import { sites } from './sites';
 import { sources } from './sources';
 import { sync } from './sync';
 import { tags } from './tags';
 import { team } from './team';
+import { timeline } from './timeline';
 import { work } from './work';
 
 export const LANGUAGES = ['en', 'ar'] as const;
@@ -37,6 +40,7 @@ export const STRINGS = {
   auth,
   common,
   csv,
+  handover,
   hmi,
   home,
   inbox,
@@ -48,12 +52,14 @@ export const STRINGS = {
   organization,
   records,
   map,
+  reports,
   settings,
   sites,
   sources,
   sync,
   tags,
   team,
+  timeline,
   work,
 };
 

@@ -56,6 +56,7 @@ export const tags = {
     },
     deviceLists: {
       tags: 'Tags',
+      timeline: 'Timeline',
       alarms: 'Alarms',
       work: 'Work',
     },
@@ -154,6 +155,7 @@ export const tags = {
     },
     deviceLists: {
       tags: 'نقاط القياس',
+      timeline: 'السجل',
       alarms: 'الإنذارات',
       work: 'العمل',
     },

@@ -7,6 +7,7 @@ import { AlarmEventCard } from '@/components/alarms/alarm-event-card';
 import { CountSummary } from '@/components/home/count-summary';
 import { Greeting } from '@/components/home/greeting';
 import { MapShortcuts } from '@/components/home/map-shortcuts';
+import { ReviewMenu } from '@/components/home/review-menu';
 import { SetupChecklist } from '@/components/home/setup-checklist';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { UserAvatar } from '@/components/team/user-avatar';
@@ -90,6 +91,7 @@ function HomeContent({ home }: { home: Schemas['Home'] }) {
         )}
       </Section>
       {home.setup && <SetupChecklist setup={home.setup} />}
+      <ReviewMenu />
     </>
   );
 }

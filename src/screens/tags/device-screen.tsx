@@ -7,6 +7,7 @@ import { EventHistoryList } from '@/components/alarms/alarm-lists';
 import { ShareButton } from '@/components/messages/share-button';
 import { DeviceHmiHeader } from '@/components/hmi/anchored-content';
 import { LocationActions } from '@/components/map/location-actions';
+import { DeviceTimeline } from '@/components/tags/device-timeline';
 import { DeviceWorkList } from '@/components/tags/device-work-list';
 import { TagCard } from '@/components/tags/tag-card';
 import { WorkOrderTile } from '@/components/tags/work-order-tile';
@@ -24,7 +25,7 @@ import { useTags } from '@/hooks/tags/use-tags';
 import { useWorkOrders } from '@/hooks/work/use-work-orders';
 import type { Schemas } from '@/lib/api/types';
 
-const LIST_NAMES = ['tags', 'alarms', 'work'] as const;
+const LIST_NAMES = ['tags', 'timeline', 'alarms', 'work'] as const;
 
 export function DeviceScreen({ route }: StaticScreenProps<{ deviceId: string }>): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ function DeviceDetail({ device }: { device: Schemas['Device'] }) {
   const { data: openEvents } = useAlarmEvents({ device_id: device.id, state: 'open' });
   const { data: openWorkOrders } = useWorkOrders({ device_id: device.id, state: 'open' });
 
-  const counts = { tags: 0, alarms: openEvents?.length, work: openWorkOrders?.length };
+  const counts = { tags: 0, timeline: 0, alarms: openEvents?.length, work: openWorkOrders?.length };
   const listOptions = LIST_NAMES.map((value) => ({
     value,
     label: `${t(`tags.deviceLists.${value}`)} ${counts[value] || ''}`.trim(),
@@ -68,6 +69,7 @@ function DeviceDetail({ device }: { device: Schemas['Device'] }) {
       toolbar={<SegmentedControl options={listOptions} value={listName} onChange={setListName} />}
     >
       {listName === 'tags' && <DeviceTagList device={device} />}
+      {listName === 'timeline' && <DeviceTimeline deviceId={device.id} />}
       {listName === 'alarms' && <EventHistoryList filter={{ device_id: device.id }} isFiltered={false} />}
       {listName === 'work' && <DeviceWorkList deviceId={device.id} />}
     </Screen>
