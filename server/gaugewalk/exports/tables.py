@@ -17,7 +17,8 @@ from gaugewalk.alarms.models import AlarmEvent
 from gaugewalk.common.spreadsheets import Cell
 from gaugewalk.procedures.models import Step
 from gaugewalk.telemetry.models import Tag
-from gaugewalk.telemetry.selectors import TIMESTAMP_RESOLUTION, iterate_samples
+from gaugewalk.telemetry.samples import TIMESTAMP_RESOLUTION
+from gaugewalk.telemetry.selectors import iterate_samples
 from gaugewalk.work_orders.models import StepResult, WorkOrder
 from gaugewalk.work_orders.selectors import get_effective_results
 
