@@ -11,6 +11,7 @@ import { useArState } from '@/hooks/ar/use-ar-session';
 import { useSiteAlignment } from '@/hooks/ar/use-site-alignment';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { getIsTrackingLimited } from '@/lib/ar/session-state';
 
 import { Reticle } from './ar-chrome';
 import { ArView, type ArViewProps } from './ar-view';
@@ -42,6 +43,8 @@ export function AlignedArView({ siteId, ...props }: ArViewProps & { siteId: stri
   const siteTargets = useSiteAlignment(session, siteId);
   const alignment = useArState(session, (state) => state.alignment);
   const isMarkerInView = useArState(session, (state) => state.sightings.length > 0);
+  // `ArView` offers the fallback itself then.
+  const isTrackingLimited = useArState(session, getIsTrackingLimited);
   const [isMapChosen, setIsMapChosen] = useState(false);
   const markerTargets = props.markerTargets ?? siteTargets;
 
@@ -99,7 +102,7 @@ export function AlignedArView({ siteId, ...props }: ArViewProps & { siteId: stri
     >
       <Text color="muted">{t('ar.align.markerBody')}</Text>
       <View className="flex-row gap-3">
-        {fallback && <Button {...fallback} variant="secondary" className="flex-1" />}
+        {fallback && !isTrackingLimited && <Button {...fallback} variant="secondary" className="flex-1" />}
         <Button
           variant="secondary"
           label={t('ar.align.useMap')}

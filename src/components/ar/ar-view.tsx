@@ -12,7 +12,7 @@ import { useCameraLock } from '@/hooks/ar/use-camera-lock';
 import { IDENTITY_TRANSFORM, invertTransform } from '@/lib/ar/geometry';
 import type { ArNode } from '@/lib/ar/nodes';
 import type { ArSession } from '@/lib/ar/session';
-import { getTracking } from '@/lib/ar/session-state';
+import { getIsTrackingLimited, getTracking } from '@/lib/ar/session-state';
 import type { MarkerTarget } from '@/services/ar';
 import { getServices } from '@/services/registry';
 
@@ -73,7 +73,7 @@ function CameraView({
   const { Scene } = getServices().ar;
   const { attachScene, handleEvent } = session;
   const isTracking = tracking === 'normal';
-  const isLimited = !isTracking && tracking !== 'starting';
+  const isLimited = useArState(session, getIsTrackingLimited);
   const bannerContent: ArBannerContent = isTracking
     ? banner
     : {

@@ -72,7 +72,7 @@ export function RouteMap({ target, live, notice, onShowCamera }: RouteMapProps):
       <RouteSummary
         label={target.label}
         distance={live?.guidance?.remainingDistance ?? route?.length}
-        endDistance={route?.endDistance}
+        route={route}
       />
       {typeof result === 'string' && (
         <Notice

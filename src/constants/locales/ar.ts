@@ -40,7 +40,7 @@ export const ar = {
       useMap: 'No marker here',
       useMarker: 'Use a marker',
       mapTitle: 'Align on the map',
-      mapHint: 'Where you stand, then what you face',
+      mapHint: 'Your spot, then what you face',
       pickStanding: 'Tap where you are standing.',
       pickFaced: 'Tap a corner or machine that you can see, the further the better.',
       tooClose: 'That is too close to you. Tap something further away.',

@@ -72,6 +72,10 @@ export function getIsTracking(state: ArSessionState): boolean {
   return getTracking(state) === 'normal';
 }
 
+export function getIsTrackingLimited(state: ArSessionState): boolean {
+  return !getIsTracking(state) && getTracking(state) !== 'starting';
+}
+
 /** Returns the camera's pose on the site, or null while it is unaligned or cannot be trusted. */
 export function getSitePose(state: ArSessionState): Pose | null {
   const { alignment, camera } = state;

@@ -14,8 +14,14 @@ const GOAL_RADIUS_FACTOR = 1.5;
 
 export type RouteFailure = 'start_blocked' | 'unreachable';
 
-/** `endDistance` is from the last point to the destination, in metres. */
-export type Route = { points: Point[]; length: number; endDistance: number };
+export type Route = {
+  points: Point[];
+  length: number;
+  /** From the last point to the destination, in metres. */
+  endDistance: number;
+  /** The floor around the destination is cut off, as in a closed room, so the route ends outside it. */
+  isPartial: boolean;
+};
 
 /** Returns each region's nearest cell to `point` that is within `maxDistance` of it, the nearest first. */
 function listNearCells({ regions }: NavigationMesh, point: Point, maxDistance: number): Point[] {
@@ -56,9 +62,10 @@ export function findRoute(mesh: NavigationMesh, start: Point, destination: Point
 
   const radius = Math.min(maxRadius, getDistance(nearestCell, centre) * GOAL_RADIUS_FACTOR);
   const cells = searchRegions(mesh, startCell, { centre, radius });
-  const endDistance = getDistance(cells.at(-1) ?? startCell, centre) * mesh.cellSize;
+  const endRadius = getDistance(cells.at(-1) ?? startCell, centre);
+  const endDistance = endRadius * mesh.cellSize;
   if (endDistance > MAX_END_DISTANCE_M) return 'unreachable';
 
   const points = smoothPath(mesh, cells).map((cell) => toSitePoint(mesh, cell));
-  return { points, length: getPathLength(points), endDistance };
+  return { points, length: getPathLength(points), endDistance, isPartial: endRadius > radius + 1 };
 }

@@ -11,7 +11,7 @@ const ARRIVAL_DISTANCE_M = 1.5;
 const LOOKAHEAD_M = 2.5;
 /** A turn is measured between the points this far before and after a corner. */
 const TURN_SPAN_M = 2;
-const MIN_SLIGHT_TURN = toRadians(30);
+const MIN_SLIGHT_TURN = toRadians(20);
 const MIN_TURN = toRadians(55);
 /** About half of a phone camera's field of view. */
 const MAX_IN_VIEW_ANGLE = toRadians(35);

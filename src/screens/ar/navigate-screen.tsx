@@ -62,14 +62,18 @@ function CameraNavigation({ target }: { target: MapTarget }) {
           siteId={target.siteId}
           title={t('ar.navigate.title')}
           banner={banner}
-          nodes={pose ? [...nodes, createLabelNode('target', target.label, { ...target, z: 1.7 }, pose)] : []}
+          nodes={
+            pose && plan
+              ? [...nodes, createLabelNode('target', target.label, { ...target, z: 1.7 }, pose)]
+              : []
+          }
           overlay={<OffScreenPointer side={guidance?.offScreenSide ?? null} />}
           fallback={{ label: t('ar.navigate.useMap'), onPress: showMap }}
         >
           <RouteSummary
             label={target.label}
             distance={hasArrived ? undefined : guidance?.remainingDistance}
-            endDistance={typeof plan?.route === 'object' ? plan.route.endDistance : undefined}
+            route={typeof plan?.route === 'object' ? plan.route : undefined}
           />
           <View className="flex-row gap-3">
             <Button variant="secondary" icon="map" label={t('ar.navigate.map')} onPress={showMap} />

@@ -38,6 +38,10 @@ function ScanPhases({ title, draftKey, storedDraft }: ScanPhasesProps) {
     draft ? { name: 'review', draft, isInterrupted } : { name: 'intro' };
   const [phase, setPhase] = useState(getNextPhase(storedDraft, true));
 
+  // Leaving the camera stops it, which is reported once more as an interruption.
+  const stopScan = (draft: ScanDraft | null, isInterrupted: boolean) =>
+    setPhase((current) => (current.name === 'camera' ? getNextPhase(draft, isInterrupted) : current));
+
   const openMap = (siteId?: string) =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map', params: { siteId } }));
 
@@ -63,7 +67,7 @@ function ScanPhases({ title, draftKey, storedDraft }: ScanPhasesProps) {
           title={title}
           draftKey={draftKey}
           fallback={{ label: t('ar.scan.openMap'), onPress: () => openMap(draftKey.siteId) }}
-          onStop={(draft, isInterrupted) => setPhase(getNextPhase(draft, isInterrupted))}
+          onStop={stopScan}
         />
       );
     case 'review':
