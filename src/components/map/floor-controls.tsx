@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { FLOATING_SHADOW } from '@/constants/colors';
-import { formatNumber } from '@/lib/numbers';
 import { getScaleBarLength } from '@/lib/map/viewport';
+import { formatNumber } from '@/lib/numbers';
 
 type FloorControlsProps = {
   /** Null hides the scale bar. */

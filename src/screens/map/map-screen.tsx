@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MapTitle } from '@/components/map/map-title';
 import { RequireSite } from '@/components/map/require-site';
 import { SiteMap } from '@/components/map/site-map';
 import { SiteSwitcher } from '@/components/map/site-switcher';
@@ -9,7 +10,6 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { MapTitle } from '@/components/map/map-title';
 import { CARD_SHADOW } from '@/constants/colors';
 import { EMPLOYEE_ROLES } from '@/constants/roles';
 import { useHasRole } from '@/hooks/session/use-current-user';

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { FloorView } from '@/components/map/floor-view';
 import { NumberPin } from '@/components/map/pins';
-import { Menu, MenuItem } from '@/components/ui/menu';
 import { IconButton } from '@/components/ui/icon-button';
+import { Menu, MenuItem } from '@/components/ui/menu';
 import { Notice } from '@/components/ui/notice';
 import { QueryScreen } from '@/components/ui/query-state';
 import { Screen, ScrollContent } from '@/components/ui/screen';
