@@ -39,6 +39,8 @@ test('tapping a pinned device shows its live value and 24-hour chart', async ({ 
     device_id: boiler.id,
   });
   await expect.poll(async () => (await admin.get(`/tags/${tag.id}`)).latest_sample).not.toBeNull();
+  // A neighbouring pin must not take the tap.
+  await admin.post('/devices', { name: 'Filter F-7', site_id: boiler.site_id, x: 11, y: 15, pinned: true });
   await openApp(page, admin, '/map');
   await expect(findButton(page, 'Boiler B-1')).toContainText('181.5 °C');
   const historyRequest = page.waitForRequest(/\/history\?/);

@@ -1,11 +1,11 @@
-
 import { Chip } from '@/components/ui/chip';
 import { useMarkers } from '@/hooks/sites/use-markers';
 import type { QrScannerService, QrViewProps } from '@/services/qr-scanner';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** In place of a camera, a button for each code that it could be pointed at. */
-function QrView({ onScan }: QrViewProps) {
+function QrView({ onScan }: QrViewProps): ReactNode {
   const { data: markers = [] } = useMarkers();
   return (
     <View className="absolute inset-0 flex-row flex-wrap content-end justify-center gap-2 p-3">

@@ -5,10 +5,9 @@ import Animated, { useAnimatedProps, useAnimatedStyle, type SharedValue } from '
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import { useColors } from '@/hooks/use-colors';
-import type { Bounds, Point } from '@/lib/map/geometry';
+import type { Bounds, FloorShape, Point } from '@/lib/map/geometry';
 import { projectPoint, type Size, type Viewport } from '@/lib/map/viewport';
 
-export type FloorShape = { id: string; kind: 'route' | 'line' | 'walkway' | 'restricted'; points: Point[] };
 export type Projection = { viewport: SharedValue<Viewport>; size: Size };
 
 // The image is laid out once at this size, then moved and scaled on the UI thread.
@@ -114,12 +113,16 @@ export function PinSlot({
       ],
     };
   });
-  return <Animated.View style={[styles.layer, styles.pinSlot, animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View pointerEvents="box-none" style={[styles.layer, styles.pinSlot, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, left: 0 },
   image: { transformOrigin: 'top left', pointerEvents: 'none' },
   shapes: { pointerEvents: 'none' },
-  pinSlot: { ...PIN_SLOT, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  pinSlot: { ...PIN_SLOT, alignItems: 'center', justifyContent: 'center' },
 });

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { useFloorViewport } from '@/hooks/map/use-floor-viewport';
 import { ColorSchemeContext } from '@/hooks/use-colors';
 import type { Schemas } from '@/lib/api/types';
-import type { Bounds, Point } from '@/lib/map/geometry';
+import type { Bounds, FloorShape, Point } from '@/lib/map/geometry';
 import {
   anchorViewport,
   clampScale,
@@ -21,7 +21,7 @@ import {
 } from '@/lib/map/viewport';
 
 import { FloorControls } from './floor-controls';
-import { FloorImage, FloorShapes, PinSlot, type FloorShape } from './floor-layers';
+import { FloorImage, FloorShapes, PinSlot } from './floor-layers';
 
 export type FloorPin = Point & { id: string; content: ReactNode };
 /** `bottomInset` replaces the view's, for a sheet that opens over it. */

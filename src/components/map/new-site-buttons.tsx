@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +11,7 @@ export function NewSiteButtons({ onLeave }: { onLeave?: () => void }): ReactNode
   const navigation = useNavigation();
   const openScreen = (name: 'SiteScan' | 'PlanEditor') => {
     onLeave?.();
-    navigation.dispatch(CommonActions.navigate(name, {}));
+    navigation.navigate(name, {});
   };
 
   return (

@@ -11,7 +11,6 @@ import { Notice } from '@/components/ui/notice';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_CONTENT_WIDTH, TAB_BAR_CLEARANCE } from '@/constants/layout';
-import { useMapEntries } from '@/hooks/map/use-map-entries';
 import { useIsOffline } from '@/hooks/realtime/use-socket';
 import { useCurrentUser } from '@/hooks/session/use-current-user';
 import { useZoneShapes } from '@/hooks/sites/use-zone-shapes';
@@ -26,6 +25,7 @@ import { FloorView, type FloorFocus, type FloorPin } from './floor-view';
 import { MAP_LAYERS, type LayerName, type MapEntry } from './map-layers';
 import { OwnPositionSheet } from './own-position-sheet';
 import { OwnPositionPin } from './pins';
+import { useMapEntries } from './use-map-entries';
 
 const OWN_POSITION_ID = 'own-position';
 const CLUSTER_ZOOM_FACTOR = 2.5;

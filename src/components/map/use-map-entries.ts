@@ -1,14 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { MAP_LAYERS, type LayerName, type MapEntry } from '@/components/map/map-layers';
+import { useSiteMap } from '@/hooks/map/use-site-map';
 import { useCurrentUser } from '@/hooks/session/use-current-user';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { Schemas } from '@/lib/api/types';
 import { usePositionStore } from '@/stores/position-store';
 
-import { useSiteMap } from './use-site-map';
+import { MAP_LAYERS, type LayerName, type MapEntry } from './map-layers';
 
 type MapEntries = { entries: MapEntry[]; query: UseQueryResult<Schemas['SiteMap']> };
 

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import type { MapTarget } from '@/lib/map/geometry';
 
@@ -7,7 +7,7 @@ type TargetActions = { navigateTo: (target: MapTarget) => void; showOnMap: (targ
 export function useTargetActions(): TargetActions {
   const navigation = useNavigation();
   return {
-    navigateTo: (target) => navigation.dispatch(CommonActions.navigate('Navigate', target)),
+    navigateTo: (target) => navigation.navigate('Navigate', target),
     showOnMap: (target) => navigation.navigate('MapTarget', target),
   };
 }

@@ -1,5 +1,4 @@
-import type { FloorShape } from '@/components/map/floor-layers';
-import { parsePolygon } from '@/lib/map/geometry';
+import { parsePolygon, type FloorShape } from '@/lib/map/geometry';
 
 import { useZones } from './use-zones';
 

@@ -5,6 +5,7 @@ export type Point = { x: number; y: number };
 export type SitePoint = Point & { siteId: string };
 /** Somewhere that the user can be led to. */
 export type MapTarget = SitePoint & { label: string; deviceId?: string };
+export type FloorShape = { id: string; kind: 'route' | 'line' | 'walkway' | 'restricted'; points: Point[] };
 export type Bounds = Schemas['Bounds'];
 
 /** Anything that the API may have placed on a site. */

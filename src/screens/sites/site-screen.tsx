@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -73,7 +73,7 @@ function SiteDetail({ site }: { site: Schemas['Site'] }) {
               <MenuItem
                 icon="arView"
                 label={t(hasPlan ? 'sites.scanMarkers' : 'sites.rescan')}
-                onPress={() => navigation.dispatch(CommonActions.navigate('SiteScan', { siteId }))}
+                onPress={() => navigation.navigate('SiteScan', { siteId })}
               />
               {hasPlan && (
                 <MenuItem

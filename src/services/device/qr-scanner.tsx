@@ -1,9 +1,10 @@
 import { Camera, CameraView } from 'expo-camera';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { QrScannerService, QrViewProps } from '@/services/qr-scanner';
 
-function QrView({ isTorchOn, onScan }: QrViewProps) {
+function QrView({ isTorchOn, onScan }: QrViewProps): ReactNode {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
