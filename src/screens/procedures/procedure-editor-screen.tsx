@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
@@ -38,6 +38,7 @@ type EditorParams = { procedureId?: string; copiedId?: string };
 
 export function ProcedureEditorScreen({ route }: StaticScreenProps<EditorParams>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { procedureId, copiedId } = route.params ?? {};
   const newId = useNewId();
   const query = useProcedure(procedureId ?? copiedId);
@@ -54,7 +55,13 @@ export function ProcedureEditorScreen({ route }: StaticScreenProps<EditorParams>
       ? draft
       : { ...draft, ...identity, title: t('procedures.copyTitle', { title: draft.title }) };
   };
-  const data = storedDraft.isLoaded ? (storedDraft.value ?? getInitialDraft()) : undefined;
+  const initialDraft = getInitialDraft();
+  const data = storedDraft.isLoaded ? (storedDraft.value ?? initialDraft) : undefined;
+
+  // Opening a step stores the draft. If nothing changed, there is nothing to restore next time.
+  const isUnchanged = JSON.stringify(storedDraft.value) === JSON.stringify(initialDraft);
+  const dropUnchangedDraft = useEffectEvent(() => isUnchanged && storedDraft.save(null));
+  useEffect(() => navigation.addListener('beforeRemove', () => dropUnchangedDraft()), [navigation]);
 
   return (
     <QueryScreen
