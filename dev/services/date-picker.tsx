@@ -1,14 +1,13 @@
+import { TextField } from '@/components/ui/text-field';
+import type { DatePickerProps, DatePickerService } from '@/services/date-picker';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
-import { useState } from 'react';
-
-import { TextField } from '@/components/ui/text-field';
-import type { DatePickerProps, DatePickerService } from '@/services/date-picker';
+import { useState, type ReactNode } from 'react';
 
 const PATTERN = 'yyyy-MM-dd HH:mm';
 
-function TypedPicker({ value, onChange, label }: DatePickerProps) {
+function TypedPicker({ value, onChange, label }: DatePickerProps): ReactNode {
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
 
   const changeText = (text: string) => {

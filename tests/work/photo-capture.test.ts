@@ -1,8 +1,7 @@
 import { capturePhoto, recoverPhoto } from '@/lib/work/photo-capture';
 
-import { signIn } from '../support/session';
-
 import { PHOTO_STEP, resetOfflinePhone, restartQueue, WORK_ORDER } from './fixtures';
+import { signIn } from '../support/session';
 
 const CAMERA_FILE = { uri: 'cache/camera/seal.jpg', name: 'seal.jpg', mimeType: 'image/jpeg' };
 const REQUEST = { workOrder: WORK_ORDER, step: PHOTO_STEP, note: 'Dry' };

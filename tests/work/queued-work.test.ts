@@ -6,9 +6,8 @@ import { getServices } from '@/services/registry';
 import { useQueueStore } from '@/stores/queue-store';
 import { startSession } from '@/stores/session-store';
 
-import { signIn, TOKENS } from '../support/session';
-
 import { PRESSURE_STEP, resetOfflinePhone, restartQueue, WORK_ORDER } from './fixtures';
+import { signIn, TOKENS } from '../support/session';
 
 const getItems = () => useQueueStore.getState().items;
 

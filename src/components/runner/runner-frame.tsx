@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +20,8 @@ export type RunnerPageProps = {
 
 // Beyond this count, gaps would take more room than the segments.
 const MAX_SEPARATED_SEGMENT_COUNT = 30;
+// A new page ignores its footer for this long, so that a double tap cannot also confirm the next step.
+const DOUBLE_TAP_MS = 400;
 
 /** What every page of the runner shares: its position, the progress bar and the outline. */
 export function RunnerFrame({
@@ -31,6 +33,11 @@ export function RunnerFrame({
 }: PropsWithChildren<RunnerPageProps & { footer: ReactNode }>): ReactNode {
   const { t } = useTranslation();
   const [isOutlineOpen, setIsOutlineOpen] = useState(false);
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const { workOrder } = view;
   const { steps } = workOrder;
   const position =
@@ -68,7 +75,11 @@ export function RunnerFrame({
       }
       toolbar={progressBar}
       banner={<SyncBanner />}
-      footer={footer}
+      footer={
+        <View className="flex-1 flex-row gap-3" style={{ pointerEvents: isSettled ? 'auto' : 'none' }}>
+          {footer}
+        </View>
+      }
     >
       <ScrollContent>{children}</ScrollContent>
       <Sheet isOpen={isOutlineOpen} onClose={() => setIsOutlineOpen(false)} title={t('work.runner.outline')}>

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { InlineMedia } from '@/components/media/inline-media';
 import { Button } from '@/components/ui/button';
@@ -65,14 +65,14 @@ export function StepPage({
         </Text>
         {details ? <Text color="muted">{details}</Text> : null}
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <ChipRow>
         {step.anchor && <Chip icon="arView" label={t('hmi.step.show')} onPress={onOpenAr} />}
         <AttachmentChips step={step} linksOnly={step.type === 'instruction'} />
         {step.type === 'photo' && entry && (
           <Chip icon="camera" label={t('work.runner.retakePhoto')} onPress={form.takePhoto} />
         )}
         <NoteChip note={form.note} onChange={form.setNote} />
-      </View>
+      </ChipRow>
       {form.note ? <Notice icon="edit" text={form.note} /> : null}
       <StepInput step={step} form={form} />
       {entry && (
@@ -86,6 +86,15 @@ export function StepPage({
         />
       )}
     </RunnerFrame>
+  );
+}
+
+/** One line however many chips there are, so that the keypad stays on screen. */
+function ChipRow({ children }: PropsWithChildren) {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-5 -my-1 grow-0">
+      <View className="flex-row gap-2 px-5 py-1">{children}</View>
+    </ScrollView>
   );
 }
 

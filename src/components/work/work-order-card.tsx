@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Touchable } from '@/components/ui/touchable';
 import { Avatar } from '@/components/ui/avatar';
 import { Card, CardHeader } from '@/components/ui/card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { IconTile, StatusPill } from '@/components/ui/status-pill';
 import { Text } from '@/components/ui/text';
-import { useTranslation } from 'react-i18next';
+import { Touchable } from '@/components/ui/touchable';
 import { useDetailLink } from '@/hooks/use-detail-pane';
 import { useLatestSummary } from '@/hooks/work/use-work-orders';
 import { isOpen } from '@/lib/work/due-groups';

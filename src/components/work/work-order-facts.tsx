@@ -31,7 +31,9 @@ export function WorkOrderFacts({ workOrder }: { workOrder: WorkOrder }): ReactNo
         .filter(([, value]) => value)
         .map(([label, value]) => (
           <View key={label} className="flex-row justify-between gap-4">
-            <Text color="muted">{label}</Text>
+            <Text color="muted" className="shrink-0">
+              {label}
+            </Text>
             <Text variant="strong" className="shrink">
               {value}
             </Text>

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { useCurrentUser, useHasRole } from '@/hooks/session/use-current-user';
 import { MANAGEMENT_ROLES } from '@/constants/roles';
+import { useCurrentUser, useHasRole } from '@/hooks/session/use-current-user';
 import { usePagedQuery, type PagedQuery } from '@/hooks/use-paged-query';
 import { callApi } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
