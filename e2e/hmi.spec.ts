@@ -10,14 +10,35 @@ async function createHubWithGauge() {
   await setSignal(SIGNAL_NAME, 120);
   const tag = await importSignal(admin, SIGNAL_NAME, { name: 'Mixer speed', unit: 'rpm' });
   const hub = await admin.post('/hubs', { name: 'Mixing' });
-  await admin.post('/widgets', { kind: 'gauge', hub_id: hub.id, tag_id: tag.id, config: { max: 200, precision: 1 } });
+  await admin.post('/widgets', {
+    kind: 'gauge',
+    hub_id: hub.id,
+    tag_id: tag.id,
+    config: { max: 200, precision: 1 },
+  });
   return { admin, hub };
 }
 
 /** Returns a site of one room, with a marker where the AR stand-in starts. */
 async function createSite(admin) {
-  const floor = { id: 'floor', vertices: [[0, 0, 0], [20, 0, 0], [20, 16, 0], [0, 16, 0]] };
-  const scan = { trajectory: [[9, 1, 1.4], [9, 15, 1.4]], points: [], planes: [floor], markers: [] };
+  const floor = {
+    id: 'floor',
+    vertices: [
+      [0, 0, 0],
+      [20, 0, 0],
+      [20, 16, 0],
+      [0, 16, 0],
+    ],
+  };
+  const scan = {
+    trajectory: [
+      [9, 1, 1.4],
+      [9, 15, 1.4],
+    ],
+    points: [],
+    planes: [floor],
+    markers: [],
+  };
   const site = await admin.post('/sites', { name: 'Hall', scan });
   await admin.post('/markers', { site_id: site.id, x: 9, y: 0, z: 1.5, yaw: 1.5708 });
   await expect.poll(async () => (await admin.get(`/sites/${site.id}`)).floor_status).toBe('ready');
@@ -108,18 +129,27 @@ test('a step anchored in AR stands at the same spot in the runner, from another 
   await findButton(page, 'Save as version 2').click();
   await expect.poll(async () => (await admin.get(`/procedures/${procedure.id}`)).version).toBe(2);
   const dueAt = new Date(Date.now() + 86_400_000).toISOString();
-  const workOrder = await admin.post('/work-orders', { procedure_id: procedure.id, assignee_ids: [admin.user.id], due_at: dueAt });
+  const workOrder = await admin.post('/work-orders', {
+    procedure_id: procedure.id,
+    assignee_ids: [admin.user.id],
+    due_at: dueAt,
+  });
   // Every mount of the stand-in starts from a random origin.
   await page.goto(`/work-orders/${workOrder.id}/run`);
   await findButton(page, 'Show in AR').click();
 
   await expect(page.getByTestId('ar-node-step')).toContainText('Open the drain valve');
-  expect(await getPanelPosition(page, 'step')).toEqual(placedPosition.map((value) => expect.closeTo(value, 1)));
+  expect(await getPanelPosition(page, 'step')).toEqual(
+    placedPosition.map((value) => expect.closeTo(value, 1)),
+  );
 });
 
 test('a tablet shows a procedure beside the list', async ({ page }) => {
   const admin = await createAdmin();
-  await admin.post('/procedures', { title: 'Drain the boiler', steps: [{ type: 'instruction', text: 'Open the valve' }] });
+  await admin.post('/procedures', {
+    title: 'Drain the boiler',
+    steps: [{ type: 'instruction', text: 'Open the valve' }],
+  });
   await page.setViewportSize({ width: 1180, height: 820 });
   await openApp(page, admin, '/work');
 

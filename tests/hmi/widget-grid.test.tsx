@@ -7,7 +7,10 @@ import { applyTagUpdates, getWatchedTagIds } from '@/stores/live-value-store';
 import { renderInApp } from '../support/render';
 import { createWidget } from './widgets';
 
+// Only an opened widget uses these.
 jest.mock('expo-video', () => ({}));
+jest.mock('@/components/charts/sparkline', () => ({}));
+jest.mock('@/components/charts/tag-trend', () => ({}));
 
 const widgets = Array.from({ length: 50 }, (_, index) => createWidget(index));
 

@@ -98,7 +98,7 @@ function ValueHistory({ widget }: { widget: ValueWidget }) {
         </View>
         {widget.alarm_priority !== null && <PriorityBadge priority={widget.alarm_priority} />}
       </View>
-      <TagTrend tag={widget.tag} />
+      {widget.tag.data_type !== 'string' && <TagTrend tag={widget.tag} />}
     </>
   );
 }

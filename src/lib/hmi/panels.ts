@@ -77,6 +77,8 @@ function createGaugeShapes(reading: Reading): PanelShape[] {
 
 function createMeterShapes(reading: Reading): PanelShape[] {
   const { fraction, normalBand } = reading;
+  // A text tag has no level.
+  if (fraction === null && reading.isLive) return createValueTexts(reading, { y: 0 });
   const createBar = ([start, end]: [number, number], x: number, width: number, color: ColorName) =>
     createRectangle(color, { x, width, y: -0.16 + 0.15 * (start + end), height: 0.3 * (end - start) });
   const shapes = [createBar([0, 1], -0.14, 0.12, 'border')];
