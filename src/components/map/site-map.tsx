@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
+import { SiteArButton } from '@/components/hmi/site-ar-button';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
@@ -100,15 +101,18 @@ export function SiteMap({ site, bar, leadingChip, initialEntry }: SiteMapProps):
           bottom: safeArea.bottom + (isTabScreen ? TAB_BAR_CLEARANCE - 8 : 8),
         }}
         onPress={() => setSelectedId(null)}
-        renderControls={() =>
-          position && (
-            <IconButton
-              icon="myPosition"
-              label={t('map.showMe')}
-              onPress={() => setFocus({ x: position.x, y: position.y })}
-            />
-          )
-        }
+        renderControls={() => (
+          <>
+            <SiteArButton siteId={site.id} />
+            {position && (
+              <IconButton
+                icon="myPosition"
+                label={t('map.showMe')}
+                onPress={() => setFocus({ x: position.x, y: position.y })}
+              />
+            )}
+          </>
+        )}
       />
       <View
         pointerEvents="box-none"
