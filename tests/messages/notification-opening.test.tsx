@@ -56,7 +56,7 @@ test.each([
   ['alarm', 'tech', '/alarm-events/target'],
   ['work_order', 'contractor', '/work-orders/target'],
   ['message', 'trainee', '/conversations/target'],
-  ['source', 'admin', '/sources'],
+  ['source', 'admin', '/sources/target'],
   ['source', 'tech', '/alarms'],
 ])('a notification of kind %s opens, for role %s, %s', (kind, role, expectedLink) => {
   expect(getNotificationLink({ kind, target_id: 'target' }, role)).toBe(expectedLink);

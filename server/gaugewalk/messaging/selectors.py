@@ -45,7 +45,7 @@ def get_messages() -> ScopedQuerySet[Message]:
     """Return messages with the related rows that `MessageSerializer` reads."""
     attachments = Attachment.objects.select_related("media").defer("media__keyset")
     # A page has few distinct senders and sites, so a prefetch builds fewer objects than a join.
-    return Message.objects.prefetch_related(
+    return Message.objects.prefetch_related(  # type: ignore[no-redef]  # Message declares attachment_list.
         "sender", "site", "nearby_device", Prefetch("attachments", attachments, to_attr="attachment_list")
     )
 

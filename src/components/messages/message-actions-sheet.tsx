@@ -1,5 +1,4 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import * as Clipboard from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,8 +13,8 @@ import { useTargetActions } from '@/hooks/map/use-target-actions';
 import { useLocationLabel } from '@/hooks/messages/use-location-label';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { copyMessageText } from '@/lib/messages/clipboard';
 import type { Message } from '@/lib/messages/types';
-import { showToast } from '@/lib/toast';
 
 export function MessageActionsSheet({
   message,
@@ -49,10 +48,6 @@ export function MessageActionsSheet({
       conversationId: message.conversation_id,
     };
     navigation.dispatch(CommonActions.navigate('WorkOrderEditor', parameters));
-  };
-  const copyText = async () => {
-    await Clipboard.setStringAsync(text);
-    showToast({ title: t('messages.copied') });
   };
 
   return (
@@ -90,7 +85,13 @@ export function MessageActionsSheet({
             onPress={closeAndRun(() => navigateTo(target))}
           />
         )}
-        {text ? <MenuItem icon="copy" label={t('messages.copy')} onPress={closeAndRun(copyText)} /> : null}
+        {text ? (
+          <MenuItem
+            icon="copy"
+            label={t('messages.copy')}
+            onPress={closeAndRun(() => copyMessageText(text))}
+          />
+        ) : null}
         {canCreateWork && (
           <MenuItem
             icon="work"

@@ -84,7 +84,7 @@ function Attachment({ media, isSingle, onPress }: AttachmentProps) {
       <Touchable aria-label={t(`messages.contentKinds.${getAttachmentKind(media)}`)} onPress={onPress}>
         <MediaThumbnail media={media} className={isSingle ? 'h-44 w-full' : 'h-28 w-full'} />
       </Touchable>
-      {isLocalMedia(media) && progress !== undefined && (
+      {isLocalMedia(media) && progress !== undefined && progress < 1 && (
         <View className="absolute inset-x-2 bottom-2 rounded-full bg-card p-1">
           <TransferBar
             label={t('media.uploading', { percent: Math.round(progress * 100) })}

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useIsOffline } from '@/hooks/realtime/use-socket';
 import { ApiError, getErrorMessage } from '@/lib/api/errors';
+import { copyMessageText } from '@/lib/messages/clipboard';
 import type { QueuedMessage } from '@/lib/messages/thread-rows';
 import { confirmAction } from '@/stores/confirmation-store';
 import { discardItem, retryItem } from '@/stores/queue-store';
@@ -20,6 +21,7 @@ export function UnsentMessage({ queued }: { queued: QueuedMessage }): ReactNode 
   const isOffline = useIsOffline();
   const { text, media, card, location } = queued.payload;
   const isRejected = queued.status === 'rejected';
+  const code = queued.reasonCode ?? 'send_failed';
   const pendingLabel = t(isOffline ? 'messages.waiting' : 'messages.sending');
 
   const confirmDiscard = async () => {
@@ -48,14 +50,26 @@ export function UnsentMessage({ queued }: { queued: QueuedMessage }): ReactNode 
         <View className="w-[85%]">
           <Notice
             tone="error"
-            text={getErrorMessage(new ApiError({ code: queued.reasonCode ?? 'send_failed' }))}
+            text={
+              code === 'does_not_exist'
+                ? t('messages.removedTarget')
+                : getErrorMessage(new ApiError({ code }))
+            }
           >
-            <View className="flex-row flex-wrap justify-end gap-4">
+            <View className="flex-row flex-wrap justify-end gap-x-3">
+              {text ? (
+                <Button
+                  isCompact
+                  variant="plain"
+                  label={t('messages.copy')}
+                  onPress={() => copyMessageText(text)}
+                />
+              ) : null}
               <Button isCompact variant="plain" label={t('messages.discard')} onPress={confirmDiscard} />
               <Button
                 isCompact
                 variant="plain"
-                icon="refresh"
+
                 label={t('common.retry')}
                 onPress={() => retryItem(queued.id)}
               />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PositionSharingSwitch } from '@/components/map/position-sharing-switch';
 import { NotificationPermissionNotice } from '@/components/notifications/permission-notice';
 import { AdministrationMenu } from '@/components/settings/administration-menu';
 import { AppearanceFields } from '@/components/settings/appearance-fields';
@@ -14,7 +15,6 @@ import { Section } from '@/components/ui/section';
 import { StatusPill } from '@/components/ui/status-pill';
 import { useCurrentUser } from '@/hooks/session/use-current-user';
 import { useSignOut } from '@/hooks/session/use-sign-out';
-import { PositionSharingSwitch } from '@/components/map/position-sharing-switch';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
