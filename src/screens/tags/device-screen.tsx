@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EventHistoryList } from '@/components/alarms/alarm-lists';
-import { ShareButton } from '@/components/messages/share-button';
 import { DeviceHmiHeader } from '@/components/hmi/anchored-content';
 import { LocationActions } from '@/components/map/location-actions';
+import { ShareButton } from '@/components/messages/share-button';
 import { DeviceTimeline } from '@/components/tags/device-timeline';
 import { DeviceWorkList } from '@/components/tags/device-work-list';
 import { TagCard } from '@/components/tags/tag-card';
