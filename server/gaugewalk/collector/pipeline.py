@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.utils import timezone
@@ -14,6 +14,8 @@ from gaugewalk.telemetry.drivers.base import Reading
 from gaugewalk.telemetry.samples import BAD, TIMESTAMP_RESOLUTION, Sample
 
 MAX_CLOCK_SKEW = timedelta(seconds=60)
+# The collector calls a pipeline several times a second, unless its process or machine is suspended.
+MAX_IDLE_DURATION = timedelta(seconds=15)
 
 
 @dataclass(frozen=True)
@@ -36,6 +38,7 @@ class SourcePipeline:
         self._stored_samples: dict[UUID, Sample] = {}
         self._live_samples: dict[UUID, Sample] = {}
         self._alarms_by_tag_id: dict[UUID, list[AlarmState]] = {}
+        self._last_call_time = timezone.now()
 
     def apply_configuration(self, configuration: SourceConfiguration) -> None:
         """Adopt `configuration`, and evaluate its alarms against the latest samples.
@@ -68,6 +71,7 @@ class SourcePipeline:
     def handle_readings(self, readings: list[Reading]) -> None:
         """Give each reading a timestamp that is plausible and unique for its tag, then evaluate it."""
         receipt_time = timezone.now()
+        self._record_suspension(receipt_time)
         earliest_time, latest_time = receipt_time - MAX_CLOCK_SKEW, receipt_time + MAX_CLOCK_SKEW
         samples = []
         for tag_id, ts, value, quality in readings:
@@ -94,9 +98,22 @@ class SourcePipeline:
     def trigger_due_alarms(self) -> None:
         """Trigger each alarm whose on-delay has elapsed with no new sample."""
         now = timezone.now()
+        self._record_suspension(now)
         for alarms in self._alarms_by_tag_id.values():
             for alarm in alarms:
                 self._report_changes(alarm, alarm.evaluator.advance_time(now))
+
+    def _record_suspension(self, now: datetime) -> None:
+        """If the process has not run for `MAX_IDLE_DURATION`, give each tag a gap that ends `now`."""
+        stop_time, self._last_call_time = self._last_call_time, now
+        if now - stop_time <= MAX_IDLE_DURATION:
+            return
+        samples = []
+        for tag_id, sample in self._live_samples.items():
+            gap = Sample(tag_id, max(stop_time, sample.ts + TIMESTAMP_RESOLUTION), None, BAD)
+            self._live_samples[tag_id] = sample._replace(ts=max(now, gap.ts + TIMESTAMP_RESOLUTION))
+            samples += [gap, self._live_samples[tag_id]]
+        self._handle_samples(samples)
 
     def _report_changes(self, alarm: AlarmState, changes: list[PhaseChange]) -> None:
         for change in changes:

@@ -41,3 +41,15 @@ def test_text_that_postgresql_rejects_is_sanitized():
     )
 
     assert samples[0].value == "Auto?"
+
+
+def test_suspended_process_leaves_a_gap(time_machine):
+    time_machine.move_to(NOW, tick=False)
+    samples = []
+    pipeline = SourcePipeline(samples.extend, lambda transition: None)
+    pipeline.handle_readings([(uuid4(), None, 60.0, "good")])
+
+    time_machine.move_to(NOW + timedelta(minutes=5), tick=False)
+    pipeline.trigger_due_alarms()
+
+    assert [(sample.ts.minute, sample.value) for sample in samples] == [(0, 60), (0, None), (5, 60)]
