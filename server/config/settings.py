@@ -41,6 +41,7 @@ PRODUCT_APPS = [
     "gaugewalk.alarms",
     "gaugewalk.procedures",
     "gaugewalk.work_orders",
+    "gaugewalk.triggers",
     "gaugewalk.hmi",
     "gaugewalk.collector",
     "gaugewalk.messaging",

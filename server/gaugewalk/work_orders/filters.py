@@ -1,9 +1,11 @@
 import re
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
+from gaugewalk.alarms.models import AlarmEvent
 from gaugewalk.procedures.models import ProcedureVersion
 from gaugewalk.sites.models import Device
 from gaugewalk.work_orders.models import OPEN_WORK_ORDER_FILTER, WorkOrder, WorkOrderState
@@ -23,12 +25,18 @@ class WorkOrderFilter(filters.FilterSet):
     assignee_id = filters.UUIDFilter(field_name="assignees__id")
     procedure_id = filters.UUIDFilter(field_name="procedure_version__procedure_id")
     device_id = filters.UUIDFilter()
+    alarm_event_id = filters.UUIDFilter(method="filter_by_alarm")
+    alarm_id = filters.UUIDFilter(field_name="alarm_event__alarm_id", method="filter_by_alarm")
     priority = filters.NumberFilter()
     is_training_run = filters.BooleanFilter()
     q = filters.CharFilter(method="filter_by_text", help_text="A number, or part of a title or device name.")
 
     def filter_by_state(self, queryset: QuerySet[WorkOrder], name: str, state: str) -> QuerySet[WorkOrder]:
         return queryset.filter(OPEN_WORK_ORDER_FILTER if state == OPEN_STATE else Q(state=state))
+
+    def filter_by_alarm(self, queryset: QuerySet[WorkOrder], name: str, value: UUID) -> QuerySet[WorkOrder]:
+        can_read_alarms = self.request.user.role in AlarmEvent.reader_roles
+        return queryset.filter(**{name: value}) if can_read_alarms else queryset.none()
 
     def filter_by_text(self, queryset: QuerySet[WorkOrder], name: str, text: str) -> QuerySet[WorkOrder]:
         organization_id = self.request.user.organization_id

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Any
 
 from django.db.models import Q
@@ -8,6 +9,7 @@ from gaugewalk.accounts.models import User
 from gaugewalk.accounts.roles import MANAGEMENT_ROLES
 from gaugewalk.accounts.scoping import VisibleIdField
 from gaugewalk.accounts.serializers import UserSummarySerializer
+from gaugewalk.alarms.models import AlarmEvent
 from gaugewalk.common.serializers import ModelSerializer, Serializer
 from gaugewalk.media.models import MediaKind
 from gaugewalk.media.serializers import MediaIdField, MediaSerializer
@@ -21,6 +23,12 @@ from gaugewalk.work_orders.selectors import get_visible_results
 def build_result_photo_filter(user: User) -> Q:
     """Let a result that only changes a note keep the photo of a colleague's result."""
     return Q(id__in=StepResult.objects.visible_to(user).values("photo_id"))
+
+
+def check_new_assignees(assignees: Iterable[User], current_assignees: Iterable[User]) -> None:
+    for user in set(assignees) - set(current_assignees):
+        if not user.is_active:
+            raise serializers.ValidationError(f"User {user.id} is deactivated.", code="assignee_inactive")
 
 
 class StepResultSerializer(ModelSerializer[StepResult]):
@@ -78,6 +86,13 @@ class WorkOrderSummarySerializer(ModelSerializer[WorkOrder]):
     step_count = serializers.IntegerField(source="procedure_version.step_count", read_only=True)
     assignees = UserSummarySerializer(source="assignee_summaries", many=True, read_only=True)
     device_name = serializers.CharField(read_only=True, allow_null=True)
+    alarm_event_id = VisibleIdField(
+        source="alarm_event",
+        queryset=AlarmEvent.objects.all(),
+        required=False,
+        allow_null=True,
+        help_text="Applies on create. Null for a contractor.",
+    )
 
     class Meta:
         model = WorkOrder
@@ -87,8 +102,14 @@ class WorkOrderSummarySerializer(ModelSerializer[WorkOrder]):
         )
         fields: tuple[str, ...] = (
             *("id", "reference", "title", "procedure_version", "step_count"),
-            *("assignees", "device_name", "due_at", "priority", *read_only_fields),
+            *("assignees", "device_name", "alarm_event_id", "due_at", "priority", *read_only_fields),
         )
+
+    def to_representation(self, instance: WorkOrder) -> dict[str, Any]:
+        values = super().to_representation(instance)
+        if instance.alarm_event_id and self.context["request"].user.role not in AlarmEvent.reader_roles:
+            values["alarm_event_id"] = None
+        return values
 
 
 class WorkOrderSerializer(WorkOrderSummarySerializer):
@@ -127,10 +148,7 @@ class WorkOrderSerializer(WorkOrderSummarySerializer):
         return StepResultSerializer(results, many=True, context=self.context).data
 
     def validate_assignee_ids(self, assignees: list[User]) -> list[User]:
-        current_assignees = set(self.instance.assignees.all()) if self.instance else set()
-        for user in set(assignees) - current_assignees:
-            if not user.is_active:
-                raise serializers.ValidationError(f"User {user.id} is deactivated.", code="assignee_inactive")
+        check_new_assignees(assignees, self.instance.assignees.all() if self.instance else [])
         return assignees
 
     def to_representation(self, instance: WorkOrder) -> dict[str, Any]:

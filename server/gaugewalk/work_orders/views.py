@@ -10,15 +10,16 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
-from gaugewalk.accounts.roles import ALL_ROLES, EMPLOYEE_ROLES, MANAGEMENT_ROLES
+from gaugewalk.accounts.roles import ALL_ROLES, EMPLOYEE_ROLES, MANAGEMENT_ROLES, RESPONDER_ROLES
 from gaugewalk.accounts.scoping import CreateMixin, ReadMixin
 from gaugewalk.common.serializers import validate_input
 from gaugewalk.work_orders import serializers
 from gaugewalk.work_orders.filters import OPEN_STATE, WorkOrderFilter
 from gaugewalk.work_orders.models import CLOSED_STATES, StepResult, WorkOrder, WorkOrderState
 from gaugewalk.work_orders.selectors import get_work_orders
-from gaugewalk.work_orders.services import execution, planning
+from gaugewalk.work_orders.services import execution, planning, raising
 
+CREATE_ONLY_FIELDS = ("is_draft", *raising.ORIGIN_FIELDS)
 UPCOMING_STATE_FILTERS = {OPEN_STATE, *WorkOrderState.values} - set(CLOSED_STATES)
 
 
@@ -35,6 +36,11 @@ class WorkOrderViewSet(CreateMixin[WorkOrder], ReadMixin[WorkOrder]):
         is_upcoming = self.request.query_params.get("state") in UPCOMING_STATE_FILTERS
         return ("due_at", "id") if is_upcoming else ("-due_at", "-id")
 
+    def check_permissions(self, request: Request) -> None:
+        if self.action == "create":  # `raise_work_order` limits what a technician may create.
+            self.writer_roles = RESPONDER_ROLES
+        super().check_permissions(request)
+
     def get_queryset(self) -> QuerySet[WorkOrder]:
         queryset = super().get_queryset()
         if self.action == "list":
@@ -48,12 +54,13 @@ class WorkOrderViewSet(CreateMixin[WorkOrder], ReadMixin[WorkOrder]):
         return serializers.WorkOrderSummarySerializer if is_list else serializers.WorkOrderSerializer
 
     def perform_create(self, serializer: BaseSerializer[Any]) -> None:
-        serializer.instance = planning.create_work_order(actor=self.user, **serializer.validated_data)
+        serializer.instance = raising.raise_work_order(actor=self.user, **serializer.validated_data)
 
     def partial_update(self, request: Request, pk: UUID) -> Response:
         serializer = self.get_serializer(self.get_object(), data=request.data, partial=True)
         serializer.is_valid(raise_exception=True)
-        changes = {name: value for name, value in serializer.validated_data.items() if name != "is_draft"}
+        values = serializer.validated_data
+        changes = {name: value for name, value in values.items() if name not in CREATE_ONLY_FIELDS}
         planning.update_work_order(work_order_id=pk, actor=self.user, changes=changes)
         return self._render_work_order()
 
