@@ -4210,12 +4210,170 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /work-order-triggers:
+    get:
+      operationId: work_order_triggers_list
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - work-order-triggers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkOrderTriggerList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: work_order_triggers_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      tags:
+      - work-order-triggers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderTriggerRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderTrigger'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-order-triggers/{id}:
+    get:
+      operationId: work_order_triggers_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-order-triggers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderTrigger'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: work_order_triggers_partial_update
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-order-triggers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWorkOrderTriggerRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderTrigger'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: work_order_triggers_destroy
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-order-triggers
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /work-orders:
     get:
       operationId: work_orders_list
       description: Creates a row in the user's organization. A replay of a client
         `id` answers 200 with the stored row.
       parameters:
+      - in: query
+        name: alarm_event_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: alarm_id
+        schema:
+          type: string
+          format: uuid
       - in: query
         name: assignee_id
         schema:
@@ -8744,6 +8902,20 @@ components:
       required:
       - next
       - results
+    PaginatedWorkOrderTriggerList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrderTrigger'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedZoneList:
       type: object
       properties:
@@ -9396,6 +9568,11 @@ components:
         id:
           type: string
           format: uuid
+        alarm_event_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Applies on create. Null for a contractor.
         due_at:
           type: string
           format: date-time
@@ -9427,6 +9604,75 @@ components:
           type: boolean
           writeOnly: true
           description: Applies on create.
+    PatchedWorkOrderTriggerRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - alarm
+          - calendar
+          - meter
+          type: string
+          x-spec-enum-id: cb8f155b6156fe5c
+        enabled:
+          type: boolean
+        alarm_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        starts_at:
+          type: string
+          format: date-time
+          nullable: true
+        interval:
+          type: integer
+          maximum: 1000000000
+          minimum: 1
+          nullable: true
+        interval_unit:
+          enum:
+          - days
+          - weeks
+          - months
+          - run_hours
+          - counts
+          - null
+          type: string
+          x-spec-enum-id: 4471486cede355c7
+          nullable: true
+        procedure_id:
+          type: string
+          format: uuid
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        due_after_hours:
+          type: integer
+          maximum: 8760
+          minimum: 1
+        rate_per_hour:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
     PatchedZoneRequest:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -11188,6 +11434,39 @@ components:
       - last_triggered_at
       - name
       - priority
+    TriggeredOrder:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        due_at:
+          type: string
+          format: date-time
+      required:
+      - due_at
+      - id
+      - reference
+    TriggeredOrderRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+          minLength: 1
+        due_at:
+          type: string
+          format: date-time
+      required:
+      - due_at
+      - id
+      - reference
     UnstaffedAlarm:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -11413,6 +11692,11 @@ components:
           type: string
           readOnly: true
           nullable: true
+        alarm_event_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Applies on create. Null for a contractor.
         due_at:
           type: string
           format: date-time
@@ -11520,6 +11804,7 @@ components:
           readOnly: true
       required:
       - activities
+      - alarm_event_id
       - assignee_ids
       - assignees
       - completed_at
@@ -11699,6 +11984,11 @@ components:
         id:
           type: string
           format: uuid
+        alarm_event_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Applies on create. Null for a contractor.
         due_at:
           type: string
           format: date-time
@@ -11774,6 +12064,11 @@ components:
           type: string
           readOnly: true
           nullable: true
+        alarm_event_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Applies on create. Null for a contractor.
         due_at:
           type: string
           format: date-time
@@ -11818,6 +12113,7 @@ components:
           format: date-time
           readOnly: true
       required:
+      - alarm_event_id
       - assignees
       - completed_at
       - completed_step_ids
@@ -11834,6 +12130,217 @@ components:
       - step_count
       - title
       - updated_at
+    WorkOrderTrigger:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - alarm
+          - calendar
+          - meter
+          type: string
+          x-spec-enum-id: cb8f155b6156fe5c
+        enabled:
+          type: boolean
+        alarm_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        starts_at:
+          type: string
+          format: date-time
+          nullable: true
+        interval:
+          type: integer
+          maximum: 1000000000
+          minimum: 1
+          nullable: true
+        interval_unit:
+          enum:
+          - days
+          - weeks
+          - months
+          - run_hours
+          - counts
+          - null
+          type: string
+          x-spec-enum-id: 4471486cede355c7
+          nullable: true
+        procedure_id:
+          type: string
+          format: uuid
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        due_after_hours:
+          type: integer
+          maximum: 8760
+          minimum: 1
+        rate_per_hour:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        procedure_title:
+          type: string
+          readOnly: true
+        assignees:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+          readOnly: true
+        alarm_name:
+          type: string
+          readOnly: true
+          nullable: true
+        tag_name:
+          type: string
+          readOnly: true
+          nullable: true
+        device_name:
+          type: string
+          readOnly: true
+          nullable: true
+        next_occurrence_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        meter_progress:
+          type: number
+          format: double
+          readOnly: true
+          description: Usage since the last order.
+        blocker:
+          enum:
+          - procedure_archived
+          - alarm_archived
+          - alarm_disabled
+          - tag_archived
+          - null
+          type: string
+          x-spec-enum-id: 03a2a25d5723753a
+          readOnly: true
+          nullable: true
+        open_work_orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriggeredOrder'
+          readOnly: true
+      required:
+      - alarm_id
+      - alarm_name
+      - assignee_ids
+      - assignees
+      - blocker
+      - device_id
+      - device_name
+      - due_after_hours
+      - enabled
+      - id
+      - interval
+      - interval_unit
+      - kind
+      - meter_progress
+      - next_occurrence_at
+      - open_work_orders
+      - priority
+      - procedure_id
+      - procedure_title
+      - rate_per_hour
+      - starts_at
+      - tag_id
+      - tag_name
+    WorkOrderTriggerRequest:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - alarm
+          - calendar
+          - meter
+          type: string
+          x-spec-enum-id: cb8f155b6156fe5c
+        enabled:
+          type: boolean
+        alarm_id:
+          type: string
+          format: uuid
+          nullable: true
+        tag_id:
+          type: string
+          format: uuid
+          nullable: true
+        starts_at:
+          type: string
+          format: date-time
+          nullable: true
+        interval:
+          type: integer
+          maximum: 1000000000
+          minimum: 1
+          nullable: true
+        interval_unit:
+          enum:
+          - days
+          - weeks
+          - months
+          - run_hours
+          - counts
+          - null
+          type: string
+          x-spec-enum-id: 4471486cede355c7
+          nullable: true
+        procedure_id:
+          type: string
+          format: uuid
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        device_id:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          type: integer
+          maximum: 4
+          minimum: 1
+        due_after_hours:
+          type: integer
+          maximum: 8760
+          minimum: 1
+        rate_per_hour:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+      required:
+      - assignee_ids
+      - procedure_id
     WorkTimes:
       type: object
       description: Base of the request and response bodies that map to no model.

@@ -77,7 +77,8 @@ class DeviceTimelineViewSet(ScopedViewSet[Device]):
             last_entry = entries[page_size - 1]
             cursor = f"{last_entry['occurred_at'].isoformat()}_{last_entry['id']}"
             next_url = replace_query_param(request.build_absolute_uri(), "cursor", cursor)
-        return Response(TimelinePageSerializer({"results": entries[:page_size], "next": next_url}).data)
+        page = {"results": entries[:page_size], "next": next_url}
+        return Response(TimelinePageSerializer(page, context={"request": request}).data)
 
 
 def _get_entries(

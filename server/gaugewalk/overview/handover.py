@@ -90,7 +90,7 @@ class HandoverView(APIView):
         for row in lists["triggered_alarms"]:
             row["last_event_id"] = row["event_ids"][0]
         counts = {name: rows.count() for name, rows in querysets.items()}
-        return Response(HandoverSerializer({**lists, "counts": counts}).data)
+        return Response(HandoverSerializer({**lists, "counts": counts}, context={"request": request}).data)
 
 
 def _group_by_alarm(events: QuerySet[AlarmEvent]) -> QuerySet[AlarmEvent, Any]:

@@ -91,6 +91,7 @@ function buildTrainingRun(procedure: Schemas['Procedure'], user: Schemas['UserSu
     created_by: user,
     completed_by: null,
     device: null,
+    alarm_event_id: null,
     device_id: null,
     device_name: null,
     due_at: startedAt,

@@ -89,7 +89,7 @@ class ReportView(APIView):
             "overdue_work_orders": overdue_orders[:MAX_LISTED_ROW_COUNT],
             **get_nuisance_alarms(user, period, MAX_LISTED_ROW_COUNT),
         }
-        return Response(ReportSerializer(report).data)
+        return Response(ReportSerializer(report, context={"request": request}).data)
 
 
 class ReportExportView(APIView):
