@@ -159,3 +159,28 @@ test('a tablet shows a procedure beside the list', async ({ page }) => {
   await expect(findText(page, 'Open the valve')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Procedures' })).toBeVisible();
 });
+
+test('a new hire follows an anchored training from step to step, offline', async ({ page, context }) => {
+  const admin = await createAdmin();
+  const trainee = await createTeammate(admin, 'trainee', 'Lena Fischer');
+  const site = await createSite(admin);
+  const createStep = (text, y) => ({ type: 'instruction', text, anchor: { site_id: site.id, x: 9, y } });
+  const steps = [createStep('Find the eyewash', 2), createStep('Find the emergency stop', 12)];
+  await admin.post('/procedures', { title: 'Induction', is_training: true, steps });
+  const gridResponse = page.waitForResponse(/\/grid/, { timeout: 0 });
+  await openApp(page, trainee, '/work');
+  await page.getByRole('tab', { name: 'Training' }).click();
+  await findButton(page, /Induction/).click();
+  await expect(findText(page, 'Find the eyewash')).toBeVisible();
+  await (await gridResponse).finished();
+  await context.setOffline(true);
+
+  await findButton(page, /^Start/).click();
+  await findButton(page, 'Show in AR').click();
+  await expect(findText(page, 'You are at the step.')).toBeVisible();
+  await findButton(page, 'Done, next').click();
+  await moveCamera(page, { x: 9, y: 2, yaw: Math.PI / 2 });
+
+  await expect(page.getByTestId('ar-arrow').first()).toBeAttached();
+  await expect(page.getByTestId('ar-node-step')).toContainText('Find the emergency stop');
+});

@@ -71,7 +71,7 @@ def seed_hmi(organization: Organization) -> None:
     for kind, signal_name, x, y in ANCHORED_WIDGETS:
         tag = get_demo_tag(organization, signal_name)
         _add_widget(owner, kind, tag=tag, anchor=Anchor(site_id, x, y, yaw=SOUTH))
-    _add_widget(owner, "link", anchor=Anchor(site_id, 17, 22.3, z=1.9, yaw=SOUTH), **manual)
+    _add_widget(owner, "link", anchor=Anchor(site_id, 17, 22.3, yaw=SOUTH), **manual)
     for text, x, y in ANCHORED_STEPS:
         for step in Step.objects.filter(version__procedure__organization=organization, text__startswith=text):
             step.anchor = Anchor(site_id, x, y, yaw=SOUTH)

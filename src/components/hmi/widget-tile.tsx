@@ -62,7 +62,7 @@ function ValueTile({ widget }: { widget: ValueWidget }) {
           <Icon name="badSignal" size={18} color="muted" />
         )}
       </View>
-      <View className="grow justify-center">
+      <View className="grow">
         {widget.kind === 'gauge' && <GaugeFace reading={reading} />}
         {widget.kind === 'meter' && <MeterFace reading={reading} />}
         {widget.kind === 'model3d' && <ModelFace widget={widget} reading={reading} />}

@@ -157,7 +157,7 @@ export const hmi = {
     page: 'الصفحة {{number}} من {{total}}',
     modelNotDisplayable: 'يتعذر عرض هذا المجسّم. صدّره مجددًا بصيغة GLB دون ضغط.',
     tapToEdit: 'المس للتعديل',
-    title: 'الشاشات',
+    title: 'اللوحات',
     newHub: 'لوحة جديدة',
     editHub: 'تعديل اللوحة',
     createHub: 'إنشاء اللوحة',
