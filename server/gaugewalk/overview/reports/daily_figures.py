@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass, fields
 from datetime import date, timedelta
+from typing import Any
 
 from django.db.models import Count, F, Q, Sum
 from django.db.models.functions import TruncDate
@@ -60,12 +61,11 @@ def get_daily_figures(user: User, period: ReportPeriod) -> list[Figures]:
             F("completed_at") - F("alarm_event__triggered_at"), filter=is_repair, default=ZERO_DURATION
         ),
     )
-    events_by_date = {row["date"]: row for row in event_rows}
-    orders_by_date = {row["date"]: row for row in order_rows}
-    return [
-        Figures(**{"date": day, **events_by_date.get(day, {}), **orders_by_date.get(day, {})})
-        for day in period.dates
-    ]
+    values_by_date: dict[date, dict[str, Any]] = {day: {"date": day} for day in period.dates}
+    for row in (*event_rows, *order_rows):
+        # A phone whose clock ran ahead can have completed an order on a future date.
+        values_by_date.get(row["date"], {}).update(row)
+    return [Figures(**values) for values in values_by_date.values()]
 
 
 def add_figures(days: list[Figures]) -> Figures:
