@@ -66,6 +66,17 @@ def test_each_table_is_read(driver, modbus_device, table):
     assert driver.readings[f"{table}:2"] == [(False, "good")]
 
 
+def test_restored_tag_is_reported_with_an_unchanged_value(driver, modbus_device):
+    modbus_device.set_registers(0, 1, 5)
+    driver.monitor_tags("holding:0", "holding:1")
+    driver.wait_for_readings("holding:1")
+    driver.monitor_tags("holding:0")
+
+    driver.monitor_tags("holding:0", "holding:1")
+
+    assert driver.wait_for_readings("holding:1", 2) == [(5, "good"), (5, "good")]
+
+
 def test_only_changes_are_reported(driver, modbus_device):
     modbus_device.set_registers(0, 1, 5)
     driver.monitor_tags("holding:0", "holding:1")

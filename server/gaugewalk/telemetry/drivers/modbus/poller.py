@@ -31,6 +31,9 @@ class ModbusPoller:
 
     def replace_tags(self, tags: Sequence[MonitoredTag]) -> None:
         self._blocks = plan_blocks(tags, self._settings.unit_id)
+        # A removed tag is recorded as bad, so it needs a reading when it returns, even of the same value.
+        for tag_id in self._reported_values.keys() - {tag.id for tag in tags}:
+            del self._reported_values[tag_id]
         self._silent_unit_ids.clear()
         self._has_new_tags.set()
 
