@@ -25,6 +25,7 @@ from gaugewalk.telemetry.drivers.endpoints import translate_network_error
 from gaugewalk.telemetry.drivers.opcua.node_ids import convert_to_uri_form
 from gaugewalk.telemetry.drivers.registry import create_driver, open_connection
 from gaugewalk.telemetry.models import ClientCertificate, DataSource, SecurityMode, SourceKind, Tag
+from gaugewalk.telemetry.services.leases import COLLECTOR_DOWN_CODE
 from gaugewalk.telemetry.services.server_info import record_server_info
 from gaugewalk.telemetry.services.source_status import record_source_status
 
@@ -92,7 +93,9 @@ def check_source_connection(*, source: DataSource) -> None:
     except SourceError as error:
         record_source_status(source_id=source.id, error=error)
     else:
-        record_source_status(source_id=source.id, error=None)
+        # A reachable source still has no live values while no collector reads it.
+        if source.last_error_code != COLLECTOR_DOWN_CODE:
+            record_source_status(source_id=source.id, error=None)
     source.refresh_from_db()
 
 

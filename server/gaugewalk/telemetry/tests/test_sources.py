@@ -51,6 +51,19 @@ def test_connection_test_succeeds_against_a_running_server(create_client, admin,
     assert (body["status"], body["last_error"]) == ("ok", None)
 
 
+def test_connection_test_does_not_end_a_collector_outage(create_client, admin, plc):
+    source = DataSourceFactory(
+        organization=admin.organization,
+        endpoint=plc.endpoint,
+        status="error",
+        last_error_code="collector_down",
+    )
+
+    body = create_client(admin).post(f"/datasources/{source.id}/test").json()
+
+    assert (body["status"], body["last_error_code"]) == ("error", "collector_down")
+
+
 def test_failed_connection_tests_notify_the_admin_once(create_client, admin, source):
     client = create_client(admin)
 
