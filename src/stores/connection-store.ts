@@ -3,7 +3,7 @@ import { create } from 'zustand';
 type ConnectionState = {
   /** `connecting` until the session's first attempt has succeeded or failed. */
   status: 'connecting' | 'online' | 'offline';
-  /** When the connection was lost, in epoch milliseconds; null if there has been none. */
+  /** The last contact before the connection was lost, in epoch milliseconds; null if there was none. */
   lastSeenAt: number | null;
 };
 
@@ -13,10 +13,10 @@ export function recordConnection(): void {
   useConnectionStore.setState({ status: 'online' });
 }
 
-export function recordDisconnection(): void {
+export function recordDisconnection(lastContactTime = Date.now()): void {
   useConnectionStore.setState(({ status, lastSeenAt }) => ({
     status: 'offline',
-    lastSeenAt: status === 'online' ? Date.now() : lastSeenAt,
+    lastSeenAt: status === 'online' ? lastContactTime : lastSeenAt,
   }));
 }
 

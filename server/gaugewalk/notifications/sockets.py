@@ -6,6 +6,7 @@ from uuid import UUID
 
 import socketio
 from django.conf import settings
+from django.db import Error as DatabaseError
 
 from gaugewalk.accounts.models import Session, User
 from gaugewalk.accounts.tokens import get_session
@@ -56,6 +57,9 @@ async def authenticate_socket(socket_id: str, environ: dict[str, Any], auth: obj
         session = await run_in_database_thread(get_session, token)
     except UnauthenticatedError as error:
         raise socketio.exceptions.ConnectionRefusedError(error.code) from error
+    except DatabaseError as error:
+        # python-socketio answers no other exception, and the client would wait for an answer indefinitely.
+        raise socketio.exceptions.ConnectionRefusedError("database_unavailable") from error
     user = session.user
     await socket_server.enter_room(socket_id, get_user_room(user.id))
     await socket_server.enter_room(socket_id, get_role_room(user.organization_id, user.role))

@@ -6,6 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from django.db import Error as DatabaseError
 from rest_framework import serializers
 
 from gaugewalk.accounts.models import User
@@ -50,9 +51,12 @@ async def subscribe_to_tags(socket_id: str, data: object = None) -> dict[str, An
         message = f"tag_ids must be a list of at most {MAX_SUBSCRIBED_TAG_COUNT} uuids."
         return {"code": "invalid", "message": message, "field": "tag_ids"}
     user = get_socket_user(socket_id)
-    tag_ids, stored_samples = await run_in_database_thread(
-        _load_visible_tags, user, serializer.validated_data["tag_ids"]
-    )
+    try:
+        tag_ids, stored_samples = await run_in_database_thread(
+            _load_visible_tags, user, serializer.validated_data["tag_ids"]
+        )
+    except DatabaseError:
+        return {"code": "database_unavailable", "message": "PostgreSQL does not answer.", "field": None}
     await _emit_samples(_select_unknown_samples(stored_samples))
     if not socket_server.manager.is_connected(socket_id, "/"):
         return {"tag_ids": []}

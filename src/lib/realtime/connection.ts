@@ -37,11 +37,12 @@ export function createSocket(serverUrl: string): RealtimeSocket {
 /** Connects `socket` and keeps it connected. Returns the function that closes it. */
 export function maintainConnection(socket: RealtimeSocket): () => void {
   let isClosed = false;
+  let lastContactTime = Date.now();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   // Socket.IO retries a lost transport by itself, but not a refusal or a disconnection by the server.
   const handleFailure = (reason: unknown) => {
-    recordDisconnection();
+    recordDisconnection(lastContactTime);
     if (socket.active || reason === 'io client disconnect') return;
     clearTimeout(retryTimer);
     retryTimer = setTimeout(() => {
@@ -66,7 +67,17 @@ export function maintainConnection(socket: RealtimeSocket): () => void {
     hadNetwork = hasNetwork;
   });
 
-  socket.on('connect', recordConnection).on('disconnect', handleFailure).on('connect_error', handleFailure);
+  const handleConnection = () => {
+    lastContactTime = Date.now();
+    recordConnection();
+  };
+  // A suspended app receives its buffered pings on resuming, possibly hours after they were sent.
+  const handlePing = () => {
+    if (previousAppState !== 'background') lastContactTime = Date.now();
+  };
+
+  socket.io.on('ping', handlePing);
+  socket.on('connect', handleConnection).on('disconnect', handleFailure).on('connect_error', handleFailure);
   socket.connect();
 
   return () => {
@@ -74,8 +85,9 @@ export function maintainConnection(socket: RealtimeSocket): () => void {
     clearTimeout(retryTimer);
     appStateSubscription.remove();
     removeNetworkListener();
+    socket.io.off('ping', handlePing);
     socket
-      .off('connect', recordConnection)
+      .off('connect', handleConnection)
       .off('disconnect', handleFailure)
       .off('connect_error', handleFailure);
     socket.disconnect();

@@ -24,5 +24,8 @@ export type ServerEvents = {
 
 export type ClientEvents = {
   'position:update': (position: Position) => void;
-  'tag:subscribe': (subscription: { tag_ids: string[] }) => void;
+  'tag:subscribe': (
+    subscription: { tag_ids: string[] },
+    handleAnswer: (answer: { code?: string }) => void,
+  ) => void;
 };

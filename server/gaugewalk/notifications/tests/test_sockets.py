@@ -1,9 +1,13 @@
+from unittest.mock import Mock
+
 import pytest
+from django.db import OperationalError
 from socketio.exceptions import ConnectionError as SocketConnectionError
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from gaugewalk.accounts.services.sessions import end_all_sessions
 from gaugewalk.notifications.bus import emit_to_users
-from gaugewalk.notifications.sockets import revalidate_sockets
+from gaugewalk.notifications.sockets import authenticate_socket, revalidate_sockets
 from testing.waiting import wait_until
 
 
@@ -11,6 +15,13 @@ from testing.waiting import wait_until
 def test_socket_without_a_valid_token_is_refused(connect_socket, token):
     with pytest.raises(SocketConnectionError):
         connect_socket(token=token)
+
+
+def test_socket_is_refused_during_a_database_outage(db, background_loop, monkeypatch):
+    monkeypatch.setattr("gaugewalk.notifications.sockets.get_session", Mock(side_effect=OperationalError))
+
+    with pytest.raises(SocketRefusedError, match="database_unavailable"):
+        background_loop.run(authenticate_socket("socket-id", {}, {"token": "token"}))
 
 
 def test_event_reaches_only_its_user(connect_socket, tech, manager):

@@ -1,4 +1,7 @@
+from unittest.mock import Mock
+
 import pytest
+from django.db import OperationalError
 from django.utils import timezone
 
 from gaugewalk.telemetry.live_values import publish_samples
@@ -46,3 +49,10 @@ def test_user_cannot_subscribe_to_a_tag_that_they_may_not_see(connect_socket, re
 
 def test_malformed_subscription_is_answered_with_an_error(connect_socket, tech):
     assert connect_socket(tech).call("tag:subscribe", {"tag_ids": "all"})["field"] == "tag_ids"
+
+
+def test_subscription_reports_a_database_outage(connect_socket, tech, monkeypatch):
+    socket = connect_socket(tech)
+    monkeypatch.setattr("gaugewalk.telemetry.sockets._load_visible_tags", Mock(side_effect=OperationalError))
+
+    assert socket.call("tag:subscribe", {"tag_ids": []})["code"] == "database_unavailable"
