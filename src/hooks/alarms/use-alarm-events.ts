@@ -18,6 +18,9 @@ import { showToast } from '@/lib/toast';
 
 type AlarmEvent = Schemas['AlarmEvent'];
 
+// Covers an `alarm:event` that the server's bus lost, and one whose refetch failed.
+const URGENT_REFETCH_INTERVAL_MS = 30_000;
+
 export function useAlarmEvents(query: QueryOf<'/alarm-events'>): PagedQuery<AlarmEvent> {
   return usePagedQuery({
     queryKey: ['alarm-events', query],
@@ -37,6 +40,7 @@ export function useUrgentEvents(): AlarmEvent[] {
       callApi((api) => api.GET('/alarm-events', { params: { query: { ...query, page_size: 200 } } })),
     select: (page) => sortByUrgency(page.results),
     enabled: canAcknowledge,
+    refetchInterval: URGENT_REFETCH_INTERVAL_MS,
   });
   return canAcknowledge && events ? events : [];
 }

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { invalidateResources } from '@/lib/query-client';
 import type { ServerEvents } from '@/lib/realtime/events';
 
 import { useSocketEvent } from './use-socket';
@@ -13,14 +12,19 @@ export function useEventInvalidation(eventName: keyof ServerEvents, resources: s
   const queryClient = useQueryClient();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const lastRefetchTime = useRef(0);
+  const lastRefetch = useRef<Promise<unknown>>(undefined);
 
   useSocketEvent(eventName, () => {
     if (timer.current) return;
     const delayMs = Math.max(0, lastRefetchTime.current + MIN_REFETCH_INTERVAL_MS - Date.now());
-    timer.current = setTimeout(() => {
+    timer.current = setTimeout(async () => {
+      // An invalidation discards the refetch in flight, so a burst would starve a slow connection.
+      await lastRefetch.current;
       timer.current = undefined;
       lastRefetchTime.current = Date.now();
-      invalidateResources(queryClient, resources);
+      lastRefetch.current = Promise.all(
+        resources.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })),
+      );
     }, delayMs);
   });
   useEffect(() => () => clearTimeout(timer.current), []);
