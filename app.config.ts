@@ -29,6 +29,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     googleServicesFile: iosFirebaseFile,
+    // Without it, iOS withholds urgent alarms during a Focus such as Sleep.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Gaugewalk connects to your plant’s server on this network.',
     },

@@ -33,13 +33,26 @@ async function isPermitted(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;
 }
 
+let hasRequestedPermission = false;
+
+/**
+ * Asks at most once a launch. On Android a request can pause the app even if it shows no prompt,
+ * and every resume reconnects and registers again.
+ */
+async function requestPermission(): Promise<boolean> {
+  if (await isPermitted()) return true;
+  if (hasRequestedPermission) return false;
+  hasRequestedPermission = true;
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
 export const deviceNotifications: NotificationService = {
   isPermitted,
 
   async register() {
     // Android shows its permission prompt only once a channel exists.
     if (Platform.OS === 'android') await createAndroidChannels();
-    if (!(await Notifications.requestPermissionsAsync()).granted) return null;
+    if (!(await requestPermission())) return null;
     // This rejects in a build without APNs or FCM credentials; local notifications need neither.
     const token = await Notifications.getDevicePushTokenAsync().catch(() => null);
     return token && String(token.data);
