@@ -4709,6 +4709,41 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /work-orders/{id}/follow-ups:
+    post:
+      operationId: work_orders_follow_ups_create
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowUpCreationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /work-orders/{id}/invoice:
     post:
       operationId: work_orders_invoice_create
@@ -4886,6 +4921,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /work-orders/{id}/trends:
+    get:
+      operationId: work_orders_trends_retrieve
+      description: Creates a row in the user's organization. A replay of a client
+        `id` answers 200 with the stored row.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - work-orders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkTrends'
           description: ''
         default:
           content:
@@ -6383,6 +6447,44 @@ components:
       - mean_acknowledgement_seconds
       - mean_repair_seconds
       - on_time_ratio
+    FollowUp:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        state:
+          enum:
+          - draft
+          - assigned
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: b32a59c9a09c9373
+        step_id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - reference
+      - state
+      - step_id
+    FollowUpCreationRequest:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        result_id:
+          type: string
+          format: uuid
+        description:
+          type: string
+          maxLength: 2000
+      required:
+      - result_id
     GaugeWidget:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.
@@ -7337,6 +7439,43 @@ components:
           nullable: true
       required:
       - kind
+    LinkedAlarm:
+      type: object
+      description: Accepts a client-generated `id` on create, and ignores it on update.
+      properties:
+        id:
+          type: string
+          format: uuid
+        alarm_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        is_active:
+          type: boolean
+          readOnly: true
+          description: Through this event or a later one.
+        cleared_at:
+          type: string
+          format: date-time
+          nullable: true
+        clear_reason:
+          enum:
+          - recovered
+          - condition_changed
+          - disabled
+          - archived
+          - null
+          type: string
+          x-spec-enum-id: 1de80286f1efd8a7
+          nullable: true
+      required:
+      - alarm_id
+      - clear_reason
+      - cleared_at
+      - id
+      - is_active
+      - name
     LoginRequest:
       type: object
       description: Base of the request and response bodies that map to no model.
@@ -10660,8 +10799,10 @@ components:
           - instruction
           - data
           - photo
+          - check
+          - signature
           type: string
-          x-spec-enum-id: c9c19659f27efe94
+          x-spec-enum-id: 35f5be0cea7a9cce
         text:
           type: string
           description: The first line is the step's heading.
@@ -10683,6 +10824,15 @@ components:
           type: string
           format: uuid
           nullable: true
+        tolerance:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+          description: How far a reading may differ from the tag.
+        is_gate:
+          type: boolean
+          description: Later steps wait until this one has passed.
         is_numeric:
           type: boolean
           readOnly: true
@@ -10698,12 +10848,14 @@ components:
       - anchor
       - attachments
       - id
+      - is_gate
       - is_numeric
       - max
       - min
       - required
       - tag_id
       - text
+      - tolerance
       - type
       - unit
     StepRequest:
@@ -10715,8 +10867,10 @@ components:
           - instruction
           - data
           - photo
+          - check
+          - signature
           type: string
-          x-spec-enum-id: c9c19659f27efe94
+          x-spec-enum-id: 35f5be0cea7a9cce
         text:
           type: string
           minLength: 1
@@ -10739,6 +10893,15 @@ components:
           type: string
           format: uuid
           nullable: true
+        tolerance:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+          description: How far a reading may differ from the tag.
+        is_gate:
+          type: boolean
+          description: Later steps wait until this one has passed.
         attachments:
           type: array
           items:
@@ -10798,12 +10961,31 @@ components:
           - reassigned
           - cancelled
           - completed
+          - gate_closed
           - null
           type: string
-          x-spec-enum-id: b22330824485fb61
+          x-spec-enum-id: 9db0826fe926fb33
           readOnly: true
           nullable: true
+        signature:
+          description: SVG path data of M and L commands, with integer coordinates
+            in a box of 600 by 360.
+          oneOf:
+          - type: string
+            pattern: ^(M[0-9]{1,3} [0-9]{1,3}(L[0-9]{1,3} [0-9]{1,3})+)+$
+            maxLength: 12000
+          - type: string
+            maxLength: 0
+        sensor_value:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        has_sensor_mismatch:
+          type: boolean
+          readOnly: true
       required:
+      - has_sensor_mismatch
       - has_time_anomaly
       - id
       - late_reason
@@ -10814,6 +10996,8 @@ components:
       - received_at
       - recorded_at
       - recorded_by
+      - sensor_value
+      - signature
       - step_id
       - value
     StepResultRequest:
@@ -10840,6 +11024,15 @@ components:
         recorded_at:
           type: string
           format: date-time
+        signature:
+          description: SVG path data of M and L commands, with integer coordinates
+            in a box of 600 by 360.
+          oneOf:
+          - type: string
+            pattern: ^(M[0-9]{1,3} [0-9]{1,3}(L[0-9]{1,3} [0-9]{1,3})+)+$
+            maxLength: 12000
+          - type: string
+            maxLength: 0
       required:
       - id
       - recorded_at
@@ -10944,6 +11137,39 @@ components:
       - source_name
       - stale_after_seconds
       - unit
+    TagComparison:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        unit:
+          type: string
+        data_type:
+          enum:
+          - number
+          - bool
+          - string
+          type: string
+          x-spec-enum-id: e5f087a82166e63b
+        value_at_start:
+          type: number
+          format: double
+          nullable: true
+        value_at_completion:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - data_type
+      - id
+      - name
+      - unit
+      - value_at_completion
+      - value_at_start
     TagCsvUploadRequest:
       type: object
       description: '`source_id` is the source of the rows that name none.'
@@ -11802,6 +12028,16 @@ components:
           items:
             $ref: '#/components/schemas/WorkOrderActivity'
           readOnly: true
+        linked_alarm:
+          allOf:
+          - $ref: '#/components/schemas/LinkedAlarm'
+          nullable: true
+          readOnly: true
+        follow_ups:
+          type: array
+          items:
+            $ref: '#/components/schemas/FollowUp'
+          readOnly: true
       required:
       - activities
       - alarm_event_id
@@ -11816,11 +12052,13 @@ components:
       - device_id
       - device_name
       - due_at
+      - follow_ups
       - has_time_anomaly
       - id
       - invoiced_at
       - is_training_run
       - labour_hours
+      - linked_alarm
       - number
       - priority
       - procedure_id
@@ -12367,6 +12605,24 @@ components:
       required:
       - completed_at
       - started_at
+    WorkTrends:
+      type: object
+      description: Base of the request and response bodies that map to no model.
+      properties:
+        start_time:
+          type: string
+          format: date-time
+        end_time:
+          type: string
+          format: date-time
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagComparison'
+      required:
+      - end_time
+      - start_time
+      - tags
     Zone:
       type: object
       description: Accepts a client-generated `id` on create, and ignores it on update.

@@ -6,7 +6,6 @@ an exact ISO 8601 instant that stays unambiguous when clocks go back.
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from datetime import datetime
 from decimal import Decimal
 
 from django.db import models
@@ -16,16 +15,16 @@ from gaugewalk.alarms.export import FIELDS_BY_HEADER, iterate_event_rows
 from gaugewalk.alarms.models import AlarmEvent
 from gaugewalk.common.spreadsheets import Cell
 from gaugewalk.procedures.models import Step
-from gaugewalk.telemetry.models import Tag
 from gaugewalk.telemetry.samples import TIMESTAMP_RESOLUTION
 from gaugewalk.telemetry.selectors import iterate_samples
 from gaugewalk.work_orders.models import StepResult, WorkOrder
-from gaugewalk.work_orders.selectors import get_effective_results
+from gaugewalk.work_orders.selectors import get_effective_results, get_work_period, get_work_tags
 
 Row = Sequence[Cell]
 
 STEP_HEADER = ["work_order", "procedure", "version", "step", "type", "text", "required", "min", "max", "unit"]
 RESULT_HEADER = ["done", "value", "out_of_range", "note", "photo", "recorded_by", "recorded_at", "timestamp"]
+VERIFICATION_HEADER = ["gate", "tag", "tolerance", "sensor_value", "sensor_mismatch"]
 SAMPLE_HEADER = ["tag", "device", "value", "unit", "quality", "time", "timestamp"]
 
 
@@ -45,7 +44,7 @@ class Table:
 def build_table(work_order: WorkOrder, kind: TableKind) -> Table:
     match kind:
         case TableKind.STEP_RESULTS:
-            header, rows = STEP_HEADER + RESULT_HEADER, _iterate_step_rows(work_order)
+            header, rows = STEP_HEADER + RESULT_HEADER + VERIFICATION_HEADER, _iterate_step_rows(work_order)
         case TableKind.TAG_SAMPLES:
             header, rows = SAMPLE_HEADER, _iterate_sample_rows(work_order)
         case TableKind.ALARM_LOG:
@@ -56,11 +55,14 @@ def build_table(work_order: WorkOrder, kind: TableKind) -> Table:
 def _iterate_step_rows(work_order: WorkOrder) -> Iterator[Row]:
     version = work_order.procedure_version
     results = get_effective_results(work_order)
-    for step in version.steps.all():
+    for step in version.steps.select_related("tag"):
+        result = results.get(step.id)
         yield (
             *(work_order.reference, version.title, version.number),
             *(step.index + 1, step.type, step.text, step.required, step.min, step.max, step.unit),
-            *_get_result_cells(step, results.get(step.id)),
+            *_get_result_cells(step, result),
+            *(step.is_gate, step.tag.name if step.tag else None, step.tolerance),
+            *((result.sensor_value, result.has_sensor_mismatch) if result else (None, None)),
         )
 
 
@@ -80,8 +82,8 @@ def _get_result_cells(step: Step, result: StepResult | None) -> Row:
 
 
 def _iterate_sample_rows(work_order: WorkOrder) -> Iterator[Row]:
-    start_time, end_time = _get_period(work_order)
-    for tag in _get_tags(work_order).select_related("device").order_by("name", "id"):
+    start_time, end_time = get_work_period(work_order)
+    for tag in get_work_tags(work_order).select_related("device").order_by("name", "id"):
         device_name = tag.device.name if tag.device else None
         for _, ts, value, quality in iterate_samples(tag, start_time, end_time + TIMESTAMP_RESOLUTION):
             yield tag.name, device_name, value, tag.unit, quality, ts, ts.isoformat()
@@ -89,21 +91,9 @@ def _iterate_sample_rows(work_order: WorkOrder) -> Iterator[Row]:
 
 def _get_alarm_events(work_order: WorkOrder) -> QuerySet[AlarmEvent]:
     """Return every event that was active at some time during the work."""
-    start_time, end_time = _get_period(work_order)
+    start_time, end_time = get_work_period(work_order)
     return AlarmEvent.objects.filter(
         Q(cleared_at=None) | Q(cleared_at__gte=start_time),
-        tag__in=_get_tags(work_order),
+        tag__in=get_work_tags(work_order),
         triggered_at__lte=end_time,
     )
-
-
-def _get_tags(work_order: WorkOrder) -> QuerySet[Tag]:
-    step_tag_ids = work_order.procedure_version.steps.exclude(tag=None).values_list("tag_id", flat=True)
-    is_on_device = Q(device_id=work_order.device_id) if work_order.device_id else Q()
-    return Tag.objects.filter(Q(id__in=list(step_tag_ids)) | is_on_device)
-
-
-def _get_period(work_order: WorkOrder) -> tuple[datetime, datetime]:
-    """Return the start and the completion in ascending order: a phone's clock can reverse them."""
-    times = [time for time in (work_order.started_at, work_order.completed_at) if time is not None]
-    return min(times), max(times)

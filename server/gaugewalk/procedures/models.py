@@ -1,3 +1,4 @@
+from django.core.validators import MinValueValidator
 from django.db import models
 
 from gaugewalk.accounts.models import ArchivableModel, User
@@ -12,6 +13,8 @@ class StepType(models.TextChoices):
     INSTRUCTION = "instruction"
     DATA = "data"
     PHOTO = "photo"
+    CHECK = "check"
+    SIGNATURE = "signature"
 
 
 class AttachmentKind(models.TextChoices):
@@ -67,6 +70,10 @@ class Step(BaseModel, AnchoredModel):
     max = models.FloatField(null=True)
     unit = models.CharField(max_length=30, blank=True)
     tag = models.ForeignKey(Tag, null=True, on_delete=models.PROTECT, related_name="+")
+    tolerance = models.FloatField(
+        null=True, validators=[MinValueValidator(0)], help_text="How far a reading may differ from the tag."
+    )
+    is_gate = models.BooleanField(default=False, help_text="Later steps wait until this one has passed.")
 
     class Meta:
         ordering = ["index"]

@@ -10,7 +10,7 @@ from gaugewalk.common.serializers import ModelSerializer
 from gaugewalk.media.serializers import MediaIdField, MediaSerializer
 from gaugewalk.procedures.models import Attachment, AttachmentKind, Procedure, Step, StepType
 from gaugewalk.sites.anchors import AnchorSerializer
-from gaugewalk.telemetry.models import Tag
+from gaugewalk.telemetry.models import DataType, Tag
 
 MAX_STEP_COUNT = 200
 MAX_ATTACHMENT_COUNT = 20
@@ -74,14 +74,22 @@ class StepSerializer(ModelSerializer[Step]):
             "max",
             "unit",
             "tag_id",
+            "tolerance",
+            "is_gate",
             "is_numeric",
             "attachments",
             "anchor",
         )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs.get("is_gate"):
+            attrs["required"] = True
         if attrs["type"] != StepType.DATA:
-            return {**attrs, "min": None, "max": None, "unit": ""}
+            return {**attrs, "min": None, "max": None, "unit": "", "tolerance": None}
+        tag = attrs.get("tag")
+        if attrs.get("tolerance") is not None and (tag is None or tag.data_type != DataType.NUMBER):
+            message = "tolerance needs the tag_id of a tag with data_type number."
+            raise serializers.ValidationError({"tag_id": message}, code="tag_not_numeric")
         minimum, maximum = attrs.get("min"), attrs.get("max")
         if minimum is not None and maximum is not None and minimum > maximum:
             message = f"max {maximum} is below min {minimum}."
@@ -91,7 +99,7 @@ class StepSerializer(ModelSerializer[Step]):
     def to_representation(self, instance: Step) -> dict[str, Any]:
         values = super().to_representation(instance)
         if self.context["request"].user.role not in Tag.reader_roles:
-            values["tag_id"] = None
+            values.update(tag_id=None, tolerance=None)
         return values
 
 

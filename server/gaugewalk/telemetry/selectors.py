@@ -9,8 +9,8 @@ from django.utils import timezone
 from gaugewalk.common.querysets import select_ids
 from gaugewalk.common.search_keys import build_search_key
 from gaugewalk.sites.models import Device
-from gaugewalk.telemetry.models import DataType, StoredSample, Tag
-from gaugewalk.telemetry.samples import BAD, TIMESTAMP_RESOLUTION, Sample, SampleValue, StaleSample
+from gaugewalk.telemetry.models import CollectorLease, DataType, StoredSample, Tag
+from gaugewalk.telemetry.samples import BAD, GOOD, TIMESTAMP_RESOLUTION, Sample, SampleValue, StaleSample
 
 READ_BATCH_SIZE = 10_000
 
@@ -50,6 +50,17 @@ def get_stored_samples(tags: QuerySet[Tag]) -> dict[UUID, Sample]:
             value = decode_stored_value(data_type, number_value, text_value)
             samples[tag_id] = Sample(tag_id, datetime.fromisoformat(ts), value, quality)
     return samples
+
+
+def get_number_at(tag: Tag, instant: datetime) -> float | None:
+    """Return the value that `tag` held at `instant`, or None unless it was good and being collected."""
+    expired_leases = CollectorLease.objects.filter(source_id=tag.source_id, expires_at__lte=timezone.now())
+    if expired_leases.filter(collected_until__lt=instant).exists():
+        return None
+    if tag.archived_at and tag.archived_at <= instant:
+        return None
+    sample = StoredSample.objects.filter(tag_id=tag.id, ts__lte=instant).order_by("-ts").first()
+    return sample.number_value if sample and sample.quality == GOOD else None
 
 
 def iterate_samples(tag: Tag, start_time: datetime, end_time: datetime) -> Iterator[Sample]:

@@ -4,7 +4,7 @@ from decimal import Decimal
 
 from django.contrib.postgres.fields import ArrayField
 from django.core.serializers.json import DjangoJSONEncoder
-from django.core.validators import MaxValueValidator, MinValueValidator
+from django.core.validators import MaxValueValidator, MinValueValidator, RegexValidator
 from django.db import models
 from django.utils import timezone
 
@@ -19,6 +19,7 @@ from gaugewalk.sites.models import Device
 REFERENCE_PREFIX = "WO-"
 BILLING_INCREMENT = timedelta(minutes=15)
 BILLING_INCREMENT_HOURS = Decimal("0.25")
+MAX_SIGNATURE_LENGTH = 12_000
 
 
 class WorkOrderState(models.TextChoices):
@@ -35,11 +36,12 @@ OPEN_WORK_ORDER_FILTER = models.Q(state__in=OPEN_STATES)
 
 
 class LateReason(models.TextChoices):
-    """Why a user's work no longer applies to a work order."""
+    """Why a user's work is stored without counting towards a work order."""
 
     REASSIGNED = "reassigned"
     CANCELLED = "cancelled"
     COMPLETED = "completed"
+    GATE_CLOSED = "gate_closed"
 
 
 class ActivityKind(models.TextChoices):
@@ -68,6 +70,8 @@ class WorkOrder(ScopedModel):
     alarm_event = models.ForeignKey(
         AlarmEvent, null=True, on_delete=models.PROTECT, related_name="work_orders"
     )
+    # The out-of-range result that this order follows up.
+    source_result = models.ForeignKey("StepResult", null=True, on_delete=models.SET_NULL, related_name="+")
     due_at = models.DateTimeField()
     priority = models.PositiveSmallIntegerField(
         default=3, validators=[MinValueValidator(1), MaxValueValidator(4)]
@@ -143,7 +147,17 @@ class StepResult(ScopedModel):
     value = models.CharField(max_length=500, null=True)  # noqa: DJ001  # Null unless the step records data.
     note = models.TextField(max_length=2000, blank=True)
     photo = models.ForeignKey(Media, null=True, on_delete=models.PROTECT, related_name="step_results")
+    signature = models.TextField(
+        max_length=MAX_SIGNATURE_LENGTH,
+        blank=True,
+        validators=[RegexValidator(r"^(M[0-9]{1,3} [0-9]{1,3}(L[0-9]{1,3} [0-9]{1,3})+)+\Z")],
+        help_text="SVG path data of M and L commands, with integer coordinates in a box of 600 by 360.",
+    )
+    # Also set for a failed check.
     out_of_range = models.BooleanField(default=False)
+    # What the step's tag held at `recorded_at`.
+    sensor_value = models.FloatField(null=True)
+    has_sensor_mismatch = models.BooleanField(default=False)
     recorded_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     recorded_at = models.DateTimeField()
     has_time_anomaly = models.BooleanField(default=False)

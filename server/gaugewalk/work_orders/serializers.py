@@ -16,8 +16,10 @@ from gaugewalk.media.serializers import MediaIdField, MediaSerializer
 from gaugewalk.procedures.models import Procedure, ProcedureVersion
 from gaugewalk.procedures.serializers import StepSerializer
 from gaugewalk.sites.models import Device
+from gaugewalk.telemetry.models import Tag
 from gaugewalk.work_orders.models import Activity, StepResult, WorkOrder
 from gaugewalk.work_orders.selectors import get_visible_results
+from gaugewalk.work_orders.verification_serializers import FollowUpSerializer, LinkedAlarmSerializer
 
 
 def build_result_photo_filter(user: User) -> Q:
@@ -50,9 +52,19 @@ class StepResultSerializer(ModelSerializer[StepResult]):
         fields = (
             *("id", "step_id", "value", "note", "photo_id", "photo", "out_of_range"),
             *("recorded_by", "recorded_at", "received_at", "has_time_anomaly", "late_reason"),
+            *("signature", "sensor_value", "has_sensor_mismatch"),
         )
-        read_only_fields = ("out_of_range", "has_time_anomaly", "late_reason")
+        read_only_fields = (
+            *("out_of_range", "has_time_anomaly", "late_reason"),
+            *("sensor_value", "has_sensor_mismatch"),
+        )
         extra_kwargs = {"value": {"allow_blank": True}}
+
+    def to_representation(self, instance: StepResult) -> dict[str, Any]:
+        values = super().to_representation(instance)
+        if self.context["request"].user.role not in Tag.reader_roles:
+            values.update(sensor_value=None, has_sensor_mismatch=False)
+        return values
 
 
 class WorkTimesSerializer(Serializer):
@@ -125,6 +137,8 @@ class WorkOrderSerializer(WorkOrderSummarySerializer):
     labour_hours = serializers.DecimalField(max_digits=12, decimal_places=2, read_only=True)
     steps = StepSerializer(many=True, source="procedure_version.steps", read_only=True)
     results = serializers.SerializerMethodField()
+    linked_alarm = serializers.SerializerMethodField()
+    follow_ups = serializers.SerializerMethodField()
     activities = WorkOrderActivitySerializer(many=True, read_only=True)
 
     class Meta:
@@ -138,7 +152,7 @@ class WorkOrderSerializer(WorkOrderSummarySerializer):
             *WorkOrderSummarySerializer.Meta.fields,
             *("procedure_id", "assignee_ids", "device_id", "description", "rate_per_hour", "is_draft"),
             *("created_by", "completed_by", "labour_hours", "has_time_anomaly", "invoiced_at"),
-            *("device", "steps", "results", "activities"),
+            *("device", "steps", "results", "activities", "linked_alarm", "follow_ups"),
         )
 
     @extend_schema_field(StepResultSerializer(many=True))
@@ -146,6 +160,17 @@ class WorkOrderSerializer(WorkOrderSummarySerializer):
         """In order of precedence: of a step's results that are not late, the last one counts."""
         results = get_visible_results(work_order, self.context["request"].user)
         return StepResultSerializer(results, many=True, context=self.context).data
+
+    @extend_schema_field(LinkedAlarmSerializer(allow_null=True))
+    def get_linked_alarm(self, work_order: WorkOrder) -> Any:
+        event = work_order.alarm_event
+        is_visible = event and self.context["request"].user.role in event.reader_roles
+        return LinkedAlarmSerializer(event).data if is_visible else None
+
+    @extend_schema_field(FollowUpSerializer(many=True))
+    def get_follow_ups(self, work_order: WorkOrder) -> Any:
+        follow_ups = WorkOrder.objects.filter(source_result__work_order=work_order)
+        return FollowUpSerializer(follow_ups.select_related("source_result"), many=True).data
 
     def validate_assignee_ids(self, assignees: list[User]) -> list[User]:
         check_new_assignees(assignees, self.instance.assignees.all() if self.instance else [])

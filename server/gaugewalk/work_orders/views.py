@@ -12,12 +12,17 @@ from rest_framework.serializers import BaseSerializer
 
 from gaugewalk.accounts.roles import ALL_ROLES, EMPLOYEE_ROLES, MANAGEMENT_ROLES, RESPONDER_ROLES
 from gaugewalk.accounts.scoping import CreateMixin, ReadMixin
+from gaugewalk.common.errors import ForbiddenError
 from gaugewalk.common.serializers import validate_input
 from gaugewalk.work_orders import serializers
 from gaugewalk.work_orders.filters import OPEN_STATE, WorkOrderFilter
 from gaugewalk.work_orders.models import CLOSED_STATES, StepResult, WorkOrder, WorkOrderState
 from gaugewalk.work_orders.selectors import get_work_orders
+from gaugewalk.work_orders.sensors import get_work_trends
 from gaugewalk.work_orders.services import execution, planning, raising
+from gaugewalk.work_orders.services.changes import require_completed
+from gaugewalk.work_orders.services.follow_ups import raise_follow_up
+from gaugewalk.work_orders.verification_serializers import FollowUpCreationSerializer, WorkTrendsSerializer
 
 CREATE_ONLY_FIELDS = ("is_draft", *raising.ORIGIN_FIELDS)
 UPCOMING_STATE_FILTERS = {OPEN_STATE, *WorkOrderState.values} - set(CLOSED_STATES)
@@ -121,6 +126,23 @@ class WorkOrderViewSet(CreateMixin[WorkOrder], ReadMixin[WorkOrder]):
         result, is_created = execution.record_result(work_order_id=pk, actor=self.user, **values)
         body = serializers.StepResultSerializer(result, context={"request": request}).data
         return Response(body, status=status.HTTP_201_CREATED if is_created else status.HTTP_200_OK)
+
+    @extend_schema(request=FollowUpCreationSerializer)
+    @action(detail=True, methods=["post"], url_path="follow-ups", writer_roles=RESPONDER_ROLES)
+    def create_follow_up(self, request: Request, pk: UUID) -> Response:
+        self.get_object()
+        values = validate_input(FollowUpCreationSerializer, request.data)
+        raise_follow_up(work_order_id=pk, actor=self.user, **values)
+        return self._render_work_order()
+
+    @extend_schema(responses=WorkTrendsSerializer)
+    @action(detail=True, methods=["get"], url_path="trends")
+    def get_trends(self, request: Request, pk: UUID) -> Response:
+        work_order = self.get_object()
+        if self.user.role not in EMPLOYEE_ROLES:
+            raise ForbiddenError("permission_denied", f"Role {self.user.role} may not read tag data.")
+        require_completed(work_order)
+        return Response(WorkTrendsSerializer(get_work_trends(work_order)).data)
 
     def _check_reachable(self, work_order_id: UUID) -> None:
         """Admit a former assignee too: they cannot read the order, but their phone may hold work for it."""

@@ -79,6 +79,16 @@ def test_skipped_step_has_a_complete_row(work_order, download_rows):
     assert (row["done"], row["value"], row["timestamp"]) == ("FALSE", "", "")
 
 
+def test_step_row_holds_the_sensor_value(work_order, device_tag, record_result, download_rows):
+    step = StepFactory(version=work_order.procedure_version, tag=device_tag, tolerance=2, is_gate=True)
+    record_result(step, value="61", sensor_value=64.5, has_sensor_mismatch=True)
+
+    [row] = download_rows("step-results")
+
+    names = ("value", "gate", "tag", "tolerance", "sensor_value", "sensor_mismatch")
+    assert [row[name] for name in names] == ["61", "TRUE", device_tag.name, "2.0", "64.5", "TRUE"]
+
+
 def test_late_result_changes_nothing(work_order, record_result, download_rows):
     step = StepFactory(version=work_order.procedure_version, unit="bar")
     record_result(step, value="6")

@@ -10,7 +10,9 @@ from gaugewalk.accounts.models import User
 from gaugewalk.accounts.roles import MANAGEMENT_ROLES
 from gaugewalk.common.errors import ConflictError, ForbiddenError, InvalidInputError
 from gaugewalk.media.models import Media
-from gaugewalk.procedures.models import StepType
+from gaugewalk.procedures.models import Step, StepType
+from gaugewalk.telemetry.selectors import get_number_at
+from gaugewalk.work_orders.gates import find_closed_gate
 from gaugewalk.work_orders.models import (
     CLOSED_STATES,
     OPEN_STATES,
@@ -22,6 +24,8 @@ from gaugewalk.work_orders.models import (
     WorkOrderState,
 )
 from gaugewalk.work_orders.readings import parse_reading
+from gaugewalk.work_orders.selectors import get_effective_results
+from gaugewalk.work_orders.sensors import exceeds_tolerance
 from gaugewalk.work_orders.services.changes import lock_work_order, save_work_order
 from gaugewalk.work_orders.services.planning import build_state_conflict, check_not_invoiced
 from gaugewalk.work_orders.signals import work_order_completed
@@ -54,6 +58,9 @@ def complete_work_order(*, id: UUID, work_order_id: UUID, actor: User, completed
     missing_steps = required_steps.exclude(id__in=work_order.completed_step_ids)
     if step_numbers := [step.index + 1 for step in missing_steps]:
         raise ConflictError("required_steps_missing", f"Required steps {step_numbers} have no result.")
+    step_count = work_order.procedure_version.step_count
+    if gate := find_closed_gate(work_order, before_index=step_count, occurred_at=completed_at):
+        raise ConflictError("gate_closed", f"Step {gate.index + 1} is a gate that has not passed.")
     work_order.state = WorkOrderState.COMPLETED
     work_order.started_at = work_order.started_at or completed_at
     work_order.completed_at = completed_at
@@ -75,6 +82,7 @@ def record_result(
     value: str | None = None,
     note: str = "",
     photo: Media | None = None,
+    signature: str = "",
 ) -> tuple[StepResult, bool]:
     """Return the result with `id`, and whether this call created it."""
     work_order = lock_work_order(work_order_id)
@@ -92,14 +100,25 @@ def record_result(
         raise InvalidInputError(
             "required", f"Step {step.id} of type photo needs a photo_id.", field="photo_id"
         )
-    reading = parse_reading(value or "", step=step) if step.type == StepType.DATA else None
+    if step.type == StepType.SIGNATURE and not signature:
+        message = f"Step {step.id} of type signature needs a signature."
+        raise InvalidInputError("required", message, field="signature")
+    reading = parse_reading(value or "", step=step)
+    sensor_value = _get_sensor_value(
+        work_order, step, value=reading.value, note=note, recorded_at=recorded_at
+    )
+    if late_reason is None and find_closed_gate(work_order, before_index=step.index, occurred_at=recorded_at):
+        late_reason = LateReason.GATE_CLOSED
     result = StepResult.objects.create(
         id=id,
         organization_id=work_order.organization_id,
         work_order=work_order,
         step=step,
-        value=reading.value if reading else value or None,
-        out_of_range=reading.out_of_range if reading else False,
+        value=reading.value,
+        out_of_range=reading.out_of_range,
+        sensor_value=sensor_value,
+        has_sensor_mismatch=exceeds_tolerance(reading.value, sensor_value, step=step),
+        signature=signature,
         note=note,
         photo=photo,
         recorded_by=actor,
@@ -164,6 +183,18 @@ def _get_late_reason(work_order: WorkOrder, actor: User) -> LateReason | None:
             raise ForbiddenError("not_assigned", f"User {actor.id} is not assigned to {work_order.id}.")
         return LateReason.REASSIGNED
     return LateReason(work_order.state) if work_order.state in CLOSED_STATES else None
+
+
+def _get_sensor_value(
+    work_order: WorkOrder, step: Step, *, value: str | None, note: str, recorded_at: datetime
+) -> float | None:
+    """A result that only changes the note is no new reading, so it keeps the earlier sensor value."""
+    if step.type != StepType.DATA or step.tag is None:
+        return None
+    previous_result = get_effective_results(work_order, until=recorded_at).get(step.id)
+    if previous_result and previous_result.value == value and previous_result.note != note:
+        return previous_result.sensor_value
+    return get_number_at(step.tag, recorded_at)
 
 
 def _is_in_future(instant: datetime) -> bool:
