@@ -82,8 +82,12 @@ type ProjectedPathProps = Projection & { points: Point[]; isClosed: boolean; app
 
 function ProjectedPath({ points, isClosed, appearance, viewport, size }: ProjectedPathProps) {
   const animatedProps = useAnimatedProps(() => {
-    const vertices = points.map((point) => projectPoint(point, viewport.get(), size));
-    const outline = vertices.map(({ x, y }) => `${x} ${y}`).join('L');
+    // One callback: React Compiler would move a second one that captures nothing out of the worklet.
+    const vertices = points.map((point) => {
+      const { x, y } = projectPoint(point, viewport.get(), size);
+      return `${x} ${y}`;
+    });
+    const outline = vertices.join('L');
     return { d: outline && `M${outline}${isClosed ? 'Z' : ''}` };
   });
   return (
