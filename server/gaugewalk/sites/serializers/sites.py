@@ -49,9 +49,13 @@ class SiteSerializer(ModelSerializer[Site]):
         )
         read_only_fields = ("revision", "scale_m_per_px")
 
+    def to_internal_value(self, data: Any) -> Any:
+        # Checked before the fields: a partial update would pass an incomplete scan to `ScanSerializer`.
+        if self.instance and isinstance(data, dict) and "scan" in data:
+            raise serializers.ValidationError({"scan": ["Send a rescan to POST /sites/{id}/scans."]})
+        return super().to_internal_value(data)
+
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if self.instance and "scan" in attrs:
-            raise serializers.ValidationError({"scan": "Send a rescan to POST /sites/{id}/scans."})
         if self.instance is None and ("scan" in attrs) == ("plan" in attrs):
             raise serializers.ValidationError({"scan": "Send either scan or plan_id."}, code="required")
         if "scan" in attrs and attrs.get("plan_width_m"):

@@ -166,3 +166,11 @@ def test_oversized_body_is_refused(client, room_scan, monkeypatch):
 
 def test_manager_may_not_create_a_site(create_client, manager, room_scan):
     assert create_client(manager).post("/sites", {"name": "Hall", "scan": room_scan}).status_code == 403
+
+
+def test_scan_in_a_site_update_is_refused(client, room_scan):
+    site = client.post("/sites", {"name": "Hall", "scan": room_scan}).json()
+
+    response = client.patch(f"/sites/{site['id']}", {"scan": {"trajectory": [[0, 0, 1.4]]}})
+
+    assert (response.status_code, response.json()["field"]) == (400, "scan")
