@@ -60,6 +60,22 @@ test('a request times out after 15 seconds', async () => {
   expect(handleError.mock.calls[0][0].code).toBe('request_timeout');
 });
 
+test('a 5 MB body may take a minute to upload', async () => {
+  jest.useFakeTimers();
+  global.fetch = jest.fn(
+    (_, { signal }) =>
+      new Promise((resolve, reject) => {
+        signal.addEventListener('abort', reject);
+        setTimeout(() => resolve(createResponse(200, 'saved')), 60_000);
+      }),
+  );
+
+  const result = sendRequest(HOME_URL, { method: 'POST', body: '0'.repeat(5_000_000) });
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(await result).toBe('"saved"');
+});
+
 test('a throttled request tells the user to wait', async () => {
   global.fetch = jest.fn(async () => createResponse(429, { code: 'throttled', message: '', field: null }));
 

@@ -2,6 +2,8 @@ import { ApiError } from './errors';
 import type { Schemas } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** A large body, such as a site scan, extends the timeout by the time it takes to send at this rate. */
+const MIN_UPLOAD_BYTES_PER_SECOND = 25_000;
 
 type RequestOptions = { method?: string; body?: string; accessToken?: string };
 
@@ -24,7 +26,8 @@ export function parseErrorResponse(status: number, text: string): ApiError {
 
 async function fetchWithTimeout(url: string, { method = 'GET', body, accessToken }: RequestOptions) {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const uploadSeconds = Math.floor((body?.length ?? 0) / MIN_UPLOAD_BYTES_PER_SECOND);
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS + uploadSeconds * 1000);
   const headers: Record<string, string> = {};
   if (body) headers['Content-Type'] = 'application/json';
   if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
