@@ -10,13 +10,24 @@ import { ViroScene } from './viro-scene';
 // modules/torch. It exists on iOS only: on Android, ARCore holds the camera exclusively.
 const torchModule = requireOptionalNativeModule<{ setTorch(isOn: boolean): void }>('Torch');
 
+const SUPPORT_CHECK_INTERVAL_MS = 250;
+const MAX_SUPPORT_CHECK_COUNT = 12;
+
+/** Android rejects with ARCore's availability, which is `TRANSIENT` until ARCore has determined it. */
+async function checkArSupport(): Promise<boolean> {
+  for (let checkCount = 0; checkCount < MAX_SUPPORT_CHECK_COUNT; checkCount++) {
+    try {
+      return (await isARSupportedOnDevice()).isARSupported;
+    } catch (error) {
+      if (!(error instanceof Error) || error.message !== 'TRANSIENT') return false;
+      await new Promise((resolve) => setTimeout(resolve, SUPPORT_CHECK_INTERVAL_MS));
+    }
+  }
+  return false;
+}
+
 const phoneAr: ArService = {
-  // Android rejects, with the reason, on a phone without ARCore.
-  isSupported: () =>
-    isARSupportedOnDevice().then(
-      ({ isARSupported }) => isARSupported,
-      () => false,
-    ),
+  isSupported: checkArSupport,
   requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   hasCameraPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   setTorch: torchModule && ((isOn) => torchModule.setTorch(isOn)),
