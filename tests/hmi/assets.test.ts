@@ -2,7 +2,7 @@ import { COLORS, MODEL_COLORS } from '@/constants/colors';
 import { buildAssetScene } from '@/lib/hmi/assets';
 import { buildAttachmentPanel } from '@/lib/hmi/panels';
 import { computeReading } from '@/lib/hmi/reading';
-import { computeNormal, createBox, createCylinder } from '@/lib/models/meshes';
+import { computeNormal, createBox, createCylinder, triangulateFaces } from '@/lib/models/meshes';
 import { computeModelFit } from '@/lib/models/scene';
 
 import { createInput, createWidget, SCALE } from './widgets';
@@ -64,4 +64,8 @@ test.each([
     computeNormal(face).reduce((sum, value, axis) => sum + value * (face[0][axis] - centre[axis]), 0) > 0;
 
   expect(faces.every(pointsOutwards)).toBe(true);
+});
+
+test('a box’s 12 triangles form one index list', () => {
+  expect(triangulateFaces(createBox([0, 0, 0], [1, 1, 1])).indices).toHaveLength(36);
 });

@@ -76,7 +76,7 @@ export function createBox([x0, y0, z0]: Vector, [x1, y1, z1]: Vector): Face[] {
   ];
 }
 
-type Triangles = { vertices: Vector[]; normals: Vector[]; triangleIndices: Vector[] };
+type Triangles = { vertices: Vector[]; normals: Vector[]; indices: number[] };
 
 const trianglesByFaces = new WeakMap<Face[], Triangles>();
 
@@ -84,14 +84,14 @@ const trianglesByFaces = new WeakMap<Face[], Triangles>();
 export function triangulateFaces(faces: Face[]): Triangles {
   const cachedTriangles = trianglesByFaces.get(faces);
   if (cachedTriangles) return cachedTriangles;
-  const triangles: Triangles = { vertices: [], normals: [], triangleIndices: [] };
+  const triangles: Triangles = { vertices: [], normals: [], indices: [] };
   for (const face of faces) {
     const firstIndex = triangles.vertices.length;
     const normal = computeNormal(face);
     triangles.vertices.push(...face);
     triangles.normals.push(...face.map(() => normal));
     for (let corner = 2; corner < face.length; corner++)
-      triangles.triangleIndices.push([firstIndex, firstIndex + corner - 1, firstIndex + corner]);
+      triangles.indices.push(firstIndex, firstIndex + corner - 1, firstIndex + corner);
   }
   trianglesByFaces.set(faces, triangles);
   return triangles;

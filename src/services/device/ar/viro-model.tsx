@@ -21,12 +21,16 @@ function ViroPart({ part }: { part: ModelPart }) {
   const angles = (['x', 'y', 'z'] as const).map((axis) =>
     rotation?.axis === axis ? toDegrees(rotation.angle) : 0,
   );
+  const { vertices, normals, indices } = triangulateFaces(faces);
   const animatedRate = SPIN_RATES.find((rate) => rate >= spinRate) ?? SPIN_RATES.at(-1);
 
   return (
     <ViroNode position={position} rotation={angles as Vector} scale={[1, heightScale, 1]}>
       <ViroGeometry
-        {...triangulateFaces(faces)}
+        vertices={vertices}
+        normals={normals}
+        // Viro types each entry as one triangle, but draws it as a submesh, with a draw call of its own.
+        triangleIndices={[indices as Vector]}
         materials={getMaterial(color, 'lit')}
         opacity={opacity}
         // Translucent parts are drawn last, so that what they enclose shows through.
