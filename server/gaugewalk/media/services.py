@@ -12,6 +12,7 @@ from gaugewalk.media import storage
 from gaugewalk.media.inspection.glb import measure_model
 from gaugewalk.media.inspection.images import normalize_image
 from gaugewalk.media.inspection.signatures import detect_pdf_type, detect_video_type
+from gaugewalk.media.inspection.videos import erase_location
 from gaugewalk.media.limits import SIZE_LIMITS, FileTooLargeError
 from gaugewalk.media.models import Media, MediaKind, Variant
 
@@ -33,6 +34,7 @@ def store_upload(
             file, thumbnail = io.BytesIO(image.content), io.BytesIO(image.thumbnail)
         case MediaKind.VIDEO:
             media.content_type = detect_video_type(file)
+            erase_location(file)
         case MediaKind.PDF:
             media.content_type = detect_pdf_type(file)
         case MediaKind.MODEL:
