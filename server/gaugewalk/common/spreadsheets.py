@@ -4,7 +4,7 @@ import csv
 import io
 import re
 from collections.abc import Iterable, Iterator, Sequence
-from datetime import UTC, datetime, tzinfo
+from datetime import UTC, date, datetime, tzinfo
 from decimal import Decimal
 from itertools import islice
 
@@ -12,11 +12,20 @@ from django.utils.http import content_disposition_header
 
 from gaugewalk.common.streaming import ChunkedResponse
 
-Cell = str | int | float | Decimal | bool | datetime | None
+Cell = str | int | float | Decimal | bool | date | datetime | None
 
 CSV_CONTENT_TYPE = "text/csv; charset=utf-8"
 ROWS_PER_CHUNK = 2000
 FORMULA_START = re.compile(r"\s*[=+\-@＝＋－＠]|[\t\r\n]")
+MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)"
+# Text that Excel rewrites as a number, a date or a time: 00123, 1.10, 12E3, 3-4, 10:30, MAR1.
+CONVERTED_TEXT = re.compile(
+    r"\s*(?:(?:\d[\d,]*(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?|\d{1,4}(?:[-/:]\d{1,4}){1,2}"
+    rf"|{MONTH}[- ]?\d{{1,4}}|\d{{1,2}}[- ]?{MONTH})\s*",
+    re.IGNORECASE | re.ASCII,
+)
+# A number that Excel displays exactly as written. From 12 digits, it uses scientific notation.
+PLAIN_NUMBER = re.compile(r"(?=-?[\d.]{1,11}\Z)(?!-0\Z)-?(?:0|[1-9]\d*)(?:\.\d*[1-9])?", re.ASCII)
 # Without it, Excel decodes the file with the system's legacy code page.
 BYTE_ORDER_MARK = "\ufeff"
 
@@ -24,7 +33,7 @@ BYTE_ORDER_MARK = "\ufeff"
 def iterate_csv_chunks(
     header: Sequence[str], rows: Iterable[Sequence[Cell]], *, time_zone: tzinfo = UTC
 ) -> Iterator[bytes]:
-    """Yield the file in chunks. Pass numbers as numbers: the string "-3.5" is escaped as text.
+    """Yield the file in chunks. Pass numbers as numbers: the string "3.50" is escaped as text.
 
     A datetime is written to the second in `time_zone`, the form that Excel reads as a date.
     """
@@ -46,7 +55,12 @@ def create_csv_response(
 
 def unescape_text(text: str) -> str:
     """Return the text that a cell written by this module holds, for files that are imported again."""
-    return text[1:] if text.startswith("'") and FORMULA_START.match(text, 1) else text
+    return text[1:] if text.startswith("'") and _needs_escape(text[1:]) else text
+
+
+def _needs_escape(text: str) -> bool:
+    is_interpreted = FORMULA_START.match(text) or CONVERTED_TEXT.fullmatch(text)
+    return bool(is_interpreted) and not PLAIN_NUMBER.fullmatch(text)
 
 
 def _encode_rows(rows: Iterable[Sequence[Cell]], time_zone: tzinfo) -> bytes:
@@ -57,7 +71,7 @@ def _encode_rows(rows: Iterable[Sequence[Cell]], time_zone: tzinfo) -> bytes:
 
 def _format_cell(cell: Cell, time_zone: tzinfo) -> Cell:
     if isinstance(cell, str):
-        return f"'{cell}" if FORMULA_START.match(cell) else cell
+        return f"'{cell}" if _needs_escape(cell) else cell
     if isinstance(cell, datetime):
         return cell.astimezone(time_zone).replace(tzinfo=None).isoformat(" ", "seconds")
     if isinstance(cell, bool):

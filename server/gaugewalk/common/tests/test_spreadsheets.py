@@ -26,6 +26,16 @@ def test_text_never_becomes_a_formula(text):
     assert write_and_read_row([text]) == [f"'{text}"]
 
 
+@pytest.mark.parametrize("text", ["00123", "1.10", "12E3", "123456789012", "3-4", "1/2", "10:30", "MAR1"])
+def test_text_that_excel_would_rewrite_stays_text(text):
+    assert write_and_read_row([text]) == [f"'{text}"]
+
+
+@pytest.mark.parametrize("text", ["0", "40001", "-3.5", "10.0.0.1", "P-101", "2027-01-04T08:00:00+00:00"])
+def test_text_that_excel_displays_unchanged_is_not_escaped(text):
+    assert write_and_read_row([text]) == [text]
+
+
 def test_negative_number_stays_a_number():
     assert write_and_read_row([-3.5]) == ["-3.5"]
 
@@ -36,7 +46,7 @@ def test_datetime_is_written_in_the_time_zone():
     assert write_and_read_row([instant], time_zone=ZoneInfo("America/Chicago")) == ["2027-01-10 21:00:05"]
 
 
-@pytest.mark.parametrize("text", ["=1+1", "'quoted'", "plain"])
+@pytest.mark.parametrize("text", ["=1+1", "00123", "'quoted'", "plain"])
 def test_unescaping_restores_the_text(text):
     assert unescape_text(write_and_read_row([text])[0]) == text
 

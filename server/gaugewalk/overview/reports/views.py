@@ -119,7 +119,7 @@ def _build_day_table(user: User, period: ReportPeriod) -> Table:
     )
     return header, [
         (
-            *(day.date.isoformat(), day.event_count, day.mean_acknowledgement_seconds),
+            *(day.date, day.event_count, day.mean_acknowledgement_seconds),
             *(day.completed_count, day.on_time_count, day.mean_repair_seconds),
         )
         for day in get_daily_figures(user, period)
