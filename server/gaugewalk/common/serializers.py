@@ -1,4 +1,5 @@
 import math
+from datetime import MAXYEAR, MINYEAR, datetime
 from typing import Any, TypeVar
 
 from django.db import models
@@ -17,12 +18,23 @@ class FiniteFloatField(serializers.FloatField):
         return value
 
 
+class BoundedDateTimeField(serializers.DateTimeField):
+    """Rejects the first and the last year, in which a conversion to local time can overflow."""
+
+    def to_internal_value(self, value: Any) -> datetime:
+        instant = super().to_internal_value(value)
+        if not MINYEAR < instant.year < MAXYEAR:
+            self.fail("overflow")
+        return instant
+
+
 class ModelSerializer(serializers.ModelSerializer[ModelT]):
     """Accepts a client-generated `id` on create, and ignores it on update."""
 
     serializer_field_mapping = {
         **serializers.ModelSerializer.serializer_field_mapping,
         models.FloatField: FiniteFloatField,
+        models.DateTimeField: BoundedDateTimeField,
     }
 
     id = serializers.UUIDField(required=False)

@@ -10,7 +10,7 @@ from gaugewalk.accounts.roles import MANAGEMENT_ROLES
 from gaugewalk.accounts.scoping import VisibleIdField
 from gaugewalk.accounts.serializers import UserSummarySerializer
 from gaugewalk.alarms.models import AlarmEvent
-from gaugewalk.common.serializers import ModelSerializer, Serializer
+from gaugewalk.common.serializers import BoundedDateTimeField, ModelSerializer, Serializer
 from gaugewalk.media.models import MediaKind
 from gaugewalk.media.serializers import MediaIdField, MediaSerializer
 from gaugewalk.procedures.models import Procedure, ProcedureVersion
@@ -68,8 +68,8 @@ class StepResultSerializer(ModelSerializer[StepResult]):
 
 
 class WorkTimesSerializer(Serializer):
-    started_at = serializers.DateTimeField()
-    completed_at = serializers.DateTimeField()
+    started_at = BoundedDateTimeField()
+    completed_at = BoundedDateTimeField()
 
 
 class WorkOrderActivitySerializer(ModelSerializer[Activity]):
@@ -185,12 +185,12 @@ class WorkOrderSerializer(WorkOrderSummarySerializer):
 
 class WorkOrderStartSerializer(Serializer):
     id = serializers.UUIDField()
-    started_at = serializers.DateTimeField()
+    started_at = BoundedDateTimeField()
 
 
 class WorkOrderCompletionSerializer(Serializer):
     id = serializers.UUIDField()
-    completed_at = serializers.DateTimeField()
+    completed_at = BoundedDateTimeField()
 
 
 class WorkOrderCancellationSerializer(Serializer):
@@ -214,7 +214,7 @@ class TrainingRunSerializer(ModelSerializer[WorkOrder]):
     procedure_version_id = TrainingVersionField(
         source="procedure_version", queryset=ProcedureVersion.objects.all(), pk_field=serializers.UUIDField()
     )
-    started_at = serializers.DateTimeField()
+    started_at = BoundedDateTimeField()
 
     class Meta:
         model = WorkOrder

@@ -93,6 +93,13 @@ def test_implausible_completion_time_is_flagged_and_kept(create_client, tech, wo
     assert (completed["state"], completed["has_time_anomaly"]) == ("completed", True)
 
 
+@pytest.mark.parametrize("completed_at", ["0001-01-01T00:00:00Z", "9999-12-31T23:59:59Z"])
+def test_time_that_overflows_in_a_local_time_zone_is_refused(create_client, tech, work_order, completed_at):
+    response = post_completion(create_client(tech), work_order, completed_at=completed_at)
+
+    assert get_error(response) == (400, "overflow")
+
+
 def test_time_correction_is_recorded_with_the_previous_times(create_client, manager, work_order):
     client = create_client(manager)
     run_work_order(client, work_order, "2026-03-01T08:00:00Z", "2026-03-01T07:00:00Z")
