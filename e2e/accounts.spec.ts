@@ -1,5 +1,5 @@
 import { createAdmin, createEmail, PASSWORD } from './support/api';
-import { expect, findButton, findInput, findText, openApp, test } from './support/fixtures';
+import { expect, findButton, findInput, findText, openApp, readStoredText, test } from './support/fixtures';
 import { getEmails } from './support/plant';
 
 async function fillAccount(page, name) {
@@ -83,7 +83,7 @@ test('an e-mailed code resets the password', async ({ page }) => {
 
 test('signing out removes the tokens and cached data from the phone', async ({ page }) => {
   const admin = await createAdmin();
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  const readStorage = () => readStoredText(page);
   await openApp(page, admin, '/settings');
   await expect.poll(readStorage).toContain('active_alarm_count');
 

@@ -1,5 +1,5 @@
 import { createAdmin, getDemoAccount, SERVER_URL } from './support/api';
-import { expect, findButton, findInput, findText, openApp, test } from './support/fixtures';
+import { expect, findButton, findInput, findText, openApp, readStoredText, test } from './support/fixtures';
 
 async function openNavigation(page, changes = {}) {
   const tech = await getDemoAccount('tech');
@@ -128,9 +128,7 @@ test('a phone without AR routes on the map while the server is out of reach', as
   await openNavigation(page);
   await expect(findText(page, 'This phone has no AR')).toBeVisible();
   await expect(findFloor(page)).toBeVisible();
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some((value) => value.includes('floor_status')),
-  );
+  await expect.poll(() => readStoredText(page), { timeout: 30_000 }).toContain('floor_status');
 
   await page.route(`${SERVER_URL}/**`, (route) => route.abort());
   await page.reload();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAdmin, createTeammate } from './support/api';
-import { expect, findButton, findInput, findText, openApp, test } from './support/fixtures';
+import { expect, findButton, findInput, findText, openApp, readStoredText, test } from './support/fixtures';
 
 const PHOTO_PATH = 'assets/icon.png';
 const FLOOR_SCAN = {
@@ -76,7 +76,7 @@ test('a message written offline is stored encrypted and sent once', async ({ pag
   await sendText(page, 'Gate code 4711');
   await expect(findText(page, /Waiting for a connection|Sending…/)).toBeVisible();
   await findInput(page, 'Message').fill('Draft code 4711');
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  const readStorage = () => readStoredText(page);
   await expect.poll(readStorage).toContain('message-draft');
   expect(await readStorage()).not.toContain('code 4711');
   await context.setOffline(false);

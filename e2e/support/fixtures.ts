@@ -37,6 +37,16 @@ export function findInput(page, name) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+/** Returns the preview's key-value storage and the query cache files, as one text. */
+export function readStoredText(page) {
+  return page.evaluate(async () => {
+    const cache = await caches.open('stand-in-files');
+    const requests = (await cache.keys()).filter(({ url }) => url.includes('document%2Fqueries%2F'));
+    const texts = await Promise.all(requests.map(async (request) => (await cache.match(request))?.text()));
+    return [JSON.stringify(localStorage), ...texts].join('\n');
+  });
+}
+
 /** Every journey fails on an uncaught error or a console error. */
 export const test = baseTest.extend({
   context: async ({ context }, runTest) => {

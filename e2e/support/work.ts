@@ -1,5 +1,5 @@
 import { createAdmin, createTeammate } from './api';
-import { expect, findButton, findText } from './fixtures';
+import { expect, findButton, findText, readStoredText } from './fixtures';
 
 export const PRESSURE_STEP = {
   type: 'data',
@@ -41,5 +41,5 @@ export async function takePhoto(page) {
 }
 
 export async function waitUntilCached(page, text) {
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
+  await expect.poll(() => readStoredText(page)).toContain(text);
 }

@@ -1,4 +1,4 @@
-/** A file service that keeps each path's source URI or URL in `contents`. */
+/** A file service that keeps each path's text, source URI or URL in `contents`. */
 export function createMemoryFiles() {
   const contents = new Map<string, string>();
   const listDescendants = (path) => [...contents.keys()].filter((other) => other.startsWith(`${path}/`));
@@ -9,6 +9,8 @@ export function createMemoryFiles() {
       return 1000;
     }),
     getUri: async (path) => (contents.has(path) ? `file:///${path}` : null),
+    readText: async (path) => contents.get(path) ?? null,
+    writeText: async (path, text) => void contents.set(path, text),
     listDirectory: async (path) => [
       ...new Set(listDescendants(path).map((other) => other.slice(path.length + 1).split('/')[0])),
     ],

@@ -1,4 +1,5 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useEventInvalidation } from '@/hooks/realtime/use-event-invalidation';
 import { useSocketEvent } from '@/hooks/realtime/use-socket';
@@ -8,9 +9,6 @@ import { getProcedureQuery, getWorkOrderQuery, WORK_LIST_RESOURCES, type Step } 
 
 import { useProcedures } from './use-procedures';
 import { useMyWorkOrders } from './use-work-orders';
-
-// The persisted query cache is one AsyncStorage value, which Android limits to 2 MB.
-const MAX_OFFLINE_COUNT = 50;
 
 type StepsQuery = { data?: { steps: Step[] } };
 
@@ -26,17 +24,21 @@ export function useOfflineWork(): void {
   const workOrderQueries = useQueries({
     queries: (workOrders ?? [])
       .filter(({ number }) => number > 0) // A queued training run is not on the server yet.
-      .slice(0, MAX_OFFLINE_COUNT)
       .map(({ id }) => getWorkOrderQuery(id)),
   });
   useOfflineAttachments('work', workOrders && workOrderQueries);
 
   // A trainee's list holds only training procedures. It is the query that their Work tab shows.
   const isTrainee = useHasRole(['trainee']);
-  const { data: procedures } = useProcedures({}, { enabled: isTrainee });
+  const procedureQuery = useProcedures({}, { enabled: isTrainee });
+  const { data: procedures, fetchNextPage, hasNextPage, isFetching, isError } = procedureQuery;
+  const needsNextPage = isTrainee && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, procedures?.length, fetchNextPage]);
   const trainings = isTrainee ? procedures : [];
   const trainingQueries = useQueries({
-    queries: (trainings ?? []).slice(0, MAX_OFFLINE_COUNT).map(({ id }) => getProcedureQuery(id)),
+    queries: (trainings ?? []).map(({ id }) => getProcedureQuery(id)),
   });
   useOfflineAttachments('training', trainings && trainingQueries);
 }
