@@ -21,6 +21,7 @@ import { siteRoutes } from './routes/sites';
 import { sourceRoutes } from './routes/sources';
 import { tagRoutes } from './routes/tags';
 import { teamRoutes } from './routes/team';
+import { triggerRoutes } from './routes/triggers';
 import { workRoutes } from './routes/work';
 import { Tabs } from './tabs';
 
@@ -52,6 +53,7 @@ const RootStack = createNativeStackNavigator({
         ...sourceRoutes,
         ...tagRoutes,
         ...teamRoutes,
+        ...triggerRoutes,
         ...workRoutes,
       },
     },

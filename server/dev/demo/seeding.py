@@ -7,6 +7,7 @@ from dev.demo.messages import seed_messages
 from dev.demo.plant_data import seed_plant_data
 from dev.demo.sites import seed_sites
 from dev.demo.team import DEMO_ORGANIZATION_NAME, seed_team
+from dev.demo.triggers import seed_triggers
 from dev.demo.work_orders import seed_work_orders
 from gaugewalk.accounts.models import Organization
 
@@ -20,6 +21,7 @@ def seed_demo_plant() -> None:
     seed_sites(organization)
     seed_alarms(organization)
     seed_work_orders(organization)
+    seed_triggers(organization)
     seed_billing(organization)
     seed_messages(organization)
     seed_hmi(organization)

@@ -9,12 +9,29 @@ import { SearchOptions } from '@/components/ui/search-options';
 import type { FieldProps } from '@/hooks/use-validated-form';
 import { useProcedure, useProcedures } from '@/hooks/work/use-procedures';
 
+type ProcedureOptionsProps = { selectedId: string | null; emptyText: string; onSelect: (id: string) => void };
+
+export function ProcedureOptions({ onSelect, ...props }: ProcedureOptionsProps): ReactNode {
+  'use no memo'; // React Compiler does not compile a component that passes a hook.
+  const { t } = useTranslation();
+  return (
+    <SearchOptions
+      {...props}
+      useItems={useProcedures}
+      describeItem={({ title, step_count }) => ({
+        label: title,
+        description: t('procedures.stepCount', { count: step_count }),
+      })}
+      onSelect={({ id }) => onSelect(id)}
+    />
+  );
+}
+
 export function ProcedureField({
   value,
   onChange,
   ...labels
 }: FieldLabels & FieldProps<string | null>): ReactNode {
-  'use no memo'; // React Compiler does not compile a component that passes a hook.
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: selectedProcedure } = useProcedure(value);
@@ -23,16 +40,11 @@ export function ProcedureField({
     <PickerField {...labels} summary={selectedProcedure?.title}>
       {(closeSheet) => (
         <>
-          <SearchOptions
-            useItems={useProcedures}
-            describeItem={({ title, step_count }) => ({
-              label: title,
-              description: t('procedures.stepCount', { count: step_count }),
-            })}
+          <ProcedureOptions
             selectedId={value}
             emptyText={t('procedures.emptyBody')}
-            onSelect={(procedure) => {
-              onChange(procedure.id);
+            onSelect={(procedureId) => {
+              onChange(procedureId);
               closeSheet();
             }}
           />

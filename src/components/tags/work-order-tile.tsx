@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionTile } from '@/components/ui/action-tile';
 
-type WorkOrderTileProps = { deviceId?: string; description?: string };
+type WorkOrderTileProps = { deviceId?: string; alarmEventId?: string; priority?: number };
 
 /** Opens a new work order with these fields filled in. */
 export function WorkOrderTile(params: WorkOrderTileProps): ReactNode {

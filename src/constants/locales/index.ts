@@ -25,6 +25,7 @@ import { sync } from './sync';
 import { tags } from './tags';
 import { team } from './team';
 import { timeline } from './timeline';
+import { triggers } from './triggers';
 import { work } from './work';
 
 export const LANGUAGES = ['en', 'ar'] as const;
@@ -60,6 +61,7 @@ export const STRINGS = {
   tags,
   team,
   timeline,
+  triggers,
   work,
 };
 

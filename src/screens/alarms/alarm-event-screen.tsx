@@ -13,6 +13,7 @@ import { DeviceLocationActions } from '@/components/map/location-actions';
 import { ShareButton } from '@/components/messages/share-button';
 import { LiveValue } from '@/components/tags/live-value';
 import { WorkOrderTile } from '@/components/tags/work-order-tile';
+import { AlarmWork } from '@/components/triggers/alarm-work';
 import { ActionSheetButton } from '@/components/ui/action-sheet';
 import { Card, CardHeader } from '@/components/ui/card';
 import { QueryScreen } from '@/components/ui/query-state';
@@ -79,6 +80,12 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
                   label: t('alarms.editAlarm'),
                   onPress: () => navigation.navigate('AlarmEditor', { alarmId: event.alarm_id }),
                 },
+              canEdit &&
+                Boolean(alarm) && {
+                  icon: 'wrench',
+                  label: t('triggers.automate'),
+                  onPress: () => navigation.navigate('TriggerEditor', { alarmId: event.alarm_id }),
+                },
             ]}
           />
         </>
@@ -117,7 +124,13 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
           <TagTrend tag={tag} limit={getAlarmLimit(event)} initialRange={getEventRange(event, currentTime)} />
         </Card>
         <DeviceLocationActions deviceId={tag.device_id}>
-          {canEdit && <WorkOrderTile deviceId={tag.device_id ?? undefined} description={event.alarm_name} />}
+          {canEdit && (
+            <WorkOrderTile
+              deviceId={tag.device_id ?? undefined}
+              alarmEventId={event.id}
+              priority={event.priority}
+            />
+          )}
         </DeviceLocationActions>
         {event.corrective_action ? (
           <Card className="!gap-1">
@@ -127,6 +140,7 @@ function EventDetail({ event }: { event: Schemas['AlarmEvent'] }) {
             <Text>{event.corrective_action}</Text>
           </Card>
         ) : null}
+        {canRespond && <AlarmWork event={event} />}
         {canAcknowledge && <NoteField value={note} onChange={setNote} />}
         <AlarmHistory alarmId={event.alarm_id} />
       </ScrollContent>

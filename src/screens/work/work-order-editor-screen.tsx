@@ -5,22 +5,21 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { PRIORITIES } from '@/components/alarms/priority-badge';
 import { ProcedureField } from '@/components/procedures/procedure-field';
 import { DeviceField } from '@/components/tags/device-field';
 import { PeopleField } from '@/components/team/people-field';
 import { DateTimeField } from '@/components/ui/date-time-field';
-import { Field } from '@/components/ui/field';
 import { FormScreen } from '@/components/ui/form-screen';
 import { QueryScreen } from '@/components/ui/query-state';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { FormSkeleton } from '@/components/ui/skeleton';
 import { SwitchField } from '@/components/ui/switch-field';
 import { TextField } from '@/components/ui/text-field';
+import { PriorityField } from '@/components/work/priority-field';
 import { RateField } from '@/components/work/rate-field';
 import { useNewId } from '@/hooks/use-new-id';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useCreateWorkOrder, useUpdateWorkOrder, useWorkOrder } from '@/hooks/work/use-work-orders';
+import { getChangedValues } from '@/lib/form-changes';
 import { enqueueCard } from '@/lib/messages/sending';
 import type { WorkOrder } from '@/lib/work/queries';
 import { rateText } from '@/lib/work/rates';
@@ -48,6 +47,8 @@ type EditorParams = {
   workOrderId?: string;
   procedureId?: string;
   deviceId?: string;
+  alarmEventId?: string;
+  priority?: number;
   description?: string;
   /** The conversation that the order came from, which receives its card. */
   conversationId?: string;
@@ -72,7 +73,7 @@ function getInitialValues(workOrder?: WorkOrder, params?: EditorParams): z.input
     procedure_id: workOrder?.procedure_id ?? params?.procedureId ?? null,
     assignee_ids: workOrder?.assignee_ids ?? [],
     due_at: workOrder?.due_at ?? set(addDays(Date.now(), 1), END_OF_DAY_SHIFT).toISOString(),
-    priority: workOrder?.priority ?? 3,
+    priority: workOrder?.priority ?? params?.priority ?? 3,
     device_id: workOrder?.device_id ?? params?.deviceId ?? null,
     rate_per_hour: workOrder?.rate_per_hour ?? '',
     description: workOrder?.description ?? params?.description ?? '',
@@ -92,20 +93,19 @@ function WorkOrderForm({ workOrder, params }: { workOrder?: WorkOrder; params?: 
     defaultValues: initialValues,
     onSubmit: async (values) => {
       if (!workOrder) {
-        const { title } = await createWorkOrder.mutateAsync({ id: newId, ...values });
+        const { title } = await createWorkOrder.mutateAsync({
+          id: newId,
+          alarm_event_id: params?.alarmEventId,
+          ...values,
+        });
         if (params?.conversationId)
           await enqueueCard(params.conversationId, { kind: 'work_order', id: newId, title });
         return navigation.dispatch(StackActions.replace('WorkOrder', { workOrderId: newId }));
       }
-      // Unchanged fields are left out: their procedure or device may have been archived since.
-      const changes = Object.entries(values).filter(
-        ([name, value]) => value !== initialValues[name as keyof typeof values],
-      );
-      await updateWorkOrder.mutateAsync(Object.fromEntries(changes));
+      await updateWorkOrder.mutateAsync(getChangedValues(values, initialValues));
       navigation.goBack();
     },
   });
-  const { value: priority, onChange: setPriority } = form.getFieldProps('priority');
   const createLabel = t(form.values.is_draft ? 'work.saveDraft' : 'work.assign');
 
   return (
@@ -120,13 +120,7 @@ function WorkOrderForm({ workOrder, params }: { workOrder?: WorkOrder; params?: 
       )}
       <PeopleField label={t('work.assignees')} {...form.getFieldProps('assignee_ids')} />
       <DateTimeField label={t('work.due')} {...form.getFieldProps('due_at')} />
-      <Field label={t('work.priority')}>
-        <SegmentedControl<number>
-          options={PRIORITIES.map((value) => ({ value, label: t(`work.priorities.${value}`) }))}
-          value={priority}
-          onChange={setPriority}
-        />
-      </Field>
+      <PriorityField {...form.getFieldProps('priority')} />
       <DeviceField label={t('work.device')} {...form.getFieldProps('device_id')} />
       <RateField {...form.getFieldProps('rate_per_hour')} />
       <TextField kind="multiline" label={t('work.description')} {...form.getFieldProps('description')} />

@@ -10,7 +10,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { ActiveFilterChips, WorkFilterButton, type WorkFilter } from '@/components/work/work-filter';
 import { WorkOrderList } from '@/components/work/work-order-list';
-import { MANAGEMENT_ROLES, type Role } from '@/constants/roles';
+import { MANAGEMENT_ROLES, RESPONDER_ROLES, type Role } from '@/constants/roles';
 import { useCurrentUser, useHasRole } from '@/hooks/session/use-current-user';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
@@ -25,6 +25,7 @@ export function WorkScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = useHasRole(MANAGEMENT_ROLES);
+  const canReadTriggers = useHasRole(RESPONDER_ROLES);
   const viewOptions = getViews(useCurrentUser().role).map((value) => ({
     value,
     label: t(`work.views.${value}`),
@@ -44,6 +45,13 @@ export function WorkScreen(): ReactNode {
         onPress={() => setTypedText(typedText === null ? '' : null)}
       />
       {showsOrders && <WorkFilterButton filter={filter} onChange={setFilter} />}
+      {canReadTriggers && (
+        <IconButton
+          icon="calendar"
+          label={t('triggers.title')}
+          onPress={() => navigation.navigate('Triggers')}
+        />
+      )}
       {canEdit && (
         <IconButton
           icon="add"
