@@ -24,7 +24,7 @@ from gaugewalk.work_orders.services.changes import require_completed
 from gaugewalk.work_orders.services.follow_ups import raise_follow_up
 from gaugewalk.work_orders.verification_serializers import FollowUpCreationSerializer, WorkTrendsSerializer
 
-CREATE_ONLY_FIELDS = ("is_draft", *raising.ORIGIN_FIELDS)
+CREATE_ONLY_FIELDS = ("is_draft", "alarm_event")
 UPCOMING_STATE_FILTERS = {OPEN_STATE, *WorkOrderState.values} - set(CLOSED_STATES)
 
 

@@ -35,6 +35,8 @@ class Command(BaseCommand):
             _wait_for_repair(work_order)
             _ramp_signal(COOLING_VALUES)
             self.stdout.write("The bearing has cooled.")
+        except KeyboardInterrupt:
+            self.stdout.write("Stopped. The bearing returns to its normal temperature.")
         finally:
             release_signal(BEARING_SIGNAL_NAME)
 

@@ -10,9 +10,6 @@ from gaugewalk.common.errors import ForbiddenError
 from gaugewalk.work_orders.models import WorkOrder
 from gaugewalk.work_orders.services.planning import create_work_order
 
-# A technician's order must refer to the record that caused it through one of these fields.
-ORIGIN_FIELDS = ("alarm_event",)
-
 
 def raise_work_order(*, actor: User, assignees: Sequence[User] = (), **fields: Any) -> WorkOrder:
     """Create a work order at the request of `actor`. A technician is its default assignee."""
@@ -30,9 +27,8 @@ def get_alarm_fields(event: AlarmEvent) -> dict[str, Any]:
 
 
 def _check_technician_request(assignees: Sequence[User], fields: dict[str, Any]) -> None:
-    if not any(fields.get(name) for name in ORIGIN_FIELDS):
-        origin_names = " or ".join(f"{name}_id" for name in ORIGIN_FIELDS)
-        raise ForbiddenError("permission_denied", f"A technician's work order needs {origin_names}.")
+    if not fields.get("alarm_event"):
+        raise ForbiddenError("permission_denied", "A technician's work order needs alarm_event_id.")
     if fields.get("is_draft") or fields.get("rate_per_hour") is not None:
         raise ForbiddenError("permission_denied", "A technician may not set is_draft or rate_per_hour.")
     if any(user.role not in EMPLOYEE_ROLES for user in assignees):
