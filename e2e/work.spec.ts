@@ -12,7 +12,7 @@ import {
 
 async function addStep(page, type, text, fields = {}) {
   await findButton(page, 'Add step').click();
-  await page.getByRole('tab', { name: type }).click();
+  await page.getByRole('checkbox', { name: type }).click();
   for (const [label, value] of Object.entries({ 'What to do': text, ...fields }))
     await findInput(page, label).fill(value);
   await findButton(page, 'Done').click();

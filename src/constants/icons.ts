@@ -85,6 +85,7 @@ export const ICONS = {
   share: ['square.and.arrow.up', 'share'],
   show: ['eye', 'visibility'],
   signOut: ['rectangle.portrait.and.arrow.right', 'logout'],
+  signature: ['signature', 'draw'],
   source: ['network', 'lan'],
   storage: ['externaldrive', 'database'],
   straight: ['arrow.up', 'straight'],

@@ -54,6 +54,7 @@ def seed_pump_check(author: User) -> Procedure:
             10,
             "bar",
             tag=get_demo_tag(author.organization, "P102.DischargePressure"),
+            tolerance=0.5,
             attachments=[manual_attachment, gauge_attachment],
         ),
         _build_data_step("Read the motor current\nThe ammeter is on the starter panel.", 30, 48, "A"),
@@ -73,6 +74,32 @@ def seed_seal_replacement(author: User) -> Procedure:
         _build_step("Remove your lock and run for five minutes"),
     ]
     return create_procedure(actor=author, title="Replace shaft seal", steps=steps)
+
+
+def seed_coupling_inspection(author: User) -> Procedure:
+    steps = [
+        _build_step(
+            "Prove the isolation\nFit your lock and tag, then press start. The drive must stay still.",
+            type="check",
+            is_gate=True,
+        ),
+        _build_step(
+            "Sign the lockout permit\nI have isolated the drive and hold the key.",
+            type="signature",
+            is_gate=True,
+        ),
+        _build_step("Inspect the coupling insert\nIt fails if it is cracked or sheds dust.", type="check"),
+        _build_step("Refit the guard, remove your lock and restart"),
+        _build_data_step(
+            "Read the bearing temperature\nAim the thermometer at the drive end.",
+            20,
+            80,
+            "°C",
+            tag=get_demo_tag(author.organization, "P102.BearingTemperature"),
+            tolerance=5,
+        ),
+    ]
+    return create_procedure(actor=author, title="Coupling inspection under lockout", steps=steps)
 
 
 def seed_boiler_round(author: User) -> Procedure:

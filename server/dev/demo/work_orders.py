@@ -17,6 +17,7 @@ from gaugewalk.work_orders.models import OPEN_WORK_ORDER_FILTER, WorkOrder
 from gaugewalk.work_orders.services import execution, planning
 
 STEP_DURATION = timedelta(minutes=11)
+SIGNATURE_PATH = "M90 250L150 90L170 240L230 160L250 230L300 170L320 225L390 150L520 180M110 280L480 255"
 
 
 def seed_work_orders(organization: Organization) -> None:
@@ -60,6 +61,11 @@ def seed_work_orders(organization: Organization) -> None:
     )
     _run_steps(training_run, trainee, ["", "", "57", ""], started_at)
 
+    coupling_inspection = procedures.seed_coupling_inspection(manager)
+    last_inspection = plan_work(coupling_inspection, "Pump P-102", -6, tech)
+    _run_steps(last_inspection, tech, ["pass", tech.display_name, "fail", "", "71"], now - timedelta(hours=8))
+    plan_work(coupling_inspection, "Pump P-102", 96, tech)
+
     notifications = Notification.objects.filter(organization=organization, kind="work_order")
     notifications.exclude(target_id__in=WorkOrder.objects.filter(OPEN_WORK_ORDER_FILTER)).delete()
     notifications.update(email_due_at=None, pushed_at=now)
@@ -71,9 +77,16 @@ def _run_steps(work_order: WorkOrder, actor: User, values: Sequence[str], starte
     execution.start_work_order(id=uuid4(), started_at=started_at, **call)
     for step, value in zip(work_order.procedure_version.steps.all(), values, strict=False):
         photo = procedures.store_gauge_picture(actor) if step.type == StepType.PHOTO else None
+        signature = SIGNATURE_PATH if step.type == StepType.SIGNATURE else ""
         recorded_at = started_at + (step.index + 1) * STEP_DURATION
         execution.record_result(
-            id=uuid4(), step_id=step.id, value=value, photo=photo, recorded_at=recorded_at, **call
+            id=uuid4(),
+            step_id=step.id,
+            value=value,
+            photo=photo,
+            signature=signature,
+            recorded_at=recorded_at,
+            **call,
         )
     if len(values) == work_order.procedure_version.step_count:
         execution.complete_work_order(

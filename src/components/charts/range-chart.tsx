@@ -20,6 +20,7 @@ type RangeChartProps = {
   range: TimeRange;
   limit?: ChartLimit;
   highlights?: Interval[];
+  workPeriod?: Interval;
 };
 
 /** The chart of one range, with its loading, empty and error states at the same height. */

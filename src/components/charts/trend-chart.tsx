@@ -29,6 +29,7 @@ type TrendChartProps = {
   isLive?: boolean;
   /** Periods in alarm. */
   highlights?: Interval[];
+  workPeriod?: Interval;
 };
 
 /** The mean as a line over the min–max band. Touching it reads a value. It never mirrors. */
@@ -38,6 +39,7 @@ export function TrendChart({
   limit,
   isLive = false,
   highlights = [],
+  workPeriod,
 }: TrendChartProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTimestamp } = useDateFormat();
@@ -70,6 +72,10 @@ export function TrendChart({
     (point) => getY(point.min),
     (point) => getY(point.max),
   ).curve(curve);
+  const bands = [
+    ...highlights.map((interval) => ({ ...interval, color: colors['priority-2'] })),
+    ...(workPeriod ? [{ ...workPeriod, color: colors.primary }] : []),
+  ];
   const timePattern = trend.endTime - trend.startTime > 2 * DAY_MS ? 'd MMM' : 'HH:mm';
   const markedPoint = touchedPoint ?? (isLive ? points.at(-1) : undefined);
   const describePoint = ({ min, max, time }: TrendPoint) => {
@@ -109,14 +115,14 @@ export function TrendChart({
                 stroke={colors.fill}
               />
             ))}
-            {highlights.map(({ startTime, endTime }) => (
+            {bands.map(({ startTime, endTime, color }) => (
               <Rect
                 key={startTime}
                 x={Math.max(plotLeft, getX(startTime))}
                 width={Math.max(MIN_HIGHLIGHT_WIDTH, getX(endTime) - getX(startTime))}
                 y={MARGIN.top}
                 height={CHART_HEIGHT - MARGIN.top - MARGIN.bottom}
-                fill={colors['priority-2']}
+                fill={color}
                 opacity={0.35}
               />
             ))}

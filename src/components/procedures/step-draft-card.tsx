@@ -37,6 +37,8 @@ export function StepDraftCard({
   const facts = [
     parsedStep && describeRange(parsedStep),
     step.attachments.length > 0 && t('procedures.attachmentCount', { count: step.attachments.length }),
+    step.type === 'data' && step.tag_id && t('verification.sensor.label'),
+    step.is_gate && t('verification.gate.label'),
     !step.required && t('work.optional'),
   ];
 

@@ -14,6 +14,8 @@ import { KEYPAD_ROWS, type KeypadKey } from '@/lib/work/keypad';
 import type { Step } from '@/lib/work/queries';
 import { describeRange, isOutOfRange } from '@/lib/work/steps';
 
+import { SensorReading } from './sensor-reading';
+
 type KeypadProps = { step: Step; text: string; onPressKey: (key: KeypadKey) => void };
 
 /** A reading and the keys that edit it, sized for gloves. Like a phone's dial pad, it is never mirrored. */
@@ -60,6 +62,7 @@ export function Keypad({ step, text, onPressKey }: KeypadProps): ReactNode {
             <StatusPill tone="warning" label={t('work.outOfRange')} />
           )}
         </View>
+        {step.tag_id && <SensorReading step={step} tagId={step.tag_id} enteredValue={number} />}
       </Card>
       <View className="max-h-80 grow gap-2" style={{ direction: 'ltr' }}>
         {KEYPAD_ROWS.map((keys) => (

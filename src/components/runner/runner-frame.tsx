@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { StepRow } from '@/components/work/step-row';
 import type { WorkOrderView } from '@/hooks/work/use-work-orders';
 import { isStepDone } from '@/lib/work/queued-changes';
+import { findClosedGate } from '@/lib/work/verification';
 
 export type RunnerPageProps = {
   view: WorkOrderView;
@@ -40,6 +41,7 @@ export function RunnerFrame({
   }, []);
   const { workOrder } = view;
   const { steps } = workOrder;
+  const closedGate = findClosedGate(steps, view.entries, steps.length);
   const position =
     pageIndex < steps.length
       ? t('work.runner.position', { number: pageIndex + 1, total: steps.length })
@@ -90,6 +92,7 @@ export function RunnerFrame({
               step={step}
               index={index}
               isDone={isStepDone(workOrder, step)}
+              caption={closedGate && index > closedGate.index ? t('verification.gate.locked') : undefined}
               onPress={() => selectPage(index)}
             />
           ))}

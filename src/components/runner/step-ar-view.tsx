@@ -116,12 +116,22 @@ function StepControls({ step, view, pageIndex, onOpenPage, onClose }: StepArView
     if (!form.needsSaving)
       return <Button className="flex-1" label={t('work.runner.next')} onPress={openNextPage} />;
     if (step.type === 'instruction') return <SaveButton step={step} form={form} />;
-    if (step.type === 'data')
+    // A sheet's drag gesture would compete with the strokes.
+    if (step.type === 'signature')
+      return (
+        <Button
+          className="flex-1"
+          icon="signature"
+          label={t('verification.signature.missing')}
+          onPress={onClose}
+        />
+      );
+    if (step.type === 'data' || step.type === 'check')
       return (
         <Button
           className="flex-1"
           icon="edit"
-          label={t('hmi.step.enterValue')}
+          label={t(step.type === 'check' ? 'verification.check.choose' : 'hmi.step.enterValue')}
           onPress={() => setIsEntering(true)}
         />
       );

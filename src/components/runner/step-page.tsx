@@ -10,14 +10,17 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
+import { FollowUpAction } from '@/components/work/follow-up-action';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useStepForm, type StepForm } from '@/hooks/work/use-step-form';
 import type { Step } from '@/lib/work/queries';
-import { formatReading, splitStepText } from '@/lib/work/steps';
+import { formatResultValue, splitStepText } from '@/lib/work/steps';
 
+import { CheckInput } from './check-input';
 import { Keypad } from './keypad';
 import { NoteChip } from './note-chip';
 import { RunnerFrame, type RunnerPageProps } from './runner-frame';
+import { SignaturePad } from './signature';
 import { AttachmentChips, InlineAttachments } from './step-attachments';
 
 type StepFormProps = { step: Step; form: StepForm };
@@ -85,6 +88,7 @@ export function StepPage({
           })}
         />
       )}
+      {entry?.out_of_range && <FollowUpAction workOrder={view.workOrder} step={step} entry={entry} />}
     </RunnerFrame>
   );
 }
@@ -102,6 +106,21 @@ export function StepInput({ step, form }: StepFormProps): ReactNode {
   const { t } = useTranslation();
   if (step.type === 'instruction') return <InlineAttachments step={step} />;
   if (step.is_numeric) return <Keypad step={step} text={form.value} onPressKey={form.pressKey} />;
+  if (step.type === 'check') return <CheckInput value={form.value} onChange={form.setValue} />;
+  if (step.type === 'signature') {
+    return (
+      <>
+        <SignaturePad value={form.signature} onChange={form.setSignature} />
+        <TextField
+          label={t('verification.signature.name')}
+          autoCorrect={false}
+          maxLength={500}
+          value={form.value}
+          onChange={form.setValue}
+        />
+      </>
+    );
+  }
   if (step.type === 'data') {
     return (
       <TextField
@@ -137,10 +156,22 @@ export function SaveButton({ step, form }: StepFormProps): ReactNode {
       <Button {...buttonProps} icon="camera" label={t('work.runner.takePhoto')} onPress={form.takePhoto} />
     );
   }
-  if (!form.canSave)
-    return <Button {...buttonProps} isDisabled label={t('work.runner.enterValue')} onPress={form.save} />;
-  const label = step.is_numeric
-    ? t('work.runner.saveValue', { value: formatReading(form.value, step.unit) })
-    : t('work.runner.markDone');
-  return <Button {...buttonProps} icon="check" label={label} onPress={form.save} />;
+  const getLabel = () => {
+    if (step.type === 'signature')
+      return t(form.canSave ? 'verification.signature.save' : 'verification.signature.missing');
+    if (!form.canSave)
+      return t(step.type === 'check' ? 'verification.check.choose' : 'work.runner.enterValue');
+    return step.is_numeric || step.type === 'check'
+      ? t('work.runner.saveValue', { value: formatResultValue(form.value, step) })
+      : t('work.runner.markDone');
+  };
+  return (
+    <Button
+      {...buttonProps}
+      icon={form.canSave ? 'check' : undefined}
+      isDisabled={!form.canSave}
+      label={getLabel()}
+      onPress={form.save}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { MediaThumbnail } from '@/components/media/media-thumbnail';
 import { MediaViewer } from '@/components/media/media-viewer';
+import { SignatureImage } from '@/components/runner/signature';
 import { Menu } from '@/components/ui/menu';
 import { Section } from '@/components/ui/section';
 import { StatusPill } from '@/components/ui/status-pill';
@@ -13,8 +14,10 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import type { WorkOrderView } from '@/hooks/work/use-work-orders';
 import type { Step, WorkOrder } from '@/lib/work/queries';
 import type { StepEntry } from '@/lib/work/queued-changes';
-import { formatReading } from '@/lib/work/steps';
+import { formatReading, formatResultValue } from '@/lib/work/steps';
 
+import { FollowUpAction } from './follow-up-action';
+import { SensorComparison } from './sensor-comparison';
 import { StepRow } from './step-row';
 
 type StepResultsProps = {
@@ -33,7 +36,16 @@ export function StepResults({ view, onOpenStep, showsMissing = false }: StepResu
         const entries = view.entries.filter((entry) => entry.step_id === step.id);
         const onPress = onOpenStep && (() => onOpenStep(index));
         if (entries.length > 0)
-          return <ResultRow key={step.id} step={step} index={index} entries={entries} onPress={onPress} />;
+          return (
+            <ResultRow
+              key={step.id}
+              workOrder={view.workOrder}
+              step={step}
+              index={index}
+              entries={entries}
+              onPress={onPress}
+            />
+          );
         const trailing = showsMissing && step.required && (
           <StatusPill tone="error" label={t('work.runner.missingStep')} />
         );
@@ -52,6 +64,7 @@ export function LateResults({ workOrder }: { workOrder: WorkOrder }): ReactNode 
         <ResultRow
           key={result.id}
           isLate
+          workOrder={workOrder}
           step={step}
           index={index}
           entries={[{ ...result, isQueued: false, photoFile: null }]}
@@ -69,6 +82,7 @@ export function LateResults({ workOrder }: { workOrder: WorkOrder }): ReactNode 
 }
 
 type ResultRowProps = {
+  workOrder: WorkOrder;
   step: Step;
   index: number;
   entries: StepEntry[];
@@ -77,7 +91,7 @@ type ResultRowProps = {
 };
 
 /** The last of `entries` is the one that counts. */
-function ResultRow({ step, index, entries, isLate = false, onPress }: ResultRowProps) {
+function ResultRow({ workOrder, step, index, entries, isLate = false, onPress }: ResultRowProps) {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormat();
   const [entry, ...replacedEntries] = [...entries].reverse();
@@ -86,10 +100,12 @@ function ResultRow({ step, index, entries, isLate = false, onPress }: ResultRowP
   const describeAuthor = ({ recorded_by, recorded_at, isQueued }: StepEntry) =>
     `${isQueued ? t('work.notSynced') : recorded_by.display_name} · ${formatTimestamp(recorded_at)}`;
   const describeEntry = (other: StepEntry) =>
-    [other.value && formatReading(other.value, step.unit), other.note, describeAuthor(other)]
+    [other.value && formatResultValue(other.value, step), other.note, describeAuthor(other)]
       .filter(Boolean)
       .join(' · ');
-  const text = step.is_numeric ? null : entry.value;
+  const hasSensor = step.is_numeric && step.tag_id !== null && !entry.isQueued;
+  const needsFollowUp = entry.out_of_range && !isLate;
+  const text = step.is_numeric || step.type === 'check' ? null : entry.value;
   const photo = entry.photo ?? entry.photoFile;
   const reading = step.is_numeric && entry.value !== null && (
     <View className="items-end gap-0.5">
@@ -99,6 +115,12 @@ function ResultRow({ step, index, entries, isLate = false, onPress }: ResultRowP
       {entry.out_of_range && <StatusPill tone="warning" label={t('work.outOfRange')} />}
     </View>
   );
+  const outcome = step.type === 'check' && entry.value !== null && (
+    <StatusPill
+      tone={entry.out_of_range ? 'error' : 'success'}
+      label={formatResultValue(entry.value, step)}
+    />
+  );
 
   return (
     <StepRow
@@ -106,14 +128,17 @@ function ResultRow({ step, index, entries, isLate = false, onPress }: ResultRowP
       index={index}
       isDone={!isLate}
       caption={describeAuthor(entry)}
-      trailing={reading}
+      trailing={reading || outcome}
       onPress={onPress}
     >
-      {(text || entry.note || photo || replacedEntries.length > 0) && (
+      {(text || entry.note || photo || hasSensor || needsFollowUp || replacedEntries.length > 0) && (
         <View className="items-start gap-2 pb-3 ps-11">
+          {entry.signature ? <SignatureImage path={entry.signature} /> : null}
+          {hasSensor && <SensorComparison step={step} entry={entry} />}
           {text ? <Text variant="strong">{text}</Text> : null}
           {photo && <ResultPhoto photo={photo} />}
           {entry.note ? <Text>{entry.note}</Text> : null}
+          {needsFollowUp && <FollowUpAction workOrder={workOrder} step={step} entry={entry} />}
           {replacedEntries.map((other) => (
             <Text key={other.id} variant="caption" color="muted">
               {t('work.replacedResult', { entry: describeEntry(other) })}

@@ -45,7 +45,8 @@ export function StepRow({
 }: StepRowProps): ReactNode {
   const { t } = useTranslation();
   const Container = onPress ? Touchable : View;
-  const subtitle = caption ?? (step.required ? undefined : t('work.optional'));
+  const gateLabel = step.is_gate ? t('verification.gate.label') : undefined;
+  const subtitle = caption ?? (step.required ? gateLabel : t('work.optional'));
 
   return (
     <View>

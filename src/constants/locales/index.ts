@@ -26,6 +26,7 @@ import { tags } from './tags';
 import { team } from './team';
 import { timeline } from './timeline';
 import { triggers } from './triggers';
+import { verification } from './verification';
 import { work } from './work';
 
 export const LANGUAGES = ['en', 'ar'] as const;
@@ -62,6 +63,7 @@ export const STRINGS = {
   team,
   timeline,
   triggers,
+  verification,
   work,
 };
 

@@ -88,8 +88,8 @@ export const work = {
     outOfRange: 'Out of range',
     notSynced: 'Not synced yet',
     replacedResult: 'Earlier: {{entry}}',
-    lateResults: 'Arrived late',
-    lateResultsBody: 'These synced after the order was closed or reassigned. They don’t count.',
+    lateResults: 'Not counted',
+    lateResultsBody: 'These synced after the order was closed or reassigned, or before a gate had passed.',
     history: 'History',
     activities: {
       created: '{{name}} created it',
@@ -249,8 +249,8 @@ export const work = {
     outOfRange: 'خارج النطاق',
     notSynced: 'لم تتم المزامنة بعد',
     replacedResult: 'سابقًا: {{entry}}',
-    lateResults: 'وصلت متأخرة',
-    lateResultsBody: 'وصلت بعد إغلاق الأمر أو إعادة إسناده، ولا تُحتسب.',
+    lateResults: 'غير محتسبة',
+    lateResultsBody: 'وصلت بعد إغلاق الأمر أو إعادة إسناده، أو قبل نجاح خطوة بوابة.',
     history: 'السجل',
     activities: {
       created: 'أنشأه {{name}}',

@@ -5,7 +5,13 @@ import { useEventInvalidation } from '@/hooks/realtime/use-event-invalidation';
 import { useSocketEvent } from '@/hooks/realtime/use-socket';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { syncOfflineMedia } from '@/lib/files/media-downloads';
-import { getProcedureQuery, getWorkOrderQuery, WORK_LIST_RESOURCES, type Step } from '@/lib/work/queries';
+import {
+  getProcedureQuery,
+  getWorkOrderQuery,
+  WORK_LIST_RESOURCES,
+  type Step,
+  type WorkOrder,
+} from '@/lib/work/queries';
 
 import { useProcedures } from './use-procedures';
 import { useMyWorkOrders } from './use-work-orders';
@@ -18,6 +24,12 @@ export function useOfflineWork(): void {
   useEventInvalidation('work_order:update', WORK_LIST_RESOURCES);
   useSocketEvent('work_order:update', ({ id }) => {
     void queryClient.invalidateQueries({ queryKey: getWorkOrderQuery(id).queryKey });
+  });
+  useSocketEvent('alarm:event', ({ alarm_id }) => {
+    void queryClient.invalidateQueries({
+      queryKey: ['work-orders'],
+      predicate: ({ state }) => (state.data as WorkOrder | undefined)?.linked_alarm?.alarm_id === alarm_id,
+    });
   });
 
   const workOrders = useMyWorkOrders().data;

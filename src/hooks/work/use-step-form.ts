@@ -20,8 +20,10 @@ export type StepForm = {
   entry: StepEntry | undefined;
   value: string;
   note: string;
+  signature: string;
   setValue: (value: string) => void;
   setNote: (note: string) => void;
+  setSignature: (signature: string) => void;
   pressKey: (key: KeypadKey) => void;
   /** The input differs from `entry`, or there is none. */
   needsSaving: boolean;
@@ -38,10 +40,13 @@ export function useStepForm(
   onSaved: () => void,
 ): StepForm {
   const { t } = useTranslation();
-  const accountId = useCurrentUser().id;
-  const draft = useDraft<{ value?: string; note?: string }>(`step.${workOrder.id}.${step.id}`);
+  const user = useCurrentUser();
+  const draft = useDraft<{ value?: string; note?: string; signature?: string }>(
+    `step.${workOrder.id}.${step.id}`,
+  );
   const entry = entries.findLast((candidate) => candidate.step_id === step.id);
-  const value = draft.value?.value ?? entry?.value ?? '';
+  const value = draft.value?.value ?? entry?.value ?? (step.type === 'signature' ? user.display_name : '');
+  const signature = draft.value?.signature ?? entry?.signature ?? '';
   const note = draft.value?.note ?? entry?.note ?? '';
   const number = step.is_numeric ? parseDecimal(value) : null;
   const hasValue = step.is_numeric ? number !== null : value.trim() !== '';
@@ -54,8 +59,9 @@ export function useStepForm(
   const saveResult = useMutation({
     mutationFn: () =>
       recordResult(workOrder, step, {
-        value: step.type === 'data' ? value.trim() : null,
+        value: value.trim() || null,
         note,
+        signature,
         photoId: entry?.photo_id,
       }),
     onSuccess: () => {
@@ -66,7 +72,7 @@ export function useStepForm(
   const takePhoto = useMutation({
     mutationFn: () => {
       const { id, reference, title } = workOrder;
-      return capturePhoto(accountId, { workOrder: { id, reference, title }, step, note });
+      return capturePhoto(user.id, { workOrder: { id, reference, title }, step, note });
     },
     onSuccess: (isTaken) => isTaken && finishStep(),
   });
@@ -84,13 +90,22 @@ export function useStepForm(
     entry,
     value,
     note,
+    signature,
     setValue,
+    setSignature: (newSignature) => draft.save({ ...draft.value, signature: newSignature }),
     setNote: (newNote) => draft.save({ ...draft.value, note: newNote }),
     // The first digit replaces a saved reading; the sign and backspace edit it.
     pressKey: (key) =>
       setValue(applyKey(key === 'sign' || key === 'backspace' ? value : (draft.value?.value ?? ''), key)),
-    needsSaving: !entry || value !== (entry.value ?? '') || note.trim() !== entry.note,
-    canSave: { instruction: true, data: hasValue, photo: entry !== undefined }[step.type],
+    needsSaving:
+      !entry || value !== (entry.value ?? '') || note.trim() !== entry.note || signature !== entry.signature,
+    canSave: {
+      instruction: true,
+      data: hasValue,
+      photo: entry !== undefined,
+      check: hasValue,
+      signature: hasValue && signature !== '',
+    }[step.type],
     isBusy: saveResult.isPending || takePhoto.isPending,
     save: async () => {
       const needsConfirmation = number !== null && isOutOfRange(number, step);

@@ -1,6 +1,7 @@
 /** What a user does to a work order. Each action is queued, online too, and resolves once it is on disk. */
 
 import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
 
 import type { Schemas } from '@/lib/api/types';
 import { parseDecimal } from '@/lib/numbers';
@@ -9,11 +10,13 @@ import { enqueueItem } from '@/stores/queue-store';
 
 import type { Step, WorkOrder, WorkOrderSummary } from './queries';
 import type { ResultEvent, WorkEvent } from './queue-kinds';
-import { getWorkLane } from './queued-changes';
-import { isOutOfRange, splitStepText } from './steps';
+import { getWorkLane, type StepEntry } from './queued-changes';
+import { formatResultValue, isOutOfRange, splitStepText } from './steps';
 
 export type WorkOrderIdentity = Pick<WorkOrderSummary, 'id' | 'reference' | 'title'>;
-export type StepInput = Partial<Pick<ResultEvent, 'value' | 'note' | 'photoId' | 'photoFile'>>;
+export type StepInput = Partial<Pick<ResultEvent, 'value' | 'note' | 'photoId' | 'photoFile' | 'signature'>>;
+
+const MAX_DESCRIPTION_LENGTH = 2000;
 
 function createEvent({ id, reference, title }: WorkOrderIdentity): WorkEvent {
   const workOrderLabel = [reference, title].filter(Boolean).join(' · ');
@@ -39,7 +42,7 @@ export function completeWorkOrder(workOrder: WorkOrderIdentity): Promise<void> {
 }
 
 export function recordResult(workOrder: WorkOrderIdentity, step: Step, input: StepInput): Promise<void> {
-  const { value = null, note = '', photoId = null, photoFile = null } = input;
+  const { value = null, note = '', photoId = null, photoFile = null, signature = '' } = input;
   const number = step.is_numeric ? parseDecimal(value ?? '') : null;
   const payload: ResultEvent = {
     ...createEvent(workOrder),
@@ -48,12 +51,24 @@ export function recordResult(workOrder: WorkOrderIdentity, step: Step, input: St
     stepHeading: splitStepText(step.text).heading,
     unit: step.unit,
     value,
-    isOutOfRange: number !== null && isOutOfRange(number, step),
+    isOutOfRange: step.type === 'check' ? value === 'fail' : number !== null && isOutOfRange(number, step),
     note: note.trim(),
     photoId,
     photoFile,
+    signature,
   };
   return enqueueItem({ id: randomUUID(), kind: 'work-result', lane: getWorkLane(workOrder.id), payload });
+}
+
+export function raiseFollowUp(workOrder: WorkOrderIdentity, step: Step, entry: StepEntry): Promise<void> {
+  const finding = t('verification.followUp.description', {
+    reference: workOrder.reference,
+    heading: splitStepText(step.text).heading,
+    value: formatResultValue(entry.value ?? '', step),
+  });
+  const description = `${finding}\n${entry.note}`.trim().slice(0, MAX_DESCRIPTION_LENGTH);
+  const payload = { ...createEvent(workOrder), stepId: step.id, resultId: entry.id, description };
+  return enqueueItem({ id: randomUUID(), kind: 'work-follow-up', lane: getWorkLane(workOrder.id), payload });
 }
 
 /** Returns the id of the new run. */
@@ -86,6 +101,8 @@ function buildTrainingRun(procedure: Schemas['Procedure'], user: Schemas['UserSu
     completed_step_ids: [],
     results: [],
     activities: [],
+    linked_alarm: null,
+    follow_ups: [],
     assignees: [user],
     assignee_ids: [user.id],
     created_by: user,

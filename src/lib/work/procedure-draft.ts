@@ -7,6 +7,7 @@ import { decimalText, requiredText } from '@/lib/form-schemas';
 
 import type { Step } from './queries';
 
+export const STEP_TYPES = ['instruction', 'data', 'photo', 'check', 'signature'] as const;
 export const MAX_STEP_COUNT = 200;
 export const MAX_ATTACHMENT_COUNT = 20;
 
@@ -29,13 +30,15 @@ const attachmentSchema = z.object({
 
 const stepSchema = z
   .object({
-    type: z.enum(['instruction', 'data', 'photo']),
+    type: z.enum(STEP_TYPES),
     text: requiredText.max(4000, 'max_length'),
     required: z.boolean(),
     min: optionalDecimalText,
     max: optionalDecimalText,
     unit: z.string().trim().max(30, 'max_length'),
     tag_id: z.string().nullable(),
+    tolerance: optionalDecimalText.refine((value) => value === null || value >= 0, 'tolerance_negative'),
+    is_gate: z.boolean(),
     anchor: z.custom<Step['anchor']>(),
     attachments: z.array(attachmentSchema),
   })
@@ -73,6 +76,8 @@ export function createEmptyStep(): StepDraft {
     max: '',
     unit: '',
     tag_id: null,
+    tolerance: '',
+    is_gate: false,
     anchor: null,
     attachments: [],
   };
@@ -87,6 +92,8 @@ function createStepDraft({
   max,
   unit,
   tag_id,
+  tolerance,
+  is_gate,
   anchor,
   attachments,
 }: Step): StepDraft {
@@ -99,6 +106,8 @@ function createStepDraft({
     max: String(max ?? ''),
     unit,
     tag_id,
+    tolerance: String(tolerance ?? ''),
+    is_gate,
     anchor,
     attachments: attachments.map(({ kind, name, url, media }) => ({
       kind,
@@ -121,7 +130,8 @@ export function createDraft({
 
 /** A draft keeps the limits of a step that is no longer a data step, in case the user switches back. */
 function dropUnusedFields(step: StepDraft): StepDraft {
-  return step.type === 'data' ? step : { ...step, min: '', max: '', unit: '', tag_id: null };
+  if (step.type !== 'data') return { ...step, min: '', max: '', unit: '', tag_id: null, tolerance: '' };
+  return step.tag_id ? step : { ...step, tolerance: '' };
 }
 
 export function parseDraft(draft: ProcedureDraft): z.ZodSafeParseResult<ProcedureContent> {

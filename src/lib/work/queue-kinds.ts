@@ -13,7 +13,7 @@ import {
   type WorkOrder,
 } from './queries';
 import { addResult } from './queued-changes';
-import { formatReading, STEP_ICONS } from './steps';
+import { formatResultValue, STEP_ICONS } from './steps';
 
 export type WorkEvent = {
   workOrderId: string;
@@ -33,7 +33,10 @@ export type ResultEvent = WorkEvent & {
   photoId: string | null;
   /** Null if `photoId` belongs to an earlier result. */
   photoFile: LocalMedia | null;
+  signature: string;
 };
+
+type FollowUpEvent = WorkEvent & { stepId: string; resultId: string; description: string };
 
 type TrainingRunEvent = WorkEvent & {
   procedureVersionId: string;
@@ -73,10 +76,18 @@ const completionKind: QueueKind<WorkEvent> = {
 };
 
 const resultKind: QueueKind<ResultEvent> = {
-  async send({ workOrderId, occurredAt, stepId, value, note, photoId, photoFile }, context) {
+  async send({ workOrderId, occurredAt, stepId, value, note, photoId, photoFile, signature }, context) {
     if (photoFile) await uploadLocalMedia(photoFile);
     context.assertSignedIn();
-    const body = { id: context.id, step_id: stepId, recorded_at: occurredAt, value, note, photo_id: photoId };
+    const body = {
+      id: context.id,
+      step_id: stepId,
+      recorded_at: occurredAt,
+      value,
+      note,
+      photo_id: photoId,
+      signature,
+    };
     const result = await callApi((api) =>
       api.POST('/work-orders/{id}/results', { params: { path: { id: workOrderId } }, body }),
     );
@@ -92,10 +103,23 @@ const resultKind: QueueKind<ResultEvent> = {
   },
   describe: ({ workOrderLabel, stepType, stepHeading, value, unit }) => ({
     icon: STEP_ICONS[stepType],
-    title: value === null ? stepHeading : `${stepHeading}: ${formatReading(value, unit)}`,
+    title:
+      value === null ? stepHeading : `${stepHeading}: ${formatResultValue(value, { type: stepType, unit })}`,
     subtitle: workOrderLabel,
   }),
   release: async ({ photoFile }) => photoFile && deleteLocalMedia(photoFile),
+};
+
+const followUpKind: QueueKind<FollowUpEvent> = {
+  async send({ workOrderId, resultId, description }, context) {
+    const request = { params: { path: { id: workOrderId } }, body: { result_id: resultId, description } };
+    await storeWorkOrder(await callApi((api) => api.POST('/work-orders/{id}/follow-ups', request)), context);
+  },
+  describe: ({ workOrderLabel }) => ({
+    icon: 'wrench',
+    title: t('verification.followUp.queued'),
+    subtitle: workOrderLabel,
+  }),
 };
 
 const trainingRunKind: QueueKind<TrainingRunEvent> = {
@@ -120,4 +144,5 @@ export const workQueueKinds = {
   'work-result': resultKind,
   'work-start': startKind,
   'work-completion': completionKind,
+  'work-follow-up': followUpKind,
 };

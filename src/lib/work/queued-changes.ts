@@ -9,7 +9,18 @@ import type { ResultEvent } from './queue-kinds';
 
 export type StepEntry = Pick<
   Schemas['StepResult'],
-  'id' | 'step_id' | 'value' | 'note' | 'out_of_range' | 'photo_id' | 'photo' | 'recorded_by' | 'recorded_at'
+  | 'id'
+  | 'step_id'
+  | 'value'
+  | 'note'
+  | 'out_of_range'
+  | 'photo_id'
+  | 'photo'
+  | 'recorded_by'
+  | 'recorded_at'
+  | 'signature'
+  | 'sensor_value'
+  | 'has_sensor_mismatch'
 > & {
   isQueued: boolean;
   /** The photo on this phone, until it is uploaded. */
@@ -97,11 +108,20 @@ export function listStepEntries(
       out_of_range: payload.isOutOfRange,
       photo_id: payload.photoId,
       ...findPhoto(payload.photoId),
+      signature: payload.signature,
+      sensor_value: null,
+      has_sensor_mismatch: false,
       recorded_by: user,
       recorded_at: payload.occurredAt,
       isQueued: true,
     })),
   ];
+}
+
+export function hasQueuedFollowUp(workOrderId: string, stepId: string, items: QueueItem[]): boolean {
+  return getPendingItems(workOrderId, items).some(
+    (item) => item.kind === 'work-follow-up' && item.payload.stepId === stepId,
+  );
 }
 
 export function isStepDone(workOrder: WorkOrderSummary, step: Step): boolean {

@@ -12,6 +12,8 @@ export const STEP_ICONS: Record<Step['type'], IconName> = {
   instruction: 'document',
   data: 'gauge',
   photo: 'camera',
+  check: 'checkAll',
+  signature: 'signature',
 };
 
 export const ATTACHMENT_ICONS: Record<Attachment['kind'], IconName> = {
@@ -44,6 +46,11 @@ export function isOutOfRange(value: number, { min, max }: Limits): boolean {
 
 export function formatReading(value: string | number, unit: string): string {
   return isolateLeftToRight(`${value} ${unit}`.trim());
+}
+
+export function formatResultValue(value: string, { type, unit }: Pick<Step, 'type' | 'unit'>): string {
+  if (type === 'check') return t(value === 'pass' ? 'verification.check.pass' : 'verification.check.fail');
+  return type === 'signature' ? value : formatReading(value, unit);
 }
 
 export function describeRange({ min, max, unit }: Limits): string | null {

@@ -110,6 +110,8 @@ function StepPreview({ step, index }: { step: Step; index: number }) {
   const facts = [
     t(`procedures.stepTypes.${step.type}`),
     describeRange(step),
+    step.type === 'data' && step.tag_id && t('verification.sensor.label'),
+    step.is_gate && t('verification.gate.label'),
     !step.required && t('work.optional'),
   ];
 

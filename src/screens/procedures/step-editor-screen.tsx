@@ -5,20 +5,25 @@ import { View } from 'react-native';
 
 import { StepAnchorField } from '@/components/hmi/anchor-field';
 import { AttachmentsField } from '@/components/procedures/attachments-field';
+import { StepSensorFields } from '@/components/procedures/step-sensor-fields';
 import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen, ScrollContent } from '@/components/ui/screen';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { FormSkeleton } from '@/components/ui/skeleton';
 import { SwitchField } from '@/components/ui/switch-field';
 import { TextField } from '@/components/ui/text-field';
 import { useMediaUpload } from '@/hooks/media/use-media-upload';
 import { useDiscardConfirmation } from '@/hooks/use-discard-confirmation';
 import { useDraft } from '@/hooks/use-draft';
-import { describeIssue, parseStep, type ProcedureDraft, type StepDraft } from '@/lib/work/procedure-draft';
+import {
+  describeIssue,
+  parseStep,
+  STEP_TYPES,
+  type ProcedureDraft,
+  type StepDraft,
+} from '@/lib/work/procedure-draft';
 import { confirmAction } from '@/stores/confirmation-store';
-
-const STEP_TYPES = ['instruction', 'data', 'photo'] as const;
 
 /** Edits one step of the procedure editor's draft, in place. */
 export function StepEditorScreen({
@@ -105,10 +110,16 @@ function StepForm({ title, step, onChange, onDelete }: StepFormProps) {
       }
     >
       <ScrollContent gap={16}>
-        <SegmentedControl
-          options={STEP_TYPES.map((value) => ({ value, label: t(`procedures.stepTypes.${value}`) }))}
-          {...getFieldProps('type')}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          {STEP_TYPES.map((type) => (
+            <Chip
+              key={type}
+              label={t(`procedures.stepTypes.${type}`)}
+              isSelected={type === step.type}
+              onPress={() => onChange(() => ({ type }))}
+            />
+          ))}
+        </View>
         <TextField
           kind="multiline"
           label={t('procedures.text')}
@@ -131,12 +142,24 @@ function StepForm({ title, step, onChange, onDelete }: StepFormProps) {
               autoCorrect={false}
               {...getFieldProps('unit')}
             />
+            <StepSensorFields
+              tagField={getFieldProps('tag_id')}
+              toleranceField={getFieldProps('tolerance')}
+              unitField={getFieldProps('unit')}
+            />
           </>
         )}
         <SwitchField
           label={t('procedures.required')}
           hint={t('procedures.requiredHint')}
-          {...getFieldProps('required')}
+          value={step.required}
+          onChange={(required) => onChange(({ is_gate }) => ({ required, is_gate: is_gate && required }))}
+        />
+        <SwitchField
+          label={t('verification.gate.label')}
+          hint={t('verification.gate.hint')}
+          value={step.is_gate}
+          onChange={(is_gate) => onChange(({ required }) => ({ is_gate, required: required || is_gate }))}
         />
         <StepAnchorField text={step.text} {...getFieldProps('anchor')} />
         <AttachmentsField

@@ -4,6 +4,7 @@ import * as Haptics from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LockedPage } from '@/components/runner/locked-page';
 import { ReviewPage } from '@/components/runner/review-page';
 import { StepArView } from '@/components/runner/step-ar-view';
 import { StepPage } from '@/components/runner/step-page';
@@ -17,6 +18,7 @@ import { showToast } from '@/lib/toast';
 import { completeWorkOrder } from '@/lib/work/actions';
 import type { WorkOrder } from '@/lib/work/queries';
 import { isStepDone } from '@/lib/work/queued-changes';
+import { findClosedGate } from '@/lib/work/verification';
 
 export function RunnerScreen({
   route,
@@ -68,6 +70,8 @@ function Runner({ view, initialStepId }: { view: WorkOrderView; initialStepId?: 
   }
   const step = workOrder.steps[pageIndex];
   const pageProps = { view, pageIndex, onOpenPage: setPageIndex };
+  const closedGate = findClosedGate(workOrder.steps, view.entries, pageIndex);
+  if (step && closedGate) return <LockedPage key={step.id} gate={closedGate} {...pageProps} />;
   if (step && arSiteId) {
     const siteId = step.anchor?.site_id ?? arSiteId;
     return (

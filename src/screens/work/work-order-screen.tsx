@@ -14,10 +14,12 @@ import { Screen, ScrollContent } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { DetailSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { LinkedAlarmCard } from '@/components/work/linked-alarm-card';
 import { LateResults, StepResults } from '@/components/work/step-results';
 import { WorkOrderOverview } from '@/components/work/work-order-card';
 import { WorkOrderFacts, WorkOrderHistory } from '@/components/work/work-order-facts';
 import { WorkOrderMenu } from '@/components/work/work-order-menu';
+import { WorkTrends } from '@/components/work/work-trends';
 import { MANAGEMENT_ROLES } from '@/constants/roles';
 import { useHasRole } from '@/hooks/session/use-current-user';
 import { useAssignWorkOrder, useWorkOrder, type WorkOrderView } from '@/hooks/work/use-work-orders';
@@ -76,6 +78,7 @@ function WorkOrderDetails({ view }: { view: WorkOrderView }) {
       <ScrollContent>
         <WorkOrderOverview workOrder={workOrder} />
         {isOpen(workOrder) && <LocationActions device={workOrder.device} />}
+        {workOrder.linked_alarm && <LinkedAlarmCard alarm={workOrder.linked_alarm} />}
         {workOrder.has_time_anomaly && <Notice tone="warning" icon="clock" text={t('work.timeAnomaly')} />}
         {workOrder.description ? (
           <Card className="!gap-1">
@@ -86,6 +89,7 @@ function WorkOrderDetails({ view }: { view: WorkOrderView }) {
           </Card>
         ) : null}
         <WorkOrderFacts workOrder={workOrder} />
+        <WorkTrends workOrder={workOrder} />
         <Section title={t('work.steps')}>
           <StepResults view={view} onOpenStep={canRun ? openStep : undefined} />
         </Section>
