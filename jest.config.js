@@ -11,4 +11,5 @@ const createProject = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+// With a cold cache, a first render also waits for Babel to transform React Native.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

@@ -115,7 +115,7 @@ test('opening AR over AR 15 times mounts one scene at a time and keeps unsaved i
   fireEvent.changeText(screen.getByTestId('note'), 'Seal leaks');
 
   for (let index = 0; index < 30; index++) {
-    fireEvent.press(screen.getByText('Toggle'));
+    fireEvent.press(screen.getByRole('button', { name: /toggle/i }));
     await screen.findByTestId('scene');
   }
 

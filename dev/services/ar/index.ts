@@ -7,7 +7,7 @@ declare global {
   var arStandInFault: 'unsupported' | 'denied' | undefined;
 }
 
-const hasCameraPermission = async () => globalThis.arStandInFault !== 'denied';
+const hasCameraPermission = async (): Promise<boolean> => globalThis.arStandInFault !== 'denied';
 
 export const standInAr: ArService = {
   isSupported: async () => globalThis.arStandInFault !== 'unsupported',

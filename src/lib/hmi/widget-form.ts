@@ -113,7 +113,7 @@ function parseScale(values: WidgetValues): Schemas['Scale'] {
 }
 
 /** Returns the kind with its config. Input that is still invalid falls back to a default, for the preview. */
-export function buildKindAndConfig(values: WidgetValues) {
+function buildKindAndConfig(values: WidgetValues) {
   const { kind, duration_hours, asset, binding } = values;
   const title = values.title.trim();
   const scaleConfig = { title, ...parseScale(values) };

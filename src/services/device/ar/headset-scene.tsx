@@ -13,10 +13,9 @@ import {
 } from '@reactvision/react-viro';
 import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
 import { create } from 'zustand';
 
-import { Button } from '@/components/ui/button';
 import { LIGHT_COLORS } from '@/constants/colors';
 import { fromViroPoint, getCameraPose, toViroPoint, toViroRotation } from '@/lib/ar/coordinates';
 import type { Point3 } from '@/lib/ar/geometry';
@@ -28,7 +27,7 @@ const TARGET_DISTANCE_M = 1;
 const CAMERA_INTERVAL_MS = 100;
 
 type HeadsetState = {
-  props: ArSceneProps | null;
+  props: Omit<ArSceneProps, 'ref'> | null;
   /** The point that the user looks at, in session coordinates. */
   target: Point3 | null;
   reportedAtMs: number;
@@ -88,12 +87,12 @@ function ImmersiveScene() {
   );
 }
 
-export function HeadsetScene(props: ArSceneProps): ReactNode {
+export function HeadsetScene({ ref, ...props }: ArSceneProps): ReactNode {
   const { t } = useTranslation();
   // The navigator launches the immersive activity when it mounts, so each visit mounts a new one.
   const [visitCount, setVisitCount] = useState(0);
 
-  useImperativeHandle(props.ref, () => ({ hitTest: async () => useHeadsetStore.getState().target }), []);
+  useImperativeHandle(ref, () => ({ hitTest: async () => useHeadsetStore.getState().target }), []);
   useEffect(() => useHeadsetStore.setState({ props }), [props]);
   useEffect(
     () => () => {
@@ -105,7 +104,7 @@ export function HeadsetScene(props: ArSceneProps): ReactNode {
 
   return (
     <View className="absolute inset-0 items-center justify-center">
-      <Button icon="arView" label={t('hmi.headset.enter')} onPress={() => setVisitCount(visitCount + 1)} />
+      <Pressable role="button" onPress={() => setVisitCount(visitCount + 1)} className="min-h-14 justify-center rounded-card bg-primary px-5 active:opacity-80"><Text className="text-[15px] font-bold text-ink">{t('hmi.headset.enter')}</Text></Pressable>
       {visitCount > 0 && (
         <ViroXRSceneNavigator
           key={visitCount}
