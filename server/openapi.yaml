@@ -11386,6 +11386,15 @@ components:
           format: uuid
         step_text:
           type: string
+        step_type:
+          enum:
+          - instruction
+          - data
+          - photo
+          - check
+          - signature
+          type: string
+          x-spec-enum-id: 35f5be0cea7a9cce
         unit:
           type: string
         value:
@@ -11402,6 +11411,7 @@ components:
       - out_of_range
       - recorded_by_name
       - step_text
+      - step_type
       - unit
       - value
       - work_order_id

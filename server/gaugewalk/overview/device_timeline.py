@@ -40,6 +40,7 @@ class TimelineQuerySerializer(Serializer):
 class TimelineReadingSerializer(Serializer):
     work_order_id = serializers.UUIDField()
     step_text = serializers.CharField(source="step.text")
+    step_type = serializers.ChoiceField(source="step.type", choices=StepType.choices)
     unit = serializers.CharField(source="step.unit")
     value = serializers.CharField(allow_null=True)
     note = serializers.CharField()

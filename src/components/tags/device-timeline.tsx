@@ -16,6 +16,7 @@ import { useHasRole } from '@/hooks/session/use-current-user';
 import { useDeviceTimeline } from '@/hooks/tags/use-device-timeline';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { Schemas } from '@/lib/api/types';
+import { formatResultValue } from '@/lib/work/steps';
 
 export function DeviceTimeline({ deviceId }: { deviceId: string }): ReactNode {
   const { t } = useTranslation();
@@ -84,7 +85,9 @@ function ReadingCard({ reading }: { reading: Schemas['TimelineReading'] }) {
         trailing={
           reading.value && (
             <Text variant="heading" isNumeric className="max-w-[40%]">
-              {`${reading.value} ${reading.unit}`.trim()}
+              {reading.step_type === 'check'
+                ? formatResultValue(reading.value, { type: 'check', unit: '' })
+                : `${reading.value} ${reading.unit}`.trim()}
             </Text>
           )
         }
