@@ -24,7 +24,7 @@ REPAIR_STEP_INDEX = 1
 def seed_triggers(organization: Organization) -> None:
     manager, tech = get_demo_user(Role.MANAGER), get_demo_user(Role.TECH)
     bearing_tag = get_demo_tag(organization, BEARING_SIGNAL_NAME)
-    reading = {"type": "data", "unit": "°C", "tag": bearing_tag}
+    reading = {"type": "data", "unit": "°C", "tag": bearing_tag, "tolerance": 10}
     steps: list[dict[str, Any]] = [
         {**reading, "text": "Read the bearing temperature\nAim the thermometer at the drive end."},
         {"type": "instruction", "text": "Top up the oil and clear the fan cowl\nFill to the sight glass."},
