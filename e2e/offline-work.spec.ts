@@ -30,8 +30,12 @@ async function uploadImage(page, account) {
   return response.json();
 }
 
+/** Counts media files; the query cache is a stored file too. */
 function countStoredFiles(page) {
-  return page.evaluate(async () => (await (await caches.open('stand-in-files')).keys()).length);
+  return page.evaluate(async () => {
+    const requests = await (await caches.open('stand-in-files')).keys();
+    return requests.filter(({ url }) => !decodeURIComponent(url).includes('document/queries/')).length;
+  });
 }
 
 test('work done in airplane mode syncs with no duplicates', async ({ page, context }) => {
