@@ -1,6 +1,6 @@
-import { Root } from '@/root';
 import { registerRootComponent } from 'expo';
 
+import { Root } from '@/root';
 
 import { standInServices } from './services';
 

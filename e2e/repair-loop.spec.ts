@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { E2E_DATABASE_URL, E2E_PORT_OFFSET } from '../scripts/e2e-stack';
 import { findPython, SERVER_DIRECTORY } from '../scripts/environment';
-
 import { getDemoAccount } from './support/api';
 import { expect, findButton, findText, openApp, test } from './support/fixtures';
 import { getEmails } from './support/plant';

@@ -1,9 +1,10 @@
-import { TextField } from '@/components/ui/text-field';
-import type { DatePickerProps, DatePickerService } from '@/services/date-picker';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { useState, type ReactNode } from 'react';
+
+import { TextField } from '@/components/ui/text-field';
+import type { DatePickerProps, DatePickerService } from '@/services/date-picker';
 
 const PATTERN = 'yyyy-MM-dd HH:mm';
 

@@ -9,12 +9,12 @@ import { standInAr } from './ar';
 import { standInCrashReporter } from './crash-reporter';
 import { standInDatePicker } from './date-picker';
 import { standInFiles } from './files';
+import { standInLocation } from './location';
 import { StandInModelView } from './model-view';
 import { standInNotifications } from './notifications';
 import { StandInPdfView } from './pdf-view';
-import { standInSecureStorage } from './secure-storage';
-import { standInLocation } from './location';
 import { standInQrScanner } from './qr-scanner';
+import { standInSecureStorage } from './secure-storage';
 
 export const standInServices: Services = {
   annunciator: standInAnnunciator,

@@ -1,8 +1,8 @@
-import { Text } from '@/components/ui/text';
-import type { PdfViewProps } from '@/services/files';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { Text } from '@/components/ui/text';
+import type { PdfViewProps } from '@/services/files';
 
 /** Uses the browser's viewer, because react-native-pdf has no web build. */
 export function StandInPdfView({ uri, title }: PdfViewProps): ReactNode {

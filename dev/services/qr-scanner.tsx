@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
 import { Chip } from '@/components/ui/chip';
 import { useMarkers } from '@/hooks/sites/use-markers';
 import type { QrScannerService, QrViewProps } from '@/services/qr-scanner';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 /** In place of a camera, a button for each code that it could be pointed at. */
 function QrView({ onScan }: QrViewProps): ReactNode {

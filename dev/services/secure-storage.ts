@@ -1,6 +1,6 @@
-import type { SecureStorage } from '@/services/secure-storage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { SecureStorage } from '@/services/secure-storage';
 
 const KEY_PREFIX = 'stand-in-secure.';
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { useOfflineNavigation } from '@/hooks/ar/use-navigation-mesh';
-import { useMessageEvents } from '@/hooks/messages/use-message-events';
 import { useHmiInvalidation } from '@/hooks/hmi/use-hmi-invalidation';
-import { useNotificationDelivery } from '@/hooks/notifications/use-notification-delivery';
-import { useQueueDelivery } from '@/hooks/queue/use-queue-delivery';
-import { useSystemNotificationTaps } from '@/hooks/notifications/use-notification-opening';
-import { useEventInvalidation } from '@/hooks/realtime/use-event-invalidation';
-import { useProfileSync } from '@/hooks/session/use-profile-sync';
 import { useMapSync } from '@/hooks/map/use-map-sync';
 import { usePositionSharing } from '@/hooks/map/use-position-sharing';
+import { useMessageEvents } from '@/hooks/messages/use-message-events';
+import { useNotificationDelivery } from '@/hooks/notifications/use-notification-delivery';
+import { useSystemNotificationTaps } from '@/hooks/notifications/use-notification-opening';
+import { useQueueDelivery } from '@/hooks/queue/use-queue-delivery';
+import { useEventInvalidation } from '@/hooks/realtime/use-event-invalidation';
+import { useProfileSync } from '@/hooks/session/use-profile-sync';
 import { useOfflineWork } from '@/hooks/work/use-offline-work';
 import { usePhotoRecovery } from '@/hooks/work/use-photo-recovery';
 

@@ -3,12 +3,12 @@ import type { ArService } from './ar';
 import type { CrashReporter } from './crash-reporter';
 import type { DatePickerService } from './date-picker';
 import type { FileService, PdfView } from './files';
+import type { LocationService } from './location';
 import type { MediaPicker } from './media-picker';
 import type { ModelView } from './model-view';
 import type { NotificationService } from './notifications';
-import type { SecureStorage } from './secure-storage';
-import type { LocationService } from './location';
 import type { QrScannerService } from './qr-scanner';
+import type { SecureStorage } from './secure-storage';
 
 /** Everything that needs a phone. An entry point hands one implementation of each to `Root`. */
 export type Services = {

@@ -4,8 +4,8 @@ import * as faces from '@/components/hmi/widget-faces';
 import { WidgetGrid } from '@/components/hmi/widget-grid';
 import { applyTagUpdates, getWatchedTagIds } from '@/stores/live-value-store';
 
-import { renderInApp } from '../support/render';
 import { createWidget } from './widgets';
+import { renderInApp } from '../support/render';
 
 // Only an opened widget uses these.
 jest.mock('expo-video', () => ({}));

@@ -5,13 +5,13 @@ import { deviceAr } from './ar';
 import { deviceCrashReporter } from './crash-reporter';
 import { deviceDatePicker } from './date-picker';
 import { deviceFiles } from './files';
+import { deviceLocation } from './location';
 import { deviceMediaPicker } from './media-picker';
 import { DeviceModelView } from './model-view';
 import { deviceNotifications } from './notifications';
 import { DevicePdfView } from './pdf-view';
-import { deviceSecureStorage } from './secure-storage';
-import { deviceLocation } from './location';
 import { deviceQrScanner } from './qr-scanner';
+import { deviceSecureStorage } from './secure-storage';
 
 export const deviceServices: Services = {
   annunciator: deviceAnnunciator,

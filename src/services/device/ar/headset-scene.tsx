@@ -104,7 +104,13 @@ export function HeadsetScene({ ref, ...props }: ArSceneProps): ReactNode {
 
   return (
     <View className="absolute inset-0 items-center justify-center">
-      <Pressable role="button" onPress={() => setVisitCount(visitCount + 1)} className="min-h-14 justify-center rounded-card bg-primary px-5 active:opacity-80"><Text className="text-[15px] font-bold text-ink">{t('hmi.headset.enter')}</Text></Pressable>
+      <Pressable
+        role="button"
+        onPress={() => setVisitCount(visitCount + 1)}
+        className="min-h-14 justify-center rounded-card bg-primary px-5 active:opacity-80"
+      >
+        <Text className="text-[15px] font-bold text-ink">{t('hmi.headset.enter')}</Text>
+      </Pressable>
       {visitCount > 0 && (
         <ViroXRSceneNavigator
           key={visitCount}
