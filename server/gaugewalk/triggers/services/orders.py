@@ -1,6 +1,7 @@
 """Creates a trigger's work orders. Callers hold the trigger's row lock, so none is created twice."""
 
 from datetime import datetime, timedelta
+from typing import Any
 
 from django.db.models import QuerySet
 
@@ -28,7 +29,7 @@ def create_triggered_order(
     """Create an order unless `trigger` is disabled or blocked. Without an active assignee it is a draft."""
     if not trigger.enabled or trigger.blocker:
         return
-    fields = get_alarm_fields(event) if event else {"priority": trigger.priority}
+    fields: dict[str, Any] = get_alarm_fields(event) if event else {"priority": trigger.priority}
     if trigger.device and not trigger.device.archived_at:
         fields["device"] = trigger.device
     elif trigger.tag:
